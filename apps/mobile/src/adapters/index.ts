@@ -1,0 +1,2 @@
+export * from './AdaptersProvider'
+export type * from './types'

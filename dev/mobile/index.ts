@@ -1,0 +1,10 @@
+import Constants from 'expo-constants'
+
+import { createDeviceAdapters } from '@/adapters/device'
+import { registerApp } from '@/registerApp'
+
+// The dev API runs on the machine that serves the bundle.
+const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`)
+const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? '5050'
+
+registerApp(createDeviceAdapters(`http://${hostname}:${apiPort}`))

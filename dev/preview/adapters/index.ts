@@ -1,0 +1,18 @@
+import type { Adapters } from '@/adapters'
+
+import { IframeWebView } from './IframeWebView'
+import { InputPicker } from './InputPicker'
+import { clipboard, sharing } from './sharing'
+import { createLocalStorage } from './storage'
+
+export function createBrowserAdapters(apiUrl: string): Adapters {
+  return {
+    apiUrl,
+    keyValueStorage: createLocalStorage('storage:'),
+    secureStorage: createLocalStorage('secure:'),
+    sharing,
+    clipboard,
+    dateTimePicker: { presentation: 'inline', Picker: InputPicker },
+    webView: IframeWebView,
+  }
+}
