@@ -1,0 +1,103 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from brushbook.bookings.statuses import BookingStatus
+from brushbook.businesses.models import Business
+from brushbook.clients.models import Client
+from brushbook.database.base import BusinessRecord, Cents, ChildRecord
+
+
+class BookingKind(StrEnum):
+    SINGLE = "single"
+    PARTY = "party"
+    PRODUCTION = "production"
+
+
+class LocationType(StrEnum):
+    STUDIO = "studio"
+    MOBILE = "mobile"
+    ON_SET = "on_set"
+
+
+class BookingSource(StrEnum):
+    APP = "app"
+    PAGE = "page"
+
+
+class PartyMember(ChildRecord):
+    __tablename__ = "party_members"
+
+    booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id", ondelete="CASCADE"), index=True)
+    name: Mapped[str]
+
+
+class BookingItem(ChildRecord):
+    """A copy of a service as it was when it was booked. `price_cents` is null for a quote-only service."""
+
+    __tablename__ = "booking_items"
+
+    booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id", ondelete="CASCADE"), index=True)
+    service_id: Mapped[UUID | None] = mapped_column(ForeignKey("services.id", ondelete="SET NULL"), index=True)
+    party_member_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("party_members.id", ondelete="CASCADE", deferrable=True, initially="DEFERRED"), index=True
+    )
+    party_member_name: Mapped[str | None]
+    name: Mapped[str]
+    duration_min: Mapped[int]
+    buffer_min: Mapped[int] = mapped_column(default=0)
+    price_cents: Mapped[Cents | None]
+
+
+class Booking(BusinessRecord):
+    __tablename__ = "bookings"
+    __table_args__ = (
+        Index(None, "business_id", "start_at", "id"),
+        Index(None, "business_id", "status", "start_at"),
+        Index(None, "client_id", "start_at"),
+        Index(
+            "ix_bookings_busy_range",
+            "business_id",
+            text("tstzrange(busy_start_at, busy_end_at)"),
+            postgresql_using="gist",
+        ),
+    )
+
+    client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id", ondelete="CASCADE"))
+    kind: Mapped[BookingKind] = mapped_column(default=BookingKind.SINGLE)
+    source: Mapped[BookingSource] = mapped_column(default=BookingSource.APP)
+    location_type: Mapped[LocationType] = mapped_column(default=LocationType.STUDIO)
+    address: Mapped[str] = mapped_column(default="")
+    notes: Mapped[str] = mapped_column(default="")
+
+    status: Mapped[BookingStatus] = mapped_column(default=BookingStatus.CONFIRMED)
+    # The status that undo restores.
+    previous_status: Mapped[BookingStatus | None]
+    hold_rank: Mapped[int | None]
+    checked_in_at: Mapped[datetime | None]
+    checked_out_at: Mapped[datetime | None]
+
+    start_at: Mapped[datetime]
+    # Set when a party or production has its own end, which replaces the sum of the items' durations.
+    custom_duration_min: Mapped[int | None]
+    travel_before_min: Mapped[int] = mapped_column(default=0)
+    travel_after_min: Mapped[int] = mapped_column(default=0)
+    # Derived by `schedule.update_schedule`.
+    end_at: Mapped[datetime]
+    buffer_min: Mapped[int] = mapped_column(default=0)
+    busy_start_at: Mapped[datetime]
+    busy_end_at: Mapped[datetime]
+    # The iCalendar SEQUENCE: raised by every change of time or status.
+    sequence: Mapped[int] = mapped_column(default=0)
+
+    business: Mapped[Business] = relationship()
+    client: Mapped[Client] = relationship(foreign_keys=[client_id])
+    items: Mapped[list[BookingItem]] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True, order_by=(BookingItem.sort, BookingItem.created_at)
+    )
+    party_members: Mapped[list[PartyMember]] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True, order_by=(PartyMember.sort, PartyMember.created_at)
+    )

@@ -1,0 +1,79 @@
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload, selectinload
+
+from brushbook.availability.slots import Interval
+from brushbook.bookings.conflicts import build_overlap_filter, check_no_conflicts
+from brushbook.bookings.items import merge_members_and_items
+from brushbook.bookings.models import Booking
+from brushbook.bookings.schedule import calculate_duration_min, update_schedule
+from brushbook.businesses.models import Business
+from brushbook.clients.models import Client
+from brushbook.database.pagination import Page, paginate
+from brushbook.database.records import add_record, check_id_is_unused, get_record_or_404
+from brushbook.database.session import db
+from brushbook.sync.edits import Edit, Values, apply_changes
+
+NON_COLUMN_NAMES = ("items", "party_members", "end_at", "allow_conflict")
+
+
+def list_bookings(business: Business, query: Values) -> Page[Booking]:
+    statement = (
+        select(Booking)
+        .where(Booking.business_id == business.id)
+        .options(joinedload(Booking.client), selectinload(Booking.items), selectinload(Booking.party_members))
+    )
+    if "status" in query:
+        statement = statement.where(Booking.status.in_(query["status"]))
+    if "client_id" in query:
+        statement = statement.where(Booking.client_id == get_record_or_404(Client, business, query["client_id"]).id)
+    if "start_at" in query and "end_at" in query:
+        statement = statement.where(build_overlap_filter(Interval(query["start_at"], query["end_at"])))
+    elif "start_at" in query:
+        statement = statement.where(Booking.start_at >= query["start_at"])
+    elif "end_at" in query:
+        statement = statement.where(Booking.start_at < query["end_at"])
+    return paginate(statement, (Booking.start_at, Booking.id), query, descending=query["order"] == "desc")
+
+
+def create_booking(business: Business, values: Values, edit: Edit) -> Booking:
+    booking = Booking(**_get_column_values(values, values["start_at"]))
+    check_id_is_unused(Booking, business, booking.id)
+    _apply_relations(business, booking, values, edit)
+    add_record(business, booking)
+    if not values.get("allow_conflict"):
+        check_no_conflicts(booking)
+    return booking
+
+
+def update_booking(booking: Booking, changes: Values, edit: Edit) -> Booking:
+    previous_times = (booking.start_at, booking.end_at)
+    previous_claim = (booking.busy_start_at, booking.busy_end_at, booking.hold_rank)
+    with db.session.no_autoflush:
+        if "client_id" in changes:
+            get_record_or_404(Client, booking.business, changes["client_id"])
+        apply_changes(booking, _get_column_values(changes, changes.get("start_at", booking.start_at)), edit)
+        _apply_relations(booking.business, booking, changes, edit)
+
+    # An overlap that was saved earlier does not block an edit that leaves the busy interval unchanged.
+    is_claim_changed = previous_claim != (booking.busy_start_at, booking.busy_end_at, booking.hold_rank)
+    if is_claim_changed and not changes.get("allow_conflict"):
+        check_no_conflicts(booking)
+    if previous_times != (booking.start_at, booking.end_at):
+        booking.sequence += 1
+    db.session.flush()
+    return booking
+
+
+def _get_column_values(values: Values, start_at: datetime) -> Values:
+    column_values = {name: value for name, value in values.items() if name not in NON_COLUMN_NAMES}
+    if "end_at" in values:
+        column_values["custom_duration_min"] = values["end_at"] and calculate_duration_min(start_at, values["end_at"])
+    return column_values
+
+
+def _apply_relations(business: Business, booking: Booking, values: Values, edit: Edit) -> None:
+    booking.client = get_record_or_404(Client, business, booking.client_id)
+    merge_members_and_items(business, booking, values.get("party_members", []), values.get("items", []), edit)
+    update_schedule(booking)

@@ -1,0 +1,38 @@
+from brushbook.bookings.conflicts import check_no_conflicts
+from brushbook.bookings.models import Booking
+from brushbook.bookings.statuses import BLOCKING_STATUSES, BookingStatus, is_transition_allowed
+from brushbook.errors import ConflictError
+from brushbook.sync.edits import Edit
+
+
+def change_status(booking: Booking, status: BookingStatus, edit: Edit) -> Booking:
+    """Check-in and check-out are stamped with `edit.made_at`: the time of the tap, not of the sync."""
+    if not is_transition_allowed(booking.status, status):
+        raise _build_transition_error(booking, f"status={booking.status} cannot become {status}")
+    booking.previous_status, booking.status = booking.status, status
+    booking.sequence += 1
+    if status is BookingStatus.CHECKED_IN:
+        booking.checked_in_at = edit.made_at
+    if status is BookingStatus.COMPLETED:
+        booking.checked_out_at = edit.made_at
+    return booking
+
+
+def undo_status_change(booking: Booking, expected_status: BookingStatus, *, allow_conflict: bool) -> Booking:
+    if booking.status is not expected_status:
+        raise _build_transition_error(booking, f"status={booking.status} is not expected_status={expected_status}")
+    if booking.previous_status is None:
+        raise _build_transition_error(booking, f"status={booking.status} has no transition to undo")
+    booking.status, booking.previous_status = booking.previous_status, None
+    booking.sequence += 1
+    if expected_status is BookingStatus.CHECKED_IN:
+        booking.checked_in_at = None
+    if expected_status is BookingStatus.COMPLETED:
+        booking.checked_out_at = None
+    if expected_status not in BLOCKING_STATUSES and not allow_conflict:
+        check_no_conflicts(booking)
+    return booking
+
+
+def _build_transition_error(booking: Booking, message: str) -> ConflictError:
+    return ConflictError("invalid_transition", message, {"status": booking.status})

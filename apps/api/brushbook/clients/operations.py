@@ -1,0 +1,31 @@
+from sqlalchemy import select
+
+from brushbook.businesses.models import Business
+from brushbook.clients.models import Client
+from brushbook.clients.normalization import normalize_phone
+from brushbook.database.pagination import Page, paginate
+from brushbook.database.records import add_record
+from brushbook.plans.limits import check_client_limit
+from brushbook.sync.edits import Edit, Values, apply_changes
+
+
+def list_clients(business: Business, query: Values) -> Page[Client]:
+    archive_filter = Client.archived_at.is_not(None) if query["archived"] else Client.archived_at.is_(None)
+    statement = select(Client).where(Client.business_id == business.id, archive_filter)
+    return paginate(statement, (Client.normalized_name, Client.id), query)
+
+
+def create_client(business: Business, values: Values) -> Client:
+    check_client_limit(business)
+    return add_record(business, Client(**_normalize_contact(business, values)))
+
+
+def update_client(business: Business, client: Client, changes: Values, edit: Edit) -> Client:
+    apply_changes(client, _normalize_contact(business, changes), edit)
+    return client
+
+
+def _normalize_contact(business: Business, values: Values) -> Values:
+    if "phone" not in values:
+        return values
+    return {**values, "phone": normalize_phone(values["phone"], business.country)}

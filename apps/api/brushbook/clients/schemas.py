@@ -1,0 +1,47 @@
+from marshmallow import Schema, fields, validate
+
+from brushbook.web.fields import Email, Instant, Line, Name, Text
+from brushbook.web.schemas import CreateSchema, PageQuerySchema, PageSchema, RecordSchema, ResponseSchema
+
+MAX_PRODUCT_COUNT = 500
+
+
+class ClientUpdateSchema(Schema):
+    name = Name()
+    email = Email(allow_none=True)
+    phone = Line(allow_none=True)
+    address = Text(1000)
+    preferences = Text()
+    skin_type = Line()
+    undertone = Line()
+    allergies = Text()
+    skin_notes = Text()
+    products_used = fields.List(Name(), validate=validate.Length(max=MAX_PRODUCT_COUNT))
+    private_notes = Text()
+
+
+class ClientCreateSchema(CreateSchema, ClientUpdateSchema):
+    required_names = ("name",)
+
+
+class ClientSchema(RecordSchema, ClientUpdateSchema):
+    archived_at = Instant(allow_none=True)
+    possible_duplicate_of_id = fields.UUID(allow_none=True)
+
+
+class ClientSummarySchema(ResponseSchema):
+    """The client as embedded in another record. For the artist only."""
+
+    id = fields.UUID()
+    name = fields.String()
+    email = fields.String(allow_none=True)
+    phone = fields.String(allow_none=True)
+    allergies = fields.String()
+
+
+class ClientQuerySchema(PageQuerySchema):
+    archived = fields.Boolean(load_default=False)
+
+
+class ClientPageSchema(PageSchema):
+    items = fields.List(fields.Nested(ClientSchema))

@@ -1,0 +1,14 @@
+"""Periodic jobs. Each reads its due rows from the database, so a repeated or missed run is harmless."""
+
+from collections.abc import Callable
+from datetime import timedelta
+
+from brushbook.accounts.cleanup import delete_expired_credentials
+from brushbook.notifications.outbox import send_due_mail
+from brushbook.sync.idempotency import delete_expired_responses
+
+JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
+    delete_expired_credentials: timedelta(hours=1),
+    delete_expired_responses: timedelta(hours=1),
+    send_due_mail: timedelta(seconds=1),
+}

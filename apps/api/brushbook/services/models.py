@@ -1,0 +1,35 @@
+from enum import StrEnum
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from brushbook.database.base import BusinessRecord, Cents
+
+
+class PriceType(StrEnum):
+    FIXED = "fixed"
+    QUOTE = "quote"
+
+
+class DepositType(StrEnum):
+    NONE = "none"
+    PERCENT = "percent"
+    FIXED = "fixed"
+    FULL = "full"
+
+
+class Service(BusinessRecord):
+    __tablename__ = "services"
+    __table_args__ = (Index(None, "business_id", "sort"),)
+
+    name: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    duration_min: Mapped[int]
+    buffer_min: Mapped[int] = mapped_column(default=0)
+    price_type: Mapped[PriceType] = mapped_column(default=PriceType.FIXED)
+    price_cents: Mapped[Cents | None]
+    deposit_type: Mapped[DepositType] = mapped_column(default=DepositType.NONE)
+    # A percentage for `percent`, minor units for `fixed`, otherwise unused.
+    deposit_value: Mapped[Cents] = mapped_column(default=0)
+    visible: Mapped[bool] = mapped_column(default=True)
+    sort: Mapped[int] = mapped_column(default=0)

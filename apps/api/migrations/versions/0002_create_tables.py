@@ -1,0 +1,425 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("verified", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("unverified_password_hash", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "businesses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("artist_name", sa.Text(), nullable=False),
+        sa.Column("tagline", sa.Text(), nullable=False),
+        sa.Column("work_types", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("contact_email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("brand_color", sa.Text(), nullable=False),
+        sa.Column("published", sa.Boolean(), nullable=False),
+        sa.Column("plan", sa.Enum("free", "pro", name="plan", native_enum=False, length=40), nullable=False),
+        sa.Column("country", sa.String(length=2), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("tax_rate_bp", sa.Numeric(precision=6, scale=1), nullable=False),
+        sa.Column("cancellation_policy", sa.Text(), nullable=False),
+        sa.Column("deposit_policy", sa.Text(), nullable=False),
+        sa.Column("travel_policy", sa.Text(), nullable=False),
+        sa.Column("policies", sa.Text(), nullable=False),
+        sa.Column("min_notice_h", sa.Integer(), nullable=False),
+        sa.Column("max_ahead_days", sa.Integer(), nullable=False),
+        sa.Column("slot_interval_min", sa.Integer(), nullable=False),
+        sa.Column("change_cutoff_h", sa.Integer(), nullable=False),
+        sa.Column("auto_confirm", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_businesses_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
+        sa.UniqueConstraint("owner_id", name=op.f("uq_businesses_owner_id")),
+        sa.UniqueConstraint("slug", name=op.f("uq_businesses_slug")),
+    )
+    op.create_table(
+        "login_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("sign_up", "sign_in", "reset_password", name="codepurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_login_codes_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_login_codes")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_login_codes_code_hash")),
+    )
+    op.create_index(op.f("ix_login_codes_user_id"), "login_codes", ["user_id"], unique=False)
+    op.create_table(
+        "availability_windows",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("start_min", sa.Integer(), nullable=False),
+        sa.Column("end_min", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_availability_windows_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_availability_windows")),
+    )
+    op.create_index(op.f("ix_availability_windows_business_id"), "availability_windows", ["business_id"], unique=False)
+    op.create_table(
+        "blocked_dates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("start_min", sa.Integer(), nullable=True),
+        sa.Column("end_min", sa.Integer(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_blocked_dates_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blocked_dates")),
+    )
+    op.create_index(op.f("ix_blocked_dates_business_id_date"), "blocked_dates", ["business_id", "date"], unique=False)
+    op.create_table(
+        "clients",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("normalized_name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("preferences", sa.Text(), nullable=False),
+        sa.Column("skin_type", sa.Text(), nullable=False),
+        sa.Column("undertone", sa.Text(), nullable=False),
+        sa.Column("allergies", sa.Text(), nullable=False),
+        sa.Column("skin_notes", sa.Text(), nullable=False),
+        sa.Column("products_used", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("private_notes", sa.Text(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("possible_duplicate_of_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_clients_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["possible_duplicate_of_id"],
+            ["clients.id"],
+            name=op.f("fk_clients_possible_duplicate_of_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clients")),
+    )
+    op.create_index(op.f("ix_clients_business_id_email"), "clients", ["business_id", "email"], unique=False)
+    op.create_index(
+        op.f("ix_clients_business_id_normalized_name_id"),
+        "clients",
+        ["business_id", "normalized_name", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_clients_possible_duplicate_of_id"), "clients", ["possible_duplicate_of_id"], unique=False)
+    op.create_table(
+        "extra_hours",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("start_min", sa.Integer(), nullable=False),
+        sa.Column("end_min", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_extra_hours_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_extra_hours")),
+    )
+    op.create_index(op.f("ix_extra_hours_business_id_date"), "extra_hours", ["business_id", "date"], unique=False)
+    op.create_table(
+        "idempotency_records",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("response_body", sa.JSON(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_idempotency_records_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("business_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(op.f("ix_idempotency_records_created_at"), "idempotency_records", ["created_at"], unique=False)
+    op.create_table(
+        "outbound_mail",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("sender_name", sa.Text(), nullable=False),
+        sa.Column("reply_to", sa.Text(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("html", sa.Text(), nullable=False),
+        sa.Column("send_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_outbound_mail_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbound_mail")),
+    )
+    op.create_index(op.f("ix_outbound_mail_business_id"), "outbound_mail", ["business_id"], unique=False)
+    op.create_index(op.f("ix_outbound_mail_send_at"), "outbound_mail", ["send_at"], unique=False)
+    op.create_table(
+        "services",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("buffer_min", sa.Integer(), nullable=False),
+        sa.Column(
+            "price_type", sa.Enum("fixed", "quote", name="pricetype", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("price_cents", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "deposit_type",
+            sa.Enum("none", "percent", "fixed", "full", name="deposittype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("deposit_value", sa.BigInteger(), nullable=False),
+        sa.Column("visible", sa.Boolean(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_services_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
+    )
+    op.create_index(op.f("ix_services_business_id_sort"), "services", ["business_id", "sort"], unique=False)
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("single", "party", "production", name="bookingkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("source", sa.Enum("app", "page", name="bookingsource", native_enum=False, length=40), nullable=False),
+        sa.Column(
+            "location_type",
+            sa.Enum("studio", "mobile", "on_set", name="locationtype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "confirmed",
+                "checked_in",
+                "completed",
+                "cancelled",
+                "no_show",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "previous_status",
+            sa.Enum(
+                "requested",
+                "confirmed",
+                "checked_in",
+                "completed",
+                "cancelled",
+                "no_show",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("hold_rank", sa.Integer(), nullable=True),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("custom_duration_min", sa.Integer(), nullable=True),
+        sa.Column("travel_before_min", sa.Integer(), nullable=False),
+        sa.Column("travel_after_min", sa.Integer(), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("buffer_min", sa.Integer(), nullable=False),
+        sa.Column("busy_start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("busy_end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_bookings_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_bookings_client_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_index(
+        op.f("ix_bookings_business_id_start_at_id"), "bookings", ["business_id", "start_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bookings_business_id_status_start_at"), "bookings", ["business_id", "status", "start_at"], unique=False
+    )
+    op.create_index(
+        "ix_bookings_busy_range",
+        "bookings",
+        ["business_id", sa.literal_column("tstzrange(busy_start_at, busy_end_at)")],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_index(op.f("ix_bookings_client_id_start_at"), "bookings", ["client_id", "start_at"], unique=False)
+    op.create_table(
+        "mail_attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("mail_id", sa.Uuid(), nullable=False),
+        sa.Column("filename", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["mail_id"], ["outbound_mail.id"], name=op.f("fk_mail_attachments_mail_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mail_attachments")),
+    )
+    op.create_index(op.f("ix_mail_attachments_mail_id"), "mail_attachments", ["mail_id"], unique=False)
+    op.create_table(
+        "party_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_party_members_booking_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_party_members")),
+    )
+    op.create_index(op.f("ix_party_members_booking_id"), "party_members", ["booking_id"], unique=False)
+    op.create_table(
+        "booking_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("service_id", sa.Uuid(), nullable=True),
+        sa.Column("party_member_id", sa.Uuid(), nullable=True),
+        sa.Column("party_member_name", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("buffer_min", sa.Integer(), nullable=False),
+        sa.Column("price_cents", sa.BigInteger(), nullable=True),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_booking_items_booking_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["party_member_id"],
+            ["party_members.id"],
+            name=op.f("fk_booking_items_party_member_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["service_id"], ["services.id"], name=op.f("fk_booking_items_service_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_booking_items")),
+    )
+    op.create_index(op.f("ix_booking_items_booking_id"), "booking_items", ["booking_id"], unique=False)
+    op.create_index(op.f("ix_booking_items_party_member_id"), "booking_items", ["party_member_id"], unique=False)
+    op.create_index(op.f("ix_booking_items_service_id"), "booking_items", ["service_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_booking_items_service_id"), table_name="booking_items")
+    op.drop_index(op.f("ix_booking_items_party_member_id"), table_name="booking_items")
+    op.drop_index(op.f("ix_booking_items_booking_id"), table_name="booking_items")
+    op.drop_table("booking_items")
+    op.drop_index(op.f("ix_party_members_booking_id"), table_name="party_members")
+    op.drop_table("party_members")
+    op.drop_index(op.f("ix_mail_attachments_mail_id"), table_name="mail_attachments")
+    op.drop_table("mail_attachments")
+    op.drop_index(op.f("ix_bookings_client_id_start_at"), table_name="bookings")
+    op.drop_index("ix_bookings_busy_range", table_name="bookings", postgresql_using="gist")
+    op.drop_index(op.f("ix_bookings_business_id_status_start_at"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_business_id_start_at_id"), table_name="bookings")
+    op.drop_table("bookings")
+    op.drop_index(op.f("ix_services_business_id_sort"), table_name="services")
+    op.drop_table("services")
+    op.drop_index(op.f("ix_outbound_mail_send_at"), table_name="outbound_mail")
+    op.drop_index(op.f("ix_outbound_mail_business_id"), table_name="outbound_mail")
+    op.drop_table("outbound_mail")
+    op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
+    op.drop_table("idempotency_records")
+    op.drop_index(op.f("ix_extra_hours_business_id_date"), table_name="extra_hours")
+    op.drop_table("extra_hours")
+    op.drop_index(op.f("ix_clients_possible_duplicate_of_id"), table_name="clients")
+    op.drop_index(op.f("ix_clients_business_id_normalized_name_id"), table_name="clients")
+    op.drop_index(op.f("ix_clients_business_id_email"), table_name="clients")
+    op.drop_table("clients")
+    op.drop_index(op.f("ix_blocked_dates_business_id_date"), table_name="blocked_dates")
+    op.drop_table("blocked_dates")
+    op.drop_index(op.f("ix_availability_windows_business_id"), table_name="availability_windows")
+    op.drop_table("availability_windows")
+    op.drop_index(op.f("ix_login_codes_user_id"), table_name="login_codes")
+    op.drop_table("login_codes")
+    op.drop_table("businesses")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
