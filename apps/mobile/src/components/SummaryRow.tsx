@@ -1,0 +1,56 @@
+import { View } from 'react-native'
+
+import { Text } from './Text'
+
+const VARIANTS = {
+  regular: {
+    className: 'py-1',
+    label: { variant: 'label' },
+    value: { variant: 'label', weight: 'medium' },
+  },
+  muted: {
+    className: 'py-0.5',
+    label: { variant: 'label', color: 'textSecondary' },
+    value: { variant: 'label', weight: 'medium' },
+  },
+  strong: {
+    className: 'py-0.5',
+    label: { variant: 'bodyStrong' },
+    value: { variant: 'bodyStrong' },
+  },
+  total: {
+    className: 'pt-1',
+    label: { variant: 'small', color: 'textSecondary' },
+    value: { variant: 'title3' },
+  },
+  // Extends over the padding of its Card, of which it must be the last child.
+  balance: {
+    className: '-mx-4 -mb-4 mt-3 bg-accentSoft p-4',
+    label: { variant: 'bodyStrong' },
+    value: { variant: 'title1', color: 'primary' },
+  },
+} as const
+
+type Props = { label: string; value: string; detail?: string; variant?: keyof typeof VARIANTS }
+
+export function SummaryRow({ label, value, detail, variant = 'regular' }: Props) {
+  const styles = VARIANTS[variant]
+
+  return (
+    <View accessible className={`flex-row items-center gap-3 ${styles.className}`}>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <Text {...styles.label} className="shrink">
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="small" color="textSecondary" className="shrink">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      <Text {...styles.value} className="max-w-[65%] text-right">
+        {value}
+      </Text>
+    </View>
+  )
+}
