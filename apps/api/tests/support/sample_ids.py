@@ -1,0 +1,18 @@
+"""What test_isolation.py needs to call every route with valid input."""
+
+# Path parameter or request field: creates a record for the artist and returns it.
+RECORD_FACTORIES = {
+    "blocked_date_id": lambda artist: artist.create("/blocked-dates", {"date": "2027-06-12"}),
+    "booking_id": lambda artist: artist.create_booking(allow_conflict=True),
+    "client_id": lambda artist: artist.create_client(),
+    "extra_hours_id": lambda artist: artist.create(
+        "/extra-hours", {"date": "2027-06-13", "start_min": 0, "end_min": 60}
+    ),
+    "service_id": lambda artist: artist.create_service(),
+    "window_id": lambda artist: artist.create_window(),
+}
+
+# operationId: fields to add where the required fields alone do not make a valid body.
+EXTRA_BODY_FIELDS = {
+    "createBooking": {"items": [{"name": "Lashes", "duration_min": 15}], "allow_conflict": True},
+}
