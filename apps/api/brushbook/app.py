@@ -3,6 +3,7 @@ from pathlib import Path
 from flask import Flask
 from flask_compress import Compress
 from flask_jwt_extended import JWTManager
+from flask_mail import Mail
 from flask_migrate import Migrate
 from jinja2 import StrictUndefined
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -34,6 +35,7 @@ def create_app(config: Config, adapters: Adapters) -> Flask:
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
+    Mail(app)
     Compress(app)
     limiter.init_app(app)
     init_change_publisher(app, config)

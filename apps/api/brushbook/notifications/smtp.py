@@ -1,7 +1,9 @@
 import smtplib
 import ssl
+from email.utils import formataddr
 
-from flask_mail import Attachment, Connection, Mail, Message
+from flask import current_app
+from flask_mail import Attachment, Connection, Message
 
 from brushbook.config import SmtpConfig
 from brushbook.notifications.mailer import MailRejectedError
@@ -15,7 +17,7 @@ class _VerifiedConnection(Connection):
     """Flask-Mail's own connection has no timeout and does not verify the server's certificate."""
 
     def __init__(self, config: SmtpConfig) -> None:
-        super().__init__(Mail().init_mail({}))  # type: ignore[arg-type]
+        super().__init__(current_app.extensions["mail"])
         self._config = config
 
     def configure_host(self) -> smtplib.SMTP:
@@ -38,7 +40,7 @@ class SmtpMailer:
     def send_mail(self, mail: OutboundMail) -> None:
         message = Message(
             subject=mail.subject,
-            sender=(mail.sender_name, self._config.sender),
+            sender=formataddr((mail.sender_name, self._config.sender)),
             recipients=[mail.recipient],
             reply_to=mail.reply_to,
             body=mail.text,

@@ -2,14 +2,26 @@ from collections.abc import Callable
 from typing import Any, TypeVar, cast
 
 import flask_smorest
+from flask import Request
+from marshmallow import Schema, missing
+from webargs.flaskparser import FlaskParser
 
 from brushbook.web.schemas import ErrorSchema
 
 ViewT = TypeVar("ViewT", bound=Callable[..., Any])
 
 
+class StrictJsonParser(FlaskParser):
+    """webargs ignores a body of another content type; Flask answers 415 to that and 400 to any malformed JSON."""
+
+    def load_json(self, req: Request, schema: Schema) -> Any:
+        return req.get_json() if req.get_data() else missing
+
+
 class ApiBlueprint(flask_smorest.Blueprint):
     """JSON routes that appear in openapi.json. A view's name, in camelCase, is its operationId."""
+
+    ARGUMENTS_PARSER = StrictJsonParser()
 
     def __init__(self, name: str, import_name: str, **options: Any) -> None:
         super().__init__(name, import_name, **options)
