@@ -1,4 +1,5 @@
 import type { Adapters } from '@/adapters'
+import { createDeviceNetwork } from '@/adapters/device/network'
 
 import { IframeWebView } from './IframeWebView'
 import { InputPicker } from './InputPicker'
@@ -8,6 +9,7 @@ import { createLocalStorage } from './storage'
 export function createBrowserAdapters(apiUrl: string): Adapters {
   return {
     apiUrl,
+    network: createDeviceNetwork(apiUrl),
     keyValueStorage: createLocalStorage('storage:'),
     secureStorage: createLocalStorage('secure:'),
     sharing,

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react'
 
+import type { Network } from './network'
+
 export type KeyValueStorage = {
   getItem: (key: string) => Promise<string | null>
   setItem: (key: string, value: string) => Promise<void>
@@ -48,6 +50,7 @@ export type WebViewProps = {
 
 export type Adapters = {
   apiUrl: string
+  network: Network
   keyValueStorage: KeyValueStorage
   secureStorage: SecureStorage
   sharing: Sharing

@@ -2,12 +2,14 @@ import type { Adapters } from '../types'
 import { clipboard } from './clipboard'
 import { dateTimePicker } from './dateTimePicker'
 import { DeviceWebView } from './DeviceWebView'
+import { createDeviceNetwork } from './network'
 import { sharing } from './sharing'
 import { keyValueStorage, secureStorage } from './storage'
 
 export function createDeviceAdapters(apiUrl: string): Adapters {
   return {
     apiUrl,
+    network: createDeviceNetwork(apiUrl),
     keyValueStorage,
     secureStorage,
     sharing,

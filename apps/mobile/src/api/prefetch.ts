@@ -1,0 +1,33 @@
+import { addDaysToDate } from '@/formatting/time'
+import { useFormatters } from '@/formatting/useFormatters'
+
+import { useAvailabilityWindowsQuery } from './availabilityWindows'
+import { useBlockedDatesQuery } from './blockedDates'
+import { useBookingsByStatusQuery, useBookingsInRangeQuery } from './bookings'
+import { useClientsQuery } from './clients'
+import { useExtraHoursQuery } from './extraHours'
+import { useServicesQuery } from './services'
+
+const PAST_DAY_COUNT = 7
+const UPCOMING_DAY_COUNT = 60
+
+/** The bookings that are kept on the device: the past week's and the next 60 days'. */
+export function usePrefetchedBookingsQuery() {
+  const today = useFormatters().getToday()
+  return useBookingsInRangeQuery(
+    addDaysToDate(today, -PAST_DAY_COUNT),
+    addDaysToDate(today, UPCOMING_DAY_COUNT),
+  )
+}
+
+/** Keeps these queries current while signed in, so that their records open offline. */
+export function Prefetcher(): null {
+  usePrefetchedBookingsQuery()
+  useBookingsByStatusQuery('requested')
+  useClientsQuery()
+  useServicesQuery()
+  useAvailabilityWindowsQuery()
+  useBlockedDatesQuery()
+  useExtraHoursQuery()
+  return null
+}
