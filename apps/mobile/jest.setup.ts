@@ -12,3 +12,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 )
+// The real icon loads its font asynchronously and adds its glyph to accessible names.
+jest.mock('@expo/vector-icons/Ionicons', () => Object.assign(() => null, { font: {} }))

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { useScrollToError } from './errorScrolling'
 import { Text } from './Text'
 
 export type FieldProps = { label: string; hint?: string; error?: string; className?: string }
@@ -9,8 +10,10 @@ type Props = Partial<FieldProps> & { children: ReactNode }
 
 /** Places a label above a control, and its error or hint below. */
 export function Field({ label, hint, error, className = '', children }: Props) {
+  const fieldRef = useScrollToError(error)
+
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View ref={fieldRef} collapsable={false} className={`gap-1.5 ${className}`}>
       {label ? (
         <Text variant="small" weight="semibold">
           {label}

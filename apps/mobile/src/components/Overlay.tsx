@@ -3,6 +3,8 @@ import { Modal, Platform } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { FullWindowOverlay } from 'react-native-screens'
 
+import { ScrollToFieldContext } from './errorScrolling'
+
 type Props = { label?: string; onRequestClose: () => void; children: ReactNode }
 
 /**
@@ -10,7 +12,11 @@ type Props = { label?: string; onRequestClose: () => void; children: ReactNode }
  * window overlay, which stacks. Android needs the Modal for its back button.
  */
 export function Overlay({ label, onRequestClose, children }: Props) {
-  const content = <GestureHandlerRootView style={{ flex: 1 }}>{children}</GestureHandlerRootView>
+  const content = (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <ScrollToFieldContext value={null}>{children}</ScrollToFieldContext>
+    </GestureHandlerRootView>
+  )
 
   if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>
   return (

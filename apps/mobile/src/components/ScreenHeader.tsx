@@ -63,6 +63,7 @@ export function ScreenHeader({
             <Text
               role="heading"
               variant="title1"
+              className="pb-0.5"
               color="onPrimary"
               numberOfLines={2}
               maxFontSizeMultiplier={1.3}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { radii, sizes } from '@/theme'
 
+import { ScrollToFieldContext, useScrollToField } from './errorScrolling'
 import { ScreenBannerContext } from './screenContexts'
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader'
 import { StickyFooter } from './StickyFooter'
@@ -28,6 +29,7 @@ export function ScreenLayout({ body = 'scroll', footer, onRefresh, children, ...
   // The body scrolls under the header's rounded corners.
   const underlap = header.overlap ? 0 : radii.xxl
   const refreshControl = useRefreshControl(onRefresh, underlap)
+  const { scrollViewRef, originRef, scrollToField } = useScrollToField()
   const bodyStyle = {
     gap: sizes.cardGap,
     paddingHorizontal: sizes.gutter,
@@ -56,6 +58,7 @@ export function ScreenLayout({ body = 'scroll', footer, onRefresh, children, ...
           </View>
         ) : (
           <KeyboardAwareScrollView
+            ref={scrollViewRef}
             bottomOffset={2 * BODY_PADDING + (footer ? FOOTER_HEIGHT : 0)}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
@@ -66,7 +69,8 @@ export function ScreenLayout({ body = 'scroll', footer, onRefresh, children, ...
               paddingBottom: BODY_PADDING + (footer ? 0 : insets.bottom),
             }}
           >
-            {content}
+            <View ref={originRef} collapsable={false} className="absolute top-0" />
+            <ScrollToFieldContext value={scrollToField}>{content}</ScrollToFieldContext>
           </KeyboardAwareScrollView>
         )}
       </View>

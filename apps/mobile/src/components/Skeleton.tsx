@@ -1,31 +1,32 @@
+import { useEffect } from 'react'
 import { View, type DimensionValue } from 'react-native'
-import Animated, { useReducedMotion } from 'react-native-reanimated'
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated'
 
 import { colors, radii } from '@/theme'
 
 import { Card } from './Card'
 import { ListCard } from './ListCard'
 
-const PULSE_ANIMATION = {
-  animationName: { to: { opacity: 0.45 } },
-  animationDuration: 800,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-} as const
-
 const loadingProps = { accessible: true, role: 'progressbar', 'aria-label': 'Loading' } as const
 
 type Props = { width?: DimensionValue; height?: number; radius?: number }
 
 export function Skeleton({ width = '100%', height = 14, radius = radii.sm }: Props) {
-  const isMotionReduced = useReducedMotion()
+  const opacity = useSharedValue(1)
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }))
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true))
+  }, [opacity])
 
   return (
     <Animated.View
-      style={[
-        { width, height, borderRadius: radius, backgroundColor: colors.border },
-        !isMotionReduced && PULSE_ANIMATION,
-      ]}
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, pulseStyle]}
     />
   )
 }
