@@ -13,6 +13,7 @@ from brushbook.blueprints import API_BLUEPRINTS
 from brushbook.config import Config
 from brushbook.database.session import db
 from brushbook.live.changes import REDIS_TIMEOUT_S, init_change_publisher
+from brushbook.pages.registration import register_pages
 from brushbook.web.error_handlers import register_error_handlers
 from brushbook.web.headers import set_security_headers
 from brushbook.web.openapi import register_api
@@ -43,6 +44,7 @@ def create_app(config: Config, adapters: Adapters) -> Flask:
     app.after_request(end_transaction)
 
     register_api(app, API_BLUEPRINTS)
+    register_pages(app)
     register_error_handlers(app)
     return app
 

@@ -1,0 +1,22 @@
+from flask import Flask, Response, request
+from werkzeug.exceptions import NotFound
+
+from brushbook.formatting import JINJA_FILTERS
+from brushbook.pages import assets
+from brushbook.pages.blueprint import set_page_headers
+from brushbook.pages.error_pages import render_error_page
+
+PAGE_BLUEPRINTS = (assets.blueprint,)
+
+
+def register_pages(app: Flask) -> None:
+    app.jinja_env.filters.update(JINJA_FILTERS)
+    app.before_request(_render_unknown_path_for_browser)
+    for blueprint in PAGE_BLUEPRINTS:
+        app.register_blueprint(blueprint)
+
+
+def _render_unknown_path_for_browser() -> Response | None:
+    if isinstance(request.routing_exception, NotFound) and request.accept_mimetypes.best == "text/html":
+        return set_page_headers(render_error_page(404))
+    return None
