@@ -1,6 +1,6 @@
+import re
 import smtplib
 import ssl
-from email.utils import formataddr
 
 from flask import current_app
 from flask_mail import Attachment, Connection, Message
@@ -11,6 +11,8 @@ from brushbook.notifications.models import OutboundMail
 
 SMTP_TIMEOUT_S = 15
 MIN_PERMANENT_REPLY_CODE = 500
+# Flask-Mail loses the quoting of a display name, so these characters would start another address.
+ADDRESS_DELIMITERS = re.compile(r'[\s"<>,;:@()\[\]\\]+')
 
 
 class _VerifiedConnection(Connection):
@@ -40,7 +42,7 @@ class SmtpMailer:
     def send_mail(self, mail: OutboundMail) -> None:
         message = Message(
             subject=mail.subject,
-            sender=formataddr((mail.sender_name, self._config.sender)),
+            sender=(ADDRESS_DELIMITERS.sub(" ", mail.sender_name).strip(), self._config.sender),
             recipients=[mail.recipient],
             reply_to=mail.reply_to,
             body=mail.text,
