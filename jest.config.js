@@ -36,7 +36,10 @@ function createProject(platform) {
       '^@test/(.*)$': '<rootDir>/apps/mobile/test/$1',
       ...preset.moduleNameMapper,
     },
-    setupFilesAfterEnv: ['<rootDir>/apps/mobile/jest.setup.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/apps/mobile/jest.setup.ts',
+      '<rootDir>/apps/mobile/test/setup.ts',
+    ],
   }
 }
 

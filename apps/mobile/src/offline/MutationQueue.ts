@@ -128,6 +128,11 @@ export class MutationQueue {
     })
   }
 
+  /** Stores a clock reading, so that a wall clock that was set back costs no time at a restart. */
+  recordClock(): void {
+    if (this.mutations.length > 0) this.update({})
+  }
+
   /** Resolves once every change so far has been written to storage, or has failed to be. */
   waitUntilStored(): Promise<void> {
     return this.lastWrite
@@ -136,7 +141,8 @@ export class MutationQueue {
   private createMutation(input: MutationInput): QueuedMutation {
     // The JSON round trip drops undefined fields, so a mutation reads the same after a restart.
     const storedInput = JSON.parse(JSON.stringify(input)) as MutationInput
-    return { ...storedInput, id: createId(), editedAtMs: this.clock.readElapsedMs() }
+    const editedAtMs = this.clock.readElapsedMs()
+    return { ...storedInput, id: createId(), editedAtMs, refusal: undefined }
   }
 
   private replace(mutationId: string, getNext: (mutation: QueuedMutation) => QueuedMutation) {

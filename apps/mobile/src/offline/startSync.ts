@@ -67,7 +67,10 @@ export function startSync(
 
   const stopFunctions = [
     onlineManager.subscribe((isOnline) => (isOnline ? resumeSync() : queue.stop())),
-    focusManager.subscribe((isFocused) => isFocused && resumeSync()),
+    focusManager.subscribe((isFocused) => {
+      queue.recordClock()
+      if (isFocused) resumeSync()
+    }),
     openLiveUpdates(accountData, network, credentials, resumeSync),
     () => queue.stop(),
   ]

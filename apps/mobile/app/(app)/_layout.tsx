@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router'
+
+import { Prefetcher } from '@/api/prefetch'
+import { SyncBannerProvider } from '@/features/sync/SyncBanner'
+
+// A deep link opens above the tabs, so that going back has a screen to return to.
+export const unstable_settings = { anchor: '(tabs)' }
+
+export default function AppLayout() {
+  return (
+    <SyncBannerProvider>
+      <Prefetcher />
+      <Stack screenOptions={{ headerShown: false }} />
+    </SyncBannerProvider>
+  )
+}

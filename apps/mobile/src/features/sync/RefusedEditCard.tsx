@@ -1,0 +1,131 @@
+import { router } from 'expo-router'
+import { View } from 'react-native'
+
+import { useAdapters } from '@/adapters'
+import {
+  Alert,
+  Button,
+  Card,
+  DescriptionList,
+  IconTile,
+  Text,
+  useConfirm,
+  useToast,
+} from '@/components'
+import { useFormatters } from '@/formatting/useFormatters'
+import type { MutationQueue } from '@/offline/MutationQueue'
+import {
+  isFieldEdit,
+  listDiscardedWith,
+  type QueuedMutation,
+  type Refusal,
+} from '@/offline/mutations'
+import { useMutationQueue } from '@/offline/useMutationQueue'
+
+import { formatEditCount } from './editCount'
+import { getRecordType } from './recordTypes'
+import { describeRefusal, listTypedValues } from './refusalText'
+import { buildChildRestoration, buildRecordRestoration } from './restoration'
+
+type Resolution = { label: string; onPress: () => void }
+
+/** The ways to get a refused mutation accepted, best first. */
+function listResolutions(queue: MutationQueue, mutation: QueuedMutation, code: string) {
+  const editPath = getRecordType(mutation.resourceType).getEditPath?.(mutation.recordId)
+  const retry: Resolution = { label: 'Try again', onPress: () => queue.retry(mutation.id) }
+  const listEdit = (label: string): Resolution[] =>
+    editPath && isFieldEdit(mutation) ? [{ label, onPress: () => router.push(editPath) }] : []
+
+  if (code === 'booking_conflict') {
+    const saveAnyway = () => queue.retry(mutation.id, { allow_conflict: true })
+    return [...listEdit('Change the time'), { label: 'Save anyway', onPress: saveAnyway }]
+  }
+  if (code === 'plan_limit_reached') {
+    return [{ label: 'See plans', onPress: () => router.push('/plan') }, retry]
+  }
+  if (code === 'record_locked') return [retry]
+
+  const isChildMissing = code === 'child_not_found'
+  const restoration = isChildMissing
+    ? buildChildRestoration(mutation)
+    : code === 'not_found' && buildRecordRestoration(mutation)
+  if (restoration) {
+    const label = isChildMissing ? 'Add it back' : 'Restore as new'
+    return [{ label, onPress: () => queue.replaceRefused(mutation.id, restoration) }]
+  }
+  return [...listEdit('Edit'), retry]
+}
+
+type Props = { mutation: QueuedMutation; refusal: Refusal }
+
+export function RefusedEditCard({ mutation, refusal }: Props) {
+  const queue = useMutationQueue()
+  const format = useFormatters()
+  const confirm = useConfirm()
+  const showToast = useToast()
+  const { clipboard } = useAdapters()
+  const typedValues = listTypedValues(mutation.body ?? {}, format)
+
+  async function copyText() {
+    await clipboard.copyText(typedValues.map(({ label, value }) => `${label}: ${value}`).join('\n'))
+    showToast({ message: 'Copied' })
+  }
+
+  async function discard() {
+    const dependents = listDiscardedWith(queue.mutations, mutation).slice(1)
+    const dependentLabels = dependents.map(({ label }) => label).join(', ')
+    const isConfirmed = await confirm({
+      title: 'Discard this edit?',
+      message:
+        dependents.length > 0
+          ? `This also discards ${formatEditCount(dependents.length)} made after it: ${dependentLabels}.`
+          : `“${mutation.label}” will not be saved. This can’t be undone.`,
+      confirmLabel: 'Discard edit',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    })
+    if (isConfirmed) queue.discard(mutation.id)
+  }
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={getRecordType(mutation.resourceType).icon} />
+        <Text role="heading" variant="bodyStrong" className="flex-1">
+          {mutation.label}
+        </Text>
+      </View>
+      <Alert tone="danger" message={describeRefusal(refusal, format)} />
+      {typedValues.length > 0 && <DescriptionList items={typedValues} />}
+      <View className="flex-row flex-wrap gap-2">
+        {listResolutions(queue, mutation, refusal.code).map((resolution, index) => (
+          <Button
+            key={resolution.label}
+            size="small"
+            variant={index === 0 ? 'primary' : 'outline'}
+            className="grow"
+            {...resolution}
+          />
+        ))}
+      </View>
+      <View className="-my-1 flex-row flex-wrap justify-center gap-2">
+        {typedValues.length > 0 && (
+          <Button
+            size="small"
+            variant="ghost"
+            icon="copy-outline"
+            label="Copy text"
+            onPress={() => void copyText()}
+          />
+        )}
+        <Button
+          size="small"
+          variant="ghost"
+          icon="trash-outline"
+          label="Discard"
+          onPress={() => void discard()}
+        />
+      </View>
+    </Card>
+  )
+}

@@ -1,0 +1,58 @@
+import type { z } from 'zod'
+
+import {
+  zAvailabilityWindowCreate,
+  zBlockedDateCreate,
+  zBookingCreate,
+  zClientCreate,
+  zExtraHoursCreate,
+  zServiceCreate,
+} from '@/api/generated/zod.gen'
+import type { IconName } from '@/components'
+
+type RecordType = {
+  icon: IconName
+  /** The screen on which a refused edit can be corrected. */
+  getEditPath?: (recordId: string) => string
+  /** The body of its create route. With it, a record deleted elsewhere can be restored. */
+  createSchema?: z.ZodObject
+}
+
+/** What the sync screen knows of each resource type. */
+const RECORD_TYPES: Record<string, RecordType> = {
+  availability_windows: {
+    icon: 'time-outline',
+    getEditPath: () => '/availability',
+    createSchema: zAvailabilityWindowCreate,
+  },
+  blocked_dates: {
+    icon: 'time-outline',
+    getEditPath: () => '/availability',
+    createSchema: zBlockedDateCreate,
+  },
+  bookings: {
+    icon: 'calendar-outline',
+    getEditPath: (id) => `/bookings/${id}/edit`,
+    createSchema: zBookingCreate,
+  },
+  businesses: { icon: 'storefront-outline', getEditPath: () => '/studio' },
+  clients: {
+    icon: 'person-outline',
+    getEditPath: (id) => `/clients/${id}/edit`,
+    createSchema: zClientCreate,
+  },
+  extra_hours: {
+    icon: 'time-outline',
+    getEditPath: () => '/availability',
+    createSchema: zExtraHoursCreate,
+  },
+  services: {
+    icon: 'brush-outline',
+    getEditPath: (id) => `/services/${id}`,
+    createSchema: zServiceCreate,
+  },
+}
+
+export function getRecordType(resourceType: string): RecordType {
+  return RECORD_TYPES[resourceType] ?? { icon: 'document-text-outline' }
+}

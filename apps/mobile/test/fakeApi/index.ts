@@ -1,0 +1,3 @@
+export { FakeApi } from './FakeApi'
+export { FAKE_API_URL, FakeNetwork } from './FakeNetwork'
+export { HttpError } from './routing'
