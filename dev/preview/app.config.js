@@ -1,9 +1,10 @@
-const { name, slug, scheme } = require('../../apps/mobile/app.config')
+const { name, slug, scheme, userInterfaceStyle } = require('../../apps/mobile/app.config')
 
 module.exports = {
   name,
   slug,
   scheme,
+  userInterfaceStyle,
   platforms: ['web'],
   web: { bundler: 'metro', output: 'single', favicon: '../../apps/mobile/assets/icon.png' },
 }
