@@ -3,6 +3,8 @@ from brushbook.availability import routes as availability_routes
 from brushbook.bookings import routes as booking_routes
 from brushbook.businesses import routes as business_routes
 from brushbook.clients import routes as client_routes
+from brushbook.media import routes as media_routes
+from brushbook.portfolio import routes as portfolio_routes
 from brushbook.services import routes as service_routes
 from brushbook.web import health
 
@@ -14,5 +16,10 @@ API_BLUEPRINTS = (
     business_routes.blueprint,
     client_routes.blueprint,
     health.blueprint,
+    media_routes.logo_blueprint,
+    media_routes.media_blueprint,
+    media_routes.photo_blueprint,
+    portfolio_routes.image_blueprint,
+    portfolio_routes.item_blueprint,
     service_routes.blueprint,
 )

@@ -4,11 +4,14 @@ from collections.abc import Callable
 from datetime import timedelta
 
 from brushbook.accounts.cleanup import delete_expired_credentials
+from brushbook.media.cleanup import delete_orphaned_files, delete_orphaned_media
 from brushbook.notifications.outbox import send_due_mail
 from brushbook.sync.idempotency import delete_expired_responses
 
 JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_responses: timedelta(hours=1),
+    delete_orphaned_files: timedelta(hours=6),
+    delete_orphaned_media: timedelta(hours=1),
     send_due_mail: timedelta(seconds=1),
 }

@@ -13,9 +13,11 @@ PUBLIC_SEGMENTS = {
     "auth",
     "book",
     "health",
+    "logos",
     "manage",
     "open",
     "pay",
+    "portfolio-images",
     "public",
     "sign",
     "static",
@@ -24,6 +26,8 @@ OPERATIONS = list_artist_operations()
 ID_INPUTS = [
     pytest.param(operation, location, name, id=f"{operation.name}-{location}-{name}")
     for operation in OPERATIONS
+    # It needs an account without a business; tests/media/test_uploads.py covers its one id.
+    if operation.name != "createBusiness"
     for location, name in operation.list_id_names()
 ]
 

@@ -13,6 +13,7 @@ from brushbook.businesses.branding import DEFAULT_BRAND_COLOR
 from brushbook.clock import get_now
 from brushbook.config import get_config
 from brushbook.database.base import EditableRecord
+from brushbook.media.models import Media
 
 
 class Plan(StrEnum):
@@ -41,6 +42,8 @@ class Business(EditableRecord):
     phone: Mapped[str | None]
     address: Mapped[str] = mapped_column(default="")
     brand_color: Mapped[str] = mapped_column(default=DEFAULT_BRAND_COLOR)
+    # Not a foreign key, because `media` already refers to this table.
+    logo_media_id: Mapped[UUID | None]
     published: Mapped[bool] = mapped_column(default=False)
     plan: Mapped[Plan] = mapped_column(default=Plan.FREE)
 
@@ -62,6 +65,7 @@ class Business(EditableRecord):
     auto_confirm: Mapped[bool] = mapped_column(default=False)
 
     owner: Mapped[User] = relationship()
+    logo: Mapped[Media | None] = relationship(primaryjoin="foreign(Business.logo_media_id) == Media.id")
 
     @property
     def zone(self) -> ZoneInfo:
@@ -78,6 +82,13 @@ class Business(EditableRecord):
     @property
     def reply_email(self) -> str:
         return self.contact_email or self.owner.email
+
+    @property
+    def logo_url(self) -> str | None:
+        if self.logo is None or not self.logo.is_image:
+            return None
+        # The path stays valid in old mail; the version makes caches load a new logo.
+        return f"{get_config().public_url}/logos/{self.id}?version={self.logo.id.hex[:8]}"
 
     @property
     def page_url(self) -> str:

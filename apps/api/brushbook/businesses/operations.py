@@ -5,6 +5,7 @@ from brushbook.availability.models import AvailabilityWindow
 from brushbook.businesses.models import Business
 from brushbook.database.session import db
 from brushbook.errors import ConflictError, NotFoundError, UnprocessableError
+from brushbook.media.logos import update_logo
 from brushbook.services.models import Service
 from brushbook.sync.edits import Edit, Values, apply_changes
 
@@ -19,6 +20,7 @@ def create_business(owner: User, values: Values) -> Business:
     business = Business(owner_id=owner.id, **values)
     db.session.add(business)
     db.session.flush()
+    update_logo(business, previous_media_id=None)
     return business
 
 
@@ -27,7 +29,9 @@ def update_business(business: Business, changes: Values, edit: Edit) -> Business
         _reserve_slug(business.owner, changes["slug"])
     if changes.get("published"):
         _check_publishable(business)
+    previous_logo_media_id = business.logo_media_id
     apply_changes(business, changes, edit)
+    update_logo(business, previous_logo_media_id)
     return business
 
 

@@ -37,6 +37,7 @@ class BusinessFieldsSchema(Schema):
     phone = Line(allow_none=True)
     address = Text(1000)
     brand_color = Line(7, validate=validate.Regexp(r"^#[0-9A-Fa-f]{6}$", error="Not a colour of the form #RRGGBB."))
+    logo_media_id = fields.UUID(allow_none=True)
     country = Line(validate=_validate_country)
     currency = Line(validate=_validate_currency)
     timezone = Line(validate=_validate_timezone)
@@ -64,6 +65,7 @@ class BusinessSchema(RecordSchema, BusinessUpdateSchema):
     owner_id = fields.UUID()
     plan = Choice(Plan)
     currency_exponent = fields.Integer()
+    logo_url = fields.String(allow_none=True)
     page_url = fields.String()
 
 

@@ -24,6 +24,8 @@ class Client(BusinessRecord):
     skin_notes: Mapped[str] = mapped_column(default="")
     products_used: Mapped[list[str]] = mapped_column(default=list)
     private_notes: Mapped[str] = mapped_column(default="")
+    # See `portfolio.consent`.
+    photo_consent: Mapped[bool | None]
     archived_at: Mapped[datetime | None]
     possible_duplicate_of_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("clients.id", ondelete="SET NULL"), index=True

@@ -6,6 +6,7 @@ from brushbook.clients.normalization import normalize_phone
 from brushbook.database.pagination import Page, paginate
 from brushbook.database.records import add_record
 from brushbook.plans.limits import check_client_limit
+from brushbook.portfolio.consent import unpublish_if_withdrawn
 from brushbook.sync.edits import Edit, Values, apply_changes
 
 
@@ -22,6 +23,7 @@ def create_client(business: Business, values: Values) -> Client:
 
 def update_client(business: Business, client: Client, changes: Values, edit: Edit) -> Client:
     apply_changes(client, _normalize_contact(business, changes), edit)
+    unpublish_if_withdrawn(client)
     return client
 
 

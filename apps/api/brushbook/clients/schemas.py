@@ -18,6 +18,7 @@ class ClientUpdateSchema(Schema):
     skin_notes = Text()
     products_used = fields.List(Name(), validate=validate.Length(max=MAX_PRODUCT_COUNT))
     private_notes = Text()
+    photo_consent = fields.Boolean(allow_none=True)
 
 
 class ClientCreateSchema(CreateSchema, ClientUpdateSchema):

@@ -35,24 +35,27 @@ def build_account_mail(recipient: str, content: MailContent) -> OutboundMail:
 
 def build_client_mail(business: Business, recipient: str, content: MailContent) -> OutboundMail:
     """Build a mail in the artist's brand; replies go to the artist."""
-    mail = _build_mail(recipient, content, business.name, business.brand_color)
+    mail = _build_mail(recipient, content, business.name, business.brand_color, business.logo_url)
     mail.business_id = business.id
     mail.reply_to = business.reply_email
     return mail
 
 
 def build_artist_mail(business: Business, content: MailContent) -> OutboundMail:
-    mail = _build_mail(business.owner.email, content, business.name, business.brand_color)
+    mail = _build_mail(business.owner.email, content, business.name, business.brand_color, business.logo_url)
     mail.business_id = business.id
     mail.sender_name = PRODUCT_NAME
     return mail
 
 
-def _build_mail(recipient: str, content: MailContent, brand_name: str, brand_color: str) -> OutboundMail:
+def _build_mail(
+    recipient: str, content: MailContent, brand_name: str, brand_color: str, logo_url: str | None = None
+) -> OutboundMail:
     context = {
         "content": content,
         "brand_name": brand_name,
         "brand_color": brand_color,
+        "logo_url": logo_url,
         "on_brand_color": choose_text_color(brand_color),
     }
     return OutboundMail(

@@ -44,6 +44,7 @@ def upgrade() -> None:
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("address", sa.Text(), nullable=False),
         sa.Column("brand_color", sa.Text(), nullable=False),
+        sa.Column("logo_media_id", sa.Uuid(), nullable=True),
         sa.Column("published", sa.Boolean(), nullable=False),
         sa.Column("plan", sa.Enum("free", "pro", name="plan", native_enum=False, length=40), nullable=False),
         sa.Column("country", sa.String(length=2), nullable=False),
@@ -135,6 +136,7 @@ def upgrade() -> None:
         sa.Column("skin_notes", sa.Text(), nullable=False),
         sa.Column("products_used", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("private_notes", sa.Text(), nullable=False),
+        sa.Column("photo_consent", sa.Boolean(), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("possible_duplicate_of_id", sa.Uuid(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -188,6 +190,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("business_id", "key", name=op.f("pk_idempotency_records")),
     )
     op.create_index(op.f("ix_idempotency_records_created_at"), "idempotency_records", ["created_at"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=True),
+        sa.Column("sha256", sa.Text(), nullable=True),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_media_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_business_id"), "media", ["business_id"], unique=False)
     op.create_table(
         "outbound_mail",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -351,6 +370,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_party_members_booking_id"), "party_members", ["booking_id"], unique=False)
     op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "stage",
+            sa.Enum("check_in", "check_out", "finished", name="photostage", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_photos_booking_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_photos_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_photos_client_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_photos_media_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_booking_id"), "photos", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_photos_business_id_taken_at_id"), "photos", ["business_id", "taken_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_photos_client_id_taken_at"), "photos", ["client_id", "taken_at"], unique=False)
+    op.create_index(op.f("ix_photos_media_id"), "photos", ["media_id"], unique=False)
+    op.create_table(
         "booking_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -384,13 +435,55 @@ def upgrade() -> None:
     op.create_index(op.f("ix_booking_items_booking_id"), "booking_items", ["booking_id"], unique=False)
     op.create_index(op.f("ix_booking_items_party_member_id"), "booking_items", ["party_member_id"], unique=False)
     op.create_index(op.f("ix_booking_items_service_id"), "booking_items", ["service_id"], unique=False)
+    op.create_table(
+        "portfolio_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.Column("pair_photo_id", sa.Uuid(), nullable=True),
+        sa.Column("caption", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("credits", sa.Text(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("public", sa.Boolean(), nullable=False),
+        sa.Column("embargo_date", sa.Date(), nullable=True),
+        sa.Column("public_token", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_portfolio_items_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["pair_photo_id"], ["photos.id"], name=op.f("fk_portfolio_items_pair_photo_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_portfolio_items_photo_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_portfolio_items")),
+        sa.UniqueConstraint("public_token", name=op.f("uq_portfolio_items_public_token")),
+    )
+    op.create_index(
+        op.f("ix_portfolio_items_business_id_sort"), "portfolio_items", ["business_id", "sort"], unique=False
+    )
+    op.create_index(op.f("ix_portfolio_items_pair_photo_id"), "portfolio_items", ["pair_photo_id"], unique=False)
+    op.create_index(op.f("ix_portfolio_items_photo_id"), "portfolio_items", ["photo_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_portfolio_items_photo_id"), table_name="portfolio_items")
+    op.drop_index(op.f("ix_portfolio_items_pair_photo_id"), table_name="portfolio_items")
+    op.drop_index(op.f("ix_portfolio_items_business_id_sort"), table_name="portfolio_items")
+    op.drop_table("portfolio_items")
     op.drop_index(op.f("ix_booking_items_service_id"), table_name="booking_items")
     op.drop_index(op.f("ix_booking_items_party_member_id"), table_name="booking_items")
     op.drop_index(op.f("ix_booking_items_booking_id"), table_name="booking_items")
     op.drop_table("booking_items")
+    op.drop_index(op.f("ix_photos_media_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_client_id_taken_at"), table_name="photos")
+    op.drop_index(op.f("ix_photos_business_id_taken_at_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_booking_id"), table_name="photos")
+    op.drop_table("photos")
     op.drop_index(op.f("ix_party_members_booking_id"), table_name="party_members")
     op.drop_table("party_members")
     op.drop_index(op.f("ix_mail_attachments_mail_id"), table_name="mail_attachments")
@@ -405,6 +498,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outbound_mail_send_at"), table_name="outbound_mail")
     op.drop_index(op.f("ix_outbound_mail_business_id"), table_name="outbound_mail")
     op.drop_table("outbound_mail")
+    op.drop_index(op.f("ix_media_business_id"), table_name="media")
+    op.drop_table("media")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_extra_hours_business_id_date"), table_name="extra_hours")

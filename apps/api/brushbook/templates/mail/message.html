@@ -8,7 +8,12 @@
 <body style="margin:0;padding:24px 12px;background:#FAF7F2;color:#2B2023;font:15px/22px Helvetica,Arial,sans-serif">
   <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width:100%;max-width:520px;overflow-wrap:anywhere">
     <tr>
-      <td style="padding:24px;border-radius:20px 20px 0 0;background:{{ brand_color }};color:{{ on_brand_color }};font:22px/28px Georgia,serif;text-align:center">{{ brand_name }}</td>
+      <td style="padding:24px;border-radius:20px 20px 0 0;background:{{ brand_color }};color:{{ on_brand_color }};font:22px/28px Georgia,serif;text-align:center">
+        {% if logo_url %}
+        <img src="{{ logo_url }}" alt="" height="64" style="display:block;max-width:200px;margin:0 auto 12px;border-radius:12px;object-fit:contain">
+        {% endif %}
+        {{ brand_name }}
+      </td>
     </tr>
     <tr>
       <td style="padding:28px 24px;border:1px solid #E9E2D8;border-top:0;border-radius:0 0 20px 20px;background:#FFFFFF">

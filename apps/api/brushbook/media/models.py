@@ -1,0 +1,70 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from brushbook.clock import get_now
+from brushbook.config import get_config
+from brushbook.database.base import BusinessRecord
+
+JPEG_TYPE = "image/jpeg"
+PNG_TYPE = "image/png"
+PDF_TYPE = "application/pdf"
+EXTENSION_BY_CONTENT_TYPE = {JPEG_TYPE: "jpg", PNG_TYPE: "png", PDF_TYPE: "pdf"}
+
+
+class Rendition(StrEnum):
+    THUMBNAIL = "thumbnail"
+    MEDIUM = "medium"
+    LARGE = "large"
+    ORIGINAL = "original"
+
+
+class Media(BusinessRecord):
+    """An uploaded file. The row is empty while a record refers to an upload that has not arrived."""
+
+    __tablename__ = "media"
+    __table_args__ = (Index(None, "business_id"),)
+
+    content_type: Mapped[str | None]
+    # Of the file as it was uploaded, to recognise a retry.
+    sha256: Mapped[str | None]
+    width: Mapped[int | None]
+    height: Mapped[int | None]
+
+    @property
+    def is_uploaded(self) -> bool:
+        return self.content_type is not None
+
+    @property
+    def is_image(self) -> bool:
+        return self.width is not None
+
+    @property
+    def extension(self) -> str:
+        return EXTENSION_BY_CONTENT_TYPE.get(self.content_type or "", "")
+
+    @property
+    def url(self) -> str:
+        return f"{get_config().public_url}/media/{self.id}"
+
+
+class PhotoStage(StrEnum):
+    CHECK_IN = "check_in"
+    CHECK_OUT = "check_out"
+    FINISHED = "finished"
+
+
+class Photo(BusinessRecord):
+    __tablename__ = "photos"
+    __table_args__ = (Index(None, "business_id", "taken_at", "id"), Index(None, "client_id", "taken_at"))
+
+    client_id: Mapped[UUID | None] = mapped_column(ForeignKey("clients.id", ondelete="CASCADE"))
+    booking_id: Mapped[UUID | None] = mapped_column(ForeignKey("bookings.id", ondelete="SET NULL"), index=True)
+    media_id: Mapped[UUID] = mapped_column(ForeignKey("media.id", ondelete="CASCADE"), index=True)
+    stage: Mapped[PhotoStage] = mapped_column(default=PhotoStage.FINISHED)
+    taken_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    media: Mapped[Media] = relationship(lazy="joined", innerjoin=True)
