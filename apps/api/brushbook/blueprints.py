@@ -3,7 +3,9 @@ from brushbook.availability import routes as availability_routes
 from brushbook.bookings import routes as booking_routes
 from brushbook.businesses import routes as business_routes
 from brushbook.clients import routes as client_routes
+from brushbook.documents import routes as document_routes
 from brushbook.media import routes as media_routes
+from brushbook.payments import routes as payment_routes
 from brushbook.portfolio import routes as portfolio_routes
 from brushbook.services import routes as service_routes
 from brushbook.web import health
@@ -15,10 +17,12 @@ API_BLUEPRINTS = (
     booking_routes.blueprint,
     business_routes.blueprint,
     client_routes.blueprint,
+    document_routes.blueprint,
     health.blueprint,
     media_routes.logo_blueprint,
     media_routes.media_blueprint,
     media_routes.photo_blueprint,
+    payment_routes.blueprint,
     portfolio_routes.image_blueprint,
     portfolio_routes.item_blueprint,
     service_routes.blueprint,

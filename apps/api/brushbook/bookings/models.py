@@ -72,6 +72,8 @@ class Booking(BusinessRecord):
     location_type: Mapped[LocationType] = mapped_column(default=LocationType.STUDIO)
     address: Mapped[str] = mapped_column(default="")
     notes: Mapped[str] = mapped_column(default="")
+    # The deposit that the booked services asked for.
+    deposit_cents: Mapped[Cents] = mapped_column(default=0)
 
     status: Mapped[BookingStatus] = mapped_column(default=BookingStatus.CONFIRMED)
     # The status that undo restores.

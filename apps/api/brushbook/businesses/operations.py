@@ -4,6 +4,7 @@ from brushbook.accounts.models import User
 from brushbook.availability.models import AvailabilityWindow
 from brushbook.businesses.models import Business
 from brushbook.database.session import db
+from brushbook.documents.settings import check_currency_change
 from brushbook.errors import ConflictError, NotFoundError, UnprocessableError
 from brushbook.media.logos import update_logo
 from brushbook.services.models import Service
@@ -27,6 +28,8 @@ def create_business(owner: User, values: Values) -> Business:
 def update_business(business: Business, changes: Values, edit: Edit) -> Business:
     if "slug" in changes:
         _reserve_slug(business.owner, changes["slug"])
+    if "currency" in changes:
+        check_currency_change(business, changes["currency"])
     if changes.get("published"):
         _check_publishable(business)
     previous_logo_media_id = business.logo_media_id

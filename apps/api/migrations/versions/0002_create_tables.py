@@ -191,6 +191,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_idempotency_records_created_at"), "idempotency_records", ["created_at"], unique=False)
     op.create_table(
+        "invoice_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("tax_number", sa.Text(), nullable=False),
+        sa.Column("payment_instructions", sa.Text(), nullable=False),
+        sa.Column("default_net_days", sa.Integer(), nullable=False),
+        sa.Column("default_notes", sa.Text(), nullable=False),
+        sa.Column("next_invoice_number", sa.Integer(), nullable=False),
+        sa.Column("next_quote_number", sa.Integer(), nullable=False),
+        sa.Column("last_invoice_number", sa.Integer(), nullable=False),
+        sa.Column("last_quote_number", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_invoice_settings_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_settings")),
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -276,6 +297,7 @@ def upgrade() -> None:
         ),
         sa.Column("address", sa.Text(), nullable=False),
         sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("deposit_cents", sa.BigInteger(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -341,6 +363,103 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_bookings_client_id_start_at"), "bookings", ["client_id", "start_at"], unique=False)
     op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type", sa.Enum("quote", "invoice", name="documenttype", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column(
+            "stored_status",
+            sa.Enum(
+                "draft",
+                "sent",
+                "accepted",
+                "declined",
+                "expired",
+                "partially_paid",
+                "paid",
+                "overdue",
+                "void",
+                name="documentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("public_token", sa.Text(), nullable=True),
+        sa.Column("quote_id", sa.Uuid(), nullable=True),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("po_number", sa.Text(), nullable=False),
+        sa.Column("bill_to_name", sa.Text(), nullable=False),
+        sa.Column("bill_to_address", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("issuer_snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("recipient_snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("issue_date", sa.Date(), nullable=True),
+        sa.Column("net_days", sa.Integer(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("deposit_due_date", sa.Date(), nullable=True),
+        sa.Column("expiry_date", sa.Date(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("viewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("discount_rate_bp", sa.Numeric(precision=6, scale=1), nullable=True),
+        sa.Column("discount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("tax_rate_bp", sa.Numeric(precision=6, scale=1), nullable=False),
+        sa.Column("deposit_percent", sa.Integer(), nullable=True),
+        sa.Column("deposit_cents", sa.BigInteger(), nullable=False),
+        sa.Column("subtotal_cents", sa.BigInteger(), nullable=False),
+        sa.Column("tax_cents", sa.BigInteger(), nullable=False),
+        sa.Column("total_cents", sa.BigInteger(), nullable=False),
+        sa.Column("paid_cents", sa.BigInteger(), nullable=False),
+        sa.Column("credit_cents", sa.BigInteger(), nullable=False),
+        sa.Column("balance_cents", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_documents_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_documents_client_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["documents.id"], name=op.f("fk_documents_invoice_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["quote_id"], ["documents.id"], name=op.f("fk_documents_quote_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+        sa.UniqueConstraint("business_id", "type", "number", name=op.f("uq_documents_business_id_type_number")),
+        sa.UniqueConstraint("public_token", name=op.f("uq_documents_public_token")),
+    )
+    op.create_index(
+        op.f("ix_documents_business_id_type_created_at_id"),
+        "documents",
+        ["business_id", "type", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_documents_business_id_type_stored_status_created_at_id"),
+        "documents",
+        ["business_id", "type", "stored_status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_documents_client_id_created_at"), "documents", ["client_id", "created_at"], unique=False)
+    op.create_index(op.f("ix_documents_invoice_id"), "documents", ["invoice_id"], unique=False)
+    op.create_index(op.f("ix_documents_quote_id"), "documents", ["quote_id"], unique=False)
+    op.create_index(
+        "ix_documents_unpaid",
+        "documents",
+        ["business_id", "due_date", "id"],
+        unique=False,
+        postgresql_include=["balance_cents"],
+        postgresql_where=sa.text("type = 'invoice' AND stored_status IN ('sent', 'partially_paid')"),
+    )
+    op.create_table(
         "mail_attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -354,6 +473,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_mail_attachments")),
     )
     op.create_index(op.f("ix_mail_attachments_mail_id"), "mail_attachments", ["mail_id"], unique=False)
+    op.create_table(
+        "document_bookings",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_document_bookings_booking_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_document_bookings_document_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("document_id", "booking_id", name=op.f("pk_document_bookings")),
+    )
+    op.create_index(op.f("ix_document_bookings_booking_id"), "document_bookings", ["booking_id"], unique=False)
+    op.create_table(
+        "line_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=10, scale=3), nullable=False),
+        sa.Column("unit_cents", sa.BigInteger(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_line_items_document_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_line_items")),
+    )
+    op.create_index(op.f("ix_line_items_document_id"), "line_items", ["document_id"], unique=False)
     op.create_table(
         "party_members",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -369,6 +519,79 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_party_members")),
     )
     op.create_index(op.f("ix_party_members_booking_id"), "party_members", ["booking_id"], unique=False)
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("quote_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "provider",
+            sa.Enum("stripe", "paypal", "manual", name="paymentprovider", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("provider_ref", sa.Text(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "cash",
+                "transfer",
+                "card",
+                "check",
+                "paypal",
+                "other",
+                name="paymentmethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "failed",
+                "refunded",
+                "reversed",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("tip_cents", sa.BigInteger(), nullable=False),
+        sa.Column("fee_cents", sa.BigInteger(), nullable=True),
+        sa.Column("refunded_cents", sa.BigInteger(), nullable=False),
+        sa.Column("credit_cents", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_payments_booking_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_payments_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_payments_client_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_payments_document_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["quote_id"], ["documents.id"], name=op.f("fk_payments_quote_id"), ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_booking_id"), "payments", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_business_id_paid_at_id"), "payments", ["business_id", "paid_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_payments_client_id_paid_at"), "payments", ["client_id", "paid_at"], unique=False)
+    op.create_index(op.f("ix_payments_document_id"), "payments", ["document_id"], unique=False)
+    op.create_index(op.f("ix_payments_quote_id"), "payments", ["quote_id"], unique=False)
     op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -484,10 +707,32 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_photos_business_id_taken_at_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_booking_id"), table_name="photos")
     op.drop_table("photos")
+    op.drop_index(op.f("ix_payments_quote_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_document_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_client_id_paid_at"), table_name="payments")
+    op.drop_index(op.f("ix_payments_business_id_paid_at_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_booking_id"), table_name="payments")
+    op.drop_table("payments")
     op.drop_index(op.f("ix_party_members_booking_id"), table_name="party_members")
     op.drop_table("party_members")
+    op.drop_index(op.f("ix_line_items_document_id"), table_name="line_items")
+    op.drop_table("line_items")
+    op.drop_index(op.f("ix_document_bookings_booking_id"), table_name="document_bookings")
+    op.drop_table("document_bookings")
     op.drop_index(op.f("ix_mail_attachments_mail_id"), table_name="mail_attachments")
     op.drop_table("mail_attachments")
+    op.drop_index(
+        "ix_documents_unpaid",
+        table_name="documents",
+        postgresql_include=["balance_cents"],
+        postgresql_where=sa.text("type = 'invoice' AND stored_status IN ('sent', 'partially_paid')"),
+    )
+    op.drop_index(op.f("ix_documents_quote_id"), table_name="documents")
+    op.drop_index(op.f("ix_documents_invoice_id"), table_name="documents")
+    op.drop_index(op.f("ix_documents_client_id_created_at"), table_name="documents")
+    op.drop_index(op.f("ix_documents_business_id_type_stored_status_created_at_id"), table_name="documents")
+    op.drop_index(op.f("ix_documents_business_id_type_created_at_id"), table_name="documents")
+    op.drop_table("documents")
     op.drop_index(op.f("ix_bookings_client_id_start_at"), table_name="bookings")
     op.drop_index("ix_bookings_busy_range", table_name="bookings", postgresql_using="gist")
     op.drop_index(op.f("ix_bookings_business_id_status_start_at"), table_name="bookings")
@@ -500,6 +745,7 @@ def downgrade() -> None:
     op.drop_table("outbound_mail")
     op.drop_index(op.f("ix_media_business_id"), table_name="media")
     op.drop_table("media")
+    op.drop_table("invoice_settings")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_extra_hours_business_id_date"), table_name="extra_hours")

@@ -1,5 +1,6 @@
 """What test_isolation.py needs to call every route with valid input."""
 
+from tests.support.documents import create_document, record_payment
 from tests.support.media import create_photo, create_portfolio_item, upload_image
 
 # Path parameter or request field: creates a record for the artist and returns it.
@@ -7,12 +8,14 @@ RECORD_FACTORIES = {
     "blocked_date_id": lambda artist: artist.create("/blocked-dates", {"date": "2027-06-12"}),
     "booking_id": lambda artist: artist.create_booking(allow_conflict=True),
     "client_id": lambda artist: artist.create_client(),
+    "document_id": create_document,
     "extra_hours_id": lambda artist: artist.create(
         "/extra-hours", {"date": "2027-06-13", "start_min": 0, "end_min": 60}
     ),
     "logo_media_id": lambda artist: {"id": upload_image(artist)["media_id"]},
     "media_id": lambda artist: {"id": upload_image(artist)["media_id"]},
     "pair_photo_id": create_photo,
+    "payment_id": lambda artist: record_payment(artist, create_document(artist), 100),
     "photo_id": create_photo,
     "portfolio_item_id": create_portfolio_item,
     "service_id": lambda artist: artist.create_service(),

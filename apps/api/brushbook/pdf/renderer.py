@@ -1,0 +1,63 @@
+"""Renders a Jinja template that extends `pdf/base.html` to a PDF."""
+
+from functools import cache
+from io import BytesIO
+from pathlib import Path
+from threading import Lock
+from typing import TYPE_CHECKING
+
+from flask import Response, render_template, send_file
+
+from brushbook.businesses.branding import choose_text_color
+from brushbook.businesses.models import Business
+
+if TYPE_CHECKING:
+    from weasyprint import CSS
+    from weasyprint.text.fonts import FontConfiguration
+
+PDF_CONTENT_TYPE = "application/pdf"
+PDF_RESPONSE_SCHEMA = {"type": "string", "format": "binary"}
+STYLESHEET_PATH = Path(__file__).parent / "base.css"
+LETTER_PAPER_COUNTRIES = frozenset({"US", "CA", "MX", "PR", "PH", "CL", "CO", "CR", "GT", "PA", "VE"})
+
+# Every render shares one Pango font map, which is not thread-safe.
+_render_lock = Lock()
+
+
+def render_pdf(template_name: str, business: Business, **context: object) -> bytes:
+    html = render_template(
+        template_name,
+        business=business,
+        paper_size="letter" if business.country in LETTER_PAPER_COUNTRIES else "A4",
+        on_brand_color=choose_text_color(business.brand_color),
+        **context,
+    )
+    return convert_html_to_pdf(html)
+
+
+def convert_html_to_pdf(html: str) -> bytes:
+    """Only `data:` URLs are loaded: no file and no network address."""
+    # Imported on first use: WeasyPrint adds about 40 MB to a process, and most processes render no PDF.
+    from weasyprint import HTML
+    from weasyprint.urls import URLFetcher
+
+    with _render_lock:
+        stylesheet, font_config = _load_stylesheet()
+        document = HTML(string=html, url_fetcher=URLFetcher(allowed_protocols=["data"]))
+        content: bytes = document.write_pdf(stylesheets=[stylesheet], font_config=font_config)
+    return content
+
+
+def build_pdf_response(content: bytes, filename: str) -> Response:
+    return send_file(BytesIO(content), mimetype=PDF_CONTENT_TYPE, as_attachment=True, download_name=filename)
+
+
+@cache
+def _load_stylesheet() -> tuple["CSS", "FontConfiguration"]:
+    from weasyprint import CSS
+    from weasyprint.text.fonts import FontConfiguration
+    from weasyprint.urls import URLFetcher
+
+    font_config = FontConfiguration()
+    url_fetcher = URLFetcher(allowed_protocols=["file"])
+    return CSS(filename=STYLESHEET_PATH, url_fetcher=url_fetcher, font_config=font_config), font_config
