@@ -1,0 +1,41 @@
+"""Builds the Flask app with the dev adapters."""
+
+import re
+
+from flask import Flask, Response, request
+
+from brushbook.adapters import Adapters
+from brushbook.app import create_app
+from brushbook.config import Config
+from brushbook.media.storage import DirectoryStorage
+from brushbook_dev.environment import get_data_directory
+from brushbook_dev.mailbox import FileMailer
+from brushbook_dev.routes import create_dev_blueprint
+
+FRAME_ANCESTORS_PATTERN = re.compile(r"frame-ancestors [^;]*;?")
+
+
+def create_dev_app(config: Config) -> Flask:
+    mailer = FileMailer(get_data_directory(config.database_url) / "mailbox.jsonl")
+    adapters = Adapters(
+        mailer=mailer,
+        storage=DirectoryStorage(config.media_directory),
+    )
+    app = create_app(config, adapters)
+    app.config["TEMPLATES_AUTO_RELOAD"] = True
+    app.register_blueprint(create_dev_blueprint(mailer))
+    app.after_request(_allow_preview_origin)
+    return app
+
+
+def _allow_preview_origin(response: Response) -> Response:
+    """The preview calls the API from another origin, and its web view is an iframe."""
+    response.headers["Access-Control-Allow-Origin"] = "*"
+    response.headers["Access-Control-Expose-Headers"] = "*"
+    if request.method == "OPTIONS":
+        response.headers["Access-Control-Allow-Methods"] = "*"
+        response.headers["Access-Control-Allow-Headers"] = request.headers.get("Access-Control-Request-Headers", "")
+        response.headers["Access-Control-Max-Age"] = "3600"
+    if policy := response.headers.get("Content-Security-Policy"):
+        response.headers["Content-Security-Policy"] = FRAME_ANCESTORS_PATTERN.sub("", policy)
+    return response

@@ -1,0 +1,33 @@
+"""The demo business, dated relative to today. A feature adds a module and one line to SEED_STEPS."""
+
+from collections.abc import Callable
+
+from sqlalchemy import select
+
+from brushbook.accounts.models import User
+from brushbook.businesses.models import Business
+from brushbook.database.session import db
+from brushbook_dev.demo import availability, bookings, business, clients, services
+from brushbook_dev.demo.context import Demo
+
+# In order: a step may use the records of the steps before it.
+SEED_STEPS: tuple[Callable[[Demo], None], ...] = (
+    services.seed_services,
+    availability.seed_availability,
+    business.publish_page,
+    clients.seed_clients,
+    bookings.seed_bookings,
+)
+
+
+def create_demo() -> Demo:
+    demo = Demo(business.create_demo_business())
+    for seed_step in SEED_STEPS:
+        seed_step(demo)
+        db.session.flush()
+    return demo
+
+
+def get_or_create_demo_business() -> Business:
+    statement = select(Business).join(Business.owner).where(User.email == business.DEMO_EMAIL)
+    return db.session.scalar(statement) or create_demo().business
