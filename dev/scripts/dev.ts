@@ -16,7 +16,7 @@ const API_PORT = process.env.PORT ?? '5050'
 const EXPO_PORT = '8081'
 
 async function runDevEnvironment(): Promise<number> {
-  const server = spawnPython(['-m', 'brushbook_dev', '--lan', ...process.argv.slice(2)], {
+  const server = spawnPython(['-m', 'brushbook_dev', '--lan', '--reload', ...process.argv.slice(2)], {
     stdio: ['ignore', 'inherit', 'inherit'],
   })
   forwardSignals(server)
