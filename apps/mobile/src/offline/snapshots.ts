@@ -41,11 +41,13 @@ export function listCachedSnapshots(queryClient: QueryClient, resourceType: stri
     .flatMap(({ queryKey, state }) => {
       const data = state.data as Snapshot | InfiniteData<Snapshot> | undefined
       const snapshots = data && 'pages' in data ? data.pages : data ? [data] : []
+      // A time in the future means that the clock was set back since; that data is not the newest.
+      const updatedAt = state.dataUpdatedAt > Date.now() ? 1 : state.dataUpdatedAt
       const recordId = queryKey[2] === 'record' ? queryKey[3] : null
       return snapshots.map((snapshot) => ({
         ...snapshot,
         recordId,
-        updatedAt: state.dataUpdatedAt,
+        updatedAt,
       }))
     })
     .sort((left, right) => left.updatedAt - right.updatedAt)

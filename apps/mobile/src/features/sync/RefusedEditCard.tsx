@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import { View } from 'react-native'
 
 import { useAdapters } from '@/adapters'
@@ -13,48 +12,13 @@ import {
   useToast,
 } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
-import type { MutationQueue } from '@/offline/MutationQueue'
-import {
-  isFieldEdit,
-  listDiscardedWith,
-  type QueuedMutation,
-  type Refusal,
-} from '@/offline/mutations'
+import { listDiscardedWith, type QueuedMutation, type Refusal } from '@/offline/mutations'
 import { useMutationQueue } from '@/offline/useMutationQueue'
 
 import { formatEditCount } from './editCount'
 import { getRecordType } from './recordTypes'
 import { describeRefusal, listTypedValues } from './refusalText'
-import { buildChildRestoration, buildRecordRestoration } from './restoration'
-
-type Resolution = { label: string; onPress: () => void }
-
-/** The ways to get a refused mutation accepted, best first. */
-function listResolutions(queue: MutationQueue, mutation: QueuedMutation, code: string) {
-  const editPath = getRecordType(mutation.resourceType).getEditPath?.(mutation.recordId)
-  const retry: Resolution = { label: 'Try again', onPress: () => queue.retry(mutation.id) }
-  const listEdit = (label: string): Resolution[] =>
-    editPath && isFieldEdit(mutation) ? [{ label, onPress: () => router.push(editPath) }] : []
-
-  if (code === 'booking_conflict') {
-    const saveAnyway = () => queue.retry(mutation.id, { allow_conflict: true })
-    return [...listEdit('Change the time'), { label: 'Save anyway', onPress: saveAnyway }]
-  }
-  if (code === 'plan_limit_reached') {
-    return [{ label: 'See plans', onPress: () => router.push('/plan') }, retry]
-  }
-  if (code === 'record_locked') return [retry]
-
-  const isChildMissing = code === 'child_not_found'
-  const restoration = isChildMissing
-    ? buildChildRestoration(mutation)
-    : code === 'not_found' && buildRecordRestoration(mutation)
-  if (restoration) {
-    const label = isChildMissing ? 'Add it back' : 'Restore as new'
-    return [{ label, onPress: () => queue.replaceRefused(mutation.id, restoration) }]
-  }
-  return [...listEdit('Edit'), retry]
-}
+import { listResolutions, useRefusalCode } from './resolutions'
 
 type Props = { mutation: QueuedMutation; refusal: Refusal }
 
@@ -64,6 +28,7 @@ export function RefusedEditCard({ mutation, refusal }: Props) {
   const confirm = useConfirm()
   const showToast = useToast()
   const { clipboard } = useAdapters()
+  const code = useRefusalCode(mutation, refusal)
   const typedValues = listTypedValues(mutation.body ?? {}, format)
 
   async function copyText() {
@@ -95,10 +60,10 @@ export function RefusedEditCard({ mutation, refusal }: Props) {
           {mutation.label}
         </Text>
       </View>
-      <Alert tone="danger" message={describeRefusal(refusal, format)} />
+      <Alert tone="danger" message={describeRefusal({ ...refusal, code }, format)} />
       {typedValues.length > 0 && <DescriptionList items={typedValues} />}
       <View className="flex-row flex-wrap gap-2">
-        {listResolutions(queue, mutation, refusal.code).map((resolution, index) => (
+        {listResolutions(queue, mutation, code).map((resolution, index) => (
           <Button
             key={resolution.label}
             size="small"

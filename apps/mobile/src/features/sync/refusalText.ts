@@ -65,6 +65,8 @@ export function listTypedValues(body: Fields, format: Formatters): TypedValue[] 
 }
 
 export function describeRefusal({ code, details }: Refusal, format: Formatters): string {
+  if (code === 'reference_not_found') return 'Something it refers to was deleted on another device.'
+
   const conflicts = conflictsSchema.parse(details.conflicts)
   if (conflicts.length > 0) {
     const descriptions = conflicts.map(
