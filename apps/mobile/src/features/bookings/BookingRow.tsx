@@ -1,0 +1,35 @@
+import { router } from 'expo-router'
+import { View } from 'react-native'
+
+import type { Booking } from '@/api/generated'
+import { Avatar, Badge, ListItem } from '@/components'
+import { useFormatters } from '@/formatting/useFormatters'
+
+import { BookingStatusBadge } from './BookingStatusBadge'
+import { describeWork } from './bookingText'
+
+type Props = { booking: Booking; showDate?: boolean }
+
+export function BookingRow({ booking, showDate = false }: Props) {
+  const format = useFormatters()
+  const { client, start_at, end_at, status } = booking
+  const timeText = showDate
+    ? `${format.formatDate(start_at, 'weekdayShort')} ${format.formatDateTime(start_at)}`
+    : format.formatTimeRange(start_at, end_at)
+
+  return (
+    <ListItem
+      title={client.name}
+      subtitle={`${timeText} · ${describeWork(booking)}`}
+      leading={<Avatar name={client.name} />}
+      trailing={
+        <View className="items-end gap-1">
+          {status !== 'confirmed' && <BookingStatusBadge booking={booking} />}
+          {client.allergies.trim() !== '' && <Badge tone="danger" icon="warning" label="Allergy" />}
+        </View>
+      }
+      showChevron={false}
+      onPress={() => router.push(`/bookings/${booking.id}`)}
+    />
+  )
+}

@@ -1,0 +1,65 @@
+import type { Booking, BookingItem } from '@/api/generated'
+
+export const STATUS_LABELS: Record<Booking['status'], string> = {
+  requested: 'Requested',
+  confirmed: 'Confirmed',
+  checked_in: 'Checked in',
+  completed: 'Completed',
+  cancelled: 'Cancelled',
+  no_show: 'No-show',
+}
+
+export const KIND_LABELS: Record<Booking['kind'], string> = {
+  single: 'Appointment',
+  party: 'Bridal party',
+  production: 'Production day',
+}
+
+export const LOCATION_LABELS: Record<Booking['location_type'], string> = {
+  studio: 'Studio',
+  mobile: 'Mobile',
+  on_set: 'On set',
+}
+
+type PricedItem = Pick<BookingItem, 'name' | 'price_cents'>
+
+/** `totalCents` is null for items that have no price yet. */
+export type ItemGroup = { label: string; totalCents: number | null }
+
+/** Merges the items that share a name and a price: 'Party makeup × 5'. */
+export function groupItems(items: PricedItem[]): ItemGroup[] {
+  const groups = new Map<string, PricedItem & { count: number }>()
+  for (const { name, price_cents } of items) {
+    const key = JSON.stringify([name, price_cents])
+    groups.set(key, { name, price_cents, count: (groups.get(key)?.count ?? 0) + 1 })
+  }
+  return [...groups.values()].map(({ name, price_cents, count }) => ({
+    label: count > 1 ? `${name} × ${count}` : name,
+    totalCents: price_cents === null ? null : price_cents * count,
+  }))
+}
+
+export function sumPrices(items: PricedItem[]): number {
+  return items.reduce((sum, item) => sum + (item.price_cents ?? 0), 0)
+}
+
+export function describeItems(items: PricedItem[]): string {
+  return groupItems(items)
+    .map(({ label }) => label)
+    .join(', ')
+}
+
+export function describeKind({ kind, party_members }: Booking): string {
+  const hasHeadcount = kind === 'party' && party_members.length > 1
+  return hasHeadcount ? `${KIND_LABELS.party} of ${party_members.length}` : KIND_LABELS[kind]
+}
+
+/** The services of a single booking, or else its kind. */
+export function describeWork(booking: Booking): string {
+  return booking.kind === 'single' ? describeItems(booking.items) : describeKind(booking)
+}
+
+/** The first line of the address, or else the location type. */
+export function describeLocation({ address, location_type }: Booking): string {
+  return address.trim().split('\n')[0] || LOCATION_LABELS[location_type]
+}

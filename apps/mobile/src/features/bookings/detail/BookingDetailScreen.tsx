@@ -1,0 +1,56 @@
+import { useBookingQuery } from '@/api/bookings'
+import type { Booking } from '@/api/generated'
+import { ScreenLayout } from '@/components'
+import { useRefreshScreen } from '@/offline/useRefreshScreen'
+
+import { AllergyAlert } from '../AllergyAlert'
+import { BookingBoundary } from '../BookingBoundary'
+import { BookingStatusBadge } from '../BookingStatusBadge'
+import { describeKind } from '../bookingText'
+import { ActivitySection } from './ActivitySection'
+import { BookingFooter } from './BookingFooter'
+import { BookingMenu } from './BookingMenu'
+import { ClientSection } from './ClientSection'
+import { ConflictSection } from './ConflictSection'
+import { NotesSection } from './NotesSection'
+import { PartySection } from './PartySection'
+import { ScheduleSection } from './ScheduleSection'
+import { ServicesSection } from './ServicesSection'
+
+type Props = { bookingId: string }
+
+export function BookingDetailScreen({ bookingId }: Props) {
+  const bookingQuery = useBookingQuery(bookingId)
+
+  return (
+    <BookingBoundary query={bookingQuery} navigationTitle="Booking">
+      {(booking) => <BookingDetail booking={booking} />}
+    </BookingBoundary>
+  )
+}
+
+function BookingDetail({ booking }: { booking: Booking }) {
+  const refreshScreen = useRefreshScreen()
+
+  return (
+    <ScreenLayout
+      navigation="back"
+      navigationTitle="Booking"
+      overline={describeKind(booking)}
+      title={booking.client.name}
+      titleTrailing={<BookingStatusBadge booking={booking} />}
+      actions={<BookingMenu booking={booking} />}
+      footer={<BookingFooter booking={booking} />}
+      onRefresh={refreshScreen}
+    >
+      <ConflictSection booking={booking} />
+      <AllergyAlert allergies={booking.client.allergies} />
+      <ScheduleSection booking={booking} />
+      <ServicesSection booking={booking} />
+      <PartySection booking={booking} />
+      <NotesSection booking={booking} />
+      <ClientSection booking={booking} />
+      <ActivitySection booking={booking} />
+    </ScreenLayout>
+  )
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router'
+import { View } from 'react-native'
+
+import type { Booking } from '@/api/generated'
+import { Avatar, IconButton, ListCard, ListItem, SectionHeader } from '@/components'
+
+import { useClientContact } from '../useClientContact'
+
+type Props = { booking: Booking }
+
+export function ClientSection({ booking: { client } }: Props) {
+  const { call, message } = useClientContact(client)
+
+  return (
+    <>
+      <SectionHeader title="Client" />
+      <ListCard>
+        <ListItem
+          leading={<Avatar name={client.name} />}
+          title={client.name}
+          subtitle={client.phone || client.email || 'No contact details yet'}
+          accessibilityLabel={`Open ${client.name}’s profile`}
+          onPress={() => router.push(`/clients/${client.id}`)}
+          showChevron={!message}
+          actions={
+            <View className="flex-row gap-2">
+              {call && (
+                <IconButton
+                  variant="tonal"
+                  icon="call-outline"
+                  label={`Call ${client.name}`}
+                  onPress={call}
+                />
+              )}
+              {message && (
+                <IconButton
+                  variant="tonal"
+                  icon="chatbubble-outline"
+                  label={`Message ${client.name}`}
+                  onPress={message}
+                />
+              )}
+            </View>
+          }
+        />
+      </ListCard>
+    </>
+  )
+}

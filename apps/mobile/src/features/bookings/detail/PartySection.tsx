@@ -1,0 +1,32 @@
+import type { Booking } from '@/api/generated'
+import { Avatar, ListCard, ListItem, SectionHeader } from '@/components'
+
+import { describeItems } from '../bookingText'
+
+type Props = { booking: Booking }
+
+export function PartySection({ booking }: Props) {
+  const { party_members: members, items, kind } = booking
+  if (members.length === 0) return null
+
+  return (
+    <>
+      <SectionHeader
+        title={kind === 'production' ? 'Talent' : 'Party'}
+        detail={members.length === 1 ? '1 person' : `${members.length} people`}
+      />
+      <ListCard>
+        {members.map(({ id, name }) => (
+          <ListItem
+            key={id}
+            leading={<Avatar name={name} size={36} />}
+            title={name}
+            subtitle={
+              describeItems(items.filter((item) => item.party_member_id === id)) || 'No service yet'
+            }
+          />
+        ))}
+      </ListCard>
+    </>
+  )
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router'
+
+import { useBusiness } from '@/api/business'
+import { IconButton, ScreenLayout } from '@/components'
+import { useFormatters } from '@/formatting/useFormatters'
+import { useNow } from '@/formatting/useNow'
+import { useRefreshScreen } from '@/offline/useRefreshScreen'
+
+import { getGreeting } from './agenda'
+import { NextJobSection } from './NextJobSection'
+import { RequestsSection } from './RequestsSection'
+import { SetupSection } from './SetupSection'
+import { TodaySection } from './TodaySection'
+import { UpcomingSection } from './UpcomingSection'
+
+export function HomeScreen() {
+  const format = useFormatters()
+  const now = useNow()
+  const refreshScreen = useRefreshScreen()
+  const [firstName] = useBusiness().artist_name.trim().split(/\s+/)
+  const greeting = getGreeting(format.toWallClock(now).minuteOfDay)
+
+  return (
+    <ScreenLayout
+      overlap
+      overline={[format.formatDate(now, 'long'), format.zoneNote].filter(Boolean).join(' · ')}
+      title={firstName ? `${greeting},` : greeting}
+      titleItalic={firstName}
+      actions={
+        <IconButton
+          variant="inverse"
+          icon="add"
+          label="New booking"
+          onPress={() => router.push('/bookings/new')}
+        />
+      }
+      onRefresh={refreshScreen}
+    >
+      <NextJobSection />
+      <RequestsSection />
+      <TodaySection />
+      <SetupSection />
+      <UpcomingSection />
+    </ScreenLayout>
+  )
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router'
+import { Pressable, View } from 'react-native'
+
+import type { Booking } from '@/api/generated'
+import { Avatar, Card, IconButton, Text } from '@/components'
+import { AllergyAlert } from '@/features/bookings/AllergyAlert'
+import { describeLocation, describeWork } from '@/features/bookings/bookingText'
+import { CheckInButton } from '@/features/bookings/CheckInButton'
+import { useClientContact } from '@/features/bookings/useClientContact'
+import { useFormatters } from '@/formatting/useFormatters'
+import { useNow } from '@/formatting/useNow'
+
+import { describeCountdown } from './agenda'
+
+type Props = { booking: Booking }
+
+export function NextJobCard({ booking }: Props) {
+  const format = useFormatters()
+  const now = useNow()
+  const { client } = booking
+  const { call } = useClientContact(client)
+
+  return (
+    <Card className="gap-3" testID="next-job">
+      <Pressable
+        role="button"
+        onPress={() => router.push(`/bookings/${booking.id}`)}
+        className="flex-row items-center gap-3 active:opacity-70"
+      >
+        <View className="flex-1">
+          <Text variant="overline" color="primary">
+            {describeCountdown(booking, now)}
+          </Text>
+          <Text variant="title2" numberOfLines={2} className="mt-1">
+            {client.name}
+          </Text>
+          <Text variant="small" color="textSecondary" numberOfLines={3}>
+            {describeWork(booking)} · {format.formatTimeRange(booking.start_at, booking.end_at)}
+          </Text>
+          <Text variant="small" color="textSecondary" numberOfLines={2}>
+            {describeLocation(booking)}
+          </Text>
+        </View>
+        <Avatar hasRing name={client.name} size={60} />
+      </Pressable>
+      <AllergyAlert allergies={client.allergies} />
+      <View className="flex-row gap-2">
+        <CheckInButton booking={booking} />
+        {call && (
+          <IconButton
+            variant="outline"
+            size="large"
+            icon="call-outline"
+            label={`Call ${client.name}`}
+            onPress={call}
+          />
+        )}
+      </View>
+    </Card>
+  )
+}

@@ -1,0 +1,71 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+import { View } from 'react-native'
+
+import { useBookingsByStatusQuery } from '@/api/bookings'
+import type { Booking } from '@/api/generated'
+import { Button, ListCard, ListItem, SectionHeader } from '@/components'
+import { describeWork } from '@/features/bookings/bookingText'
+import { useBookingTransitions } from '@/features/bookings/useBookingTransitions'
+import { useFormatters } from '@/formatting/useFormatters'
+
+const PAGE_SIZE = 5
+
+export function RequestsSection() {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
+  const requestedBookings = useBookingsByStatusQuery('requested').data ?? []
+  // A hold waits for the client's decision, not the artist's.
+  const requests = requestedBookings.filter(({ hold_rank }) => hold_rank === null)
+  if (requests.length === 0) return null
+
+  return (
+    <>
+      <SectionHeader title="Requests" detail={`${requests.length} pending`} />
+      <ListCard testID="requests">
+        {requests.slice(0, visibleCount).map((booking) => (
+          <RequestRow key={booking.id} booking={booking} />
+        ))}
+        {requests.length > visibleCount && (
+          <Button
+            variant="ghost"
+            size="small"
+            label="Show more requests"
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        )}
+      </ListCard>
+    </>
+  )
+}
+
+function RequestRow({ booking }: { booking: Booking }) {
+  const format = useFormatters()
+  const { confirmBooking, cancelBooking } = useBookingTransitions()
+  const { name } = booking.client
+
+  return (
+    <ListItem
+      title={name}
+      subtitle={`${format.formatDateTime(booking.start_at)}\n${describeWork(booking)}`}
+      onPress={() => router.push(`/bookings/${booking.id}`)}
+      actions={
+        <View className="max-w-[60%] flex-row flex-wrap justify-end py-1">
+          <Button
+            variant="ghost"
+            size="small"
+            label="Decline"
+            accessibilityLabel={`Decline ${name}`}
+            onPress={() => void cancelBooking(booking)}
+          />
+          <Button
+            variant="tonal"
+            size="small"
+            label="Confirm"
+            accessibilityLabel={`Confirm ${name}`}
+            onPress={() => confirmBooking(booking)}
+          />
+        </View>
+      }
+    />
+  )
+}
