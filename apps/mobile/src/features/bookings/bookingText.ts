@@ -1,4 +1,6 @@
 import type { Booking, BookingItem } from '@/api/generated'
+import { formatDuration } from '@/formatting/time'
+import type { Formatters } from '@/formatting/useFormatters'
 
 export const STATUS_LABELS: Record<Booking['status'], string> = {
   requested: 'Requested',
@@ -47,6 +49,22 @@ export function describeItems(items: PricedItem[]): string {
   return groupItems(items)
     .map(({ label }) => label)
     .join(', ')
+}
+
+export function describeDurationAndPrice(
+  { duration_min, price_cents }: Pick<BookingItem, 'duration_min' | 'price_cents'>,
+  format: Formatters,
+): string {
+  const priceText = price_cents === null ? 'To be quoted' : format.formatMoney(price_cents)
+  return `${formatDuration(duration_min)} · ${priceText}`
+}
+
+export function getPartyTitle(kind: Booking['kind']): string {
+  return kind === 'production' ? 'Talent' : 'Party'
+}
+
+export function describeHeadcount(memberCount: number): string {
+  return memberCount === 1 ? '1 person' : `${memberCount} people`
 }
 
 export function describeKind({ kind, party_members }: Booking): string {

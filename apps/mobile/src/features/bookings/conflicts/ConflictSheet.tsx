@@ -4,7 +4,7 @@ import { useFormatters } from '@/formatting/useFormatters'
 
 import { describeOverlap } from './conflictText'
 import { ConflictTimeline } from './ConflictTimeline'
-import { moveBooking } from './freeTime'
+import { getMovePatch } from './freeTime'
 
 /** The fields to add to a create or a patch so that the server accepts it. */
 export type ConflictResolution = Pick<BookingUpdate, 'start_at' | 'end_at' | 'allow_conflict'>
@@ -16,11 +16,6 @@ type Props = {
   nextFreeStart: string | null
   /** Called with null when the sheet is dismissed. */
   onResolve: (resolution: ConflictResolution | null) => void
-}
-
-function getMovedTimes(booking: Booking, startAt: string): ConflictResolution {
-  const { start_at, end_at } = moveBooking(booking, startAt)
-  return booking.custom_duration_min === null ? { start_at } : { start_at, end_at }
 }
 
 export function ConflictSheet({ visible, booking, conflicts, nextFreeStart, onResolve }: Props) {
@@ -46,7 +41,7 @@ export function ConflictSheet({ visible, booking, conflicts, nextFreeStart, onRe
           {nextFreeStart && (
             <Button
               label={`Move to ${formatStart(nextFreeStart)}`}
-              onPress={() => onResolve(getMovedTimes(booking, nextFreeStart))}
+              onPress={() => onResolve(getMovePatch(booking, nextFreeStart))}
             />
           )}
           <Button

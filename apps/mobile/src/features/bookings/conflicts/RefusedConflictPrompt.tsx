@@ -1,5 +1,6 @@
 import { useState } from 'react'
 
+import { getUndoFields } from '@/api/bookingRules'
 import { useBookingEdits, useBookingQuery } from '@/api/bookings'
 import type { Booking } from '@/api/generated'
 import { isFieldEdit, type QueuedMutation } from '@/offline/mutations'
@@ -26,10 +27,12 @@ export function RefusedConflictPrompt() {
   const booking = useBookingQuery(mutation?.recordId).data
 
   if (!mutation || !booking) return null
+  // The only action that can conflict is an undo, which queries stop applying once it is refused.
+  const refusedFields = isFieldEdit(mutation) ? {} : getUndoFields(booking)
   return (
     <RefusedConflictSheet
       mutation={mutation}
-      booking={booking}
+      booking={{ ...booking, ...refusedFields }}
       onDismiss={() => setSeenRefusals([...seenRefusals, mutation.refusal])}
     />
   )

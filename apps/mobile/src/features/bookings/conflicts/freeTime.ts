@@ -1,4 +1,5 @@
 import { findConflicts, getBusyInterval, type BookingClaim } from '@/api/bookingRules'
+import type { Booking } from '@/api/generated'
 import { addMinutesToInstant, getMinutesBetween } from '@/formatting/time'
 
 const MINUTE_MS = 60_000
@@ -7,6 +8,12 @@ const START_STEP_MS = 5 * MINUTE_MS
 export function moveBooking<Claim extends BookingClaim>(booking: Claim, startAt: string): Claim {
   const durationMin = getMinutesBetween(booking.start_at, booking.end_at)
   return { ...booking, start_at: startAt, end_at: addMinutesToInstant(startAt, durationMin) }
+}
+
+/** An end time that the artist set moves with the start. */
+export function getMovePatch(booking: Booking, startAt: string) {
+  const { start_at, end_at } = moveBooking(booking, startAt)
+  return booking.custom_duration_min === null ? { start_at } : { start_at, end_at }
 }
 
 /** The earliest start, from the booking's own, at which it conflicts with none of `others`. */

@@ -1,7 +1,7 @@
 import type { Booking } from '@/api/generated'
 import { Avatar, ListCard, ListItem, SectionHeader } from '@/components'
 
-import { describeItems } from '../bookingText'
+import { describeHeadcount, describeItems, getPartyTitle } from '../bookingText'
 
 type Props = { booking: Booking }
 
@@ -12,8 +12,8 @@ export function PartySection({ booking }: Props) {
   return (
     <>
       <SectionHeader
-        title={kind === 'production' ? 'Talent' : 'Party'}
-        detail={members.length === 1 ? '1 person' : `${members.length} people`}
+        title={getPartyTitle(kind)}
+        detail={describeHeadcount(members.length)}
       />
       <ListCard>
         {members.map(({ id, name }) => (

@@ -1,0 +1,40 @@
+import { useFormikContext } from 'formik'
+
+import type { Booking } from '@/api/generated'
+import { Button, FormTextField, ScreenLayout } from '@/components'
+
+import { ClientFields } from './ClientFields'
+import { KindField, StatusField } from './choiceFields'
+import { LocationFields } from './LocationFields'
+import { PartyFields } from './PartyFields'
+import { ServiceFields } from './ServiceFields'
+import { TimeFields } from './TimeFields'
+
+type Props = {
+  /** The booking as the form's current values would save it. */
+  draft: Booking
+  isNew?: boolean
+}
+
+export function BookingForm({ draft, isNew = false }: Props) {
+  const { submitForm, isSubmitting } = useFormikContext()
+
+  return (
+    <ScreenLayout
+      navigation="close"
+      navigationTitle={isNew ? 'New booking' : 'Edit booking'}
+      footer={
+        <Button label="Save booking" disabled={isSubmitting} onPress={() => void submitForm()} />
+      }
+    >
+      <KindField />
+      <ClientFields draft={draft} />
+      <ServiceFields draft={draft} />
+      <TimeFields draft={draft} />
+      <PartyFields />
+      <LocationFields />
+      {isNew && <StatusField />}
+      <FormTextField name="notes" label="Notes" hint="Only you see these." multiline />
+    </ScreenLayout>
+  )
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router'
+import { FormikProvider, useFormik } from 'formik'
+import { useState } from 'react'
+import { z } from 'zod'
+
+import { buildBooking } from '@/api/bookingChanges'
+import { useBookingEdits, useRelatedRecords } from '@/api/bookings'
+import { createValidator, useToast, useUnsavedChangesGuard } from '@/components'
+import { useFormatters, type Formatters } from '@/formatting/useFormatters'
+import { createId } from '@/offline/ids'
+
+import { useConflictCheck } from '../conflicts/ConflictProvider'
+import { BookingForm } from './BookingForm'
+import {
+  bookingFormSchema,
+  EMPTY_FORM_VALUES,
+  toBookingBody,
+  type BookingFormValues,
+} from './bookingFormValues'
+import { useRepeatBookingPrefill } from './useRepeatBookingPrefill'
+import { useStartResolver } from './useStartResolver'
+
+// The parameters come from a URL, so an invalid one is ignored.
+const paramsSchema = z.object({
+  client_id: z.guid().catch(''),
+  start_at: z.iso.datetime({ offset: true }).nullable().catch(null),
+  date: z.iso.date().nullable().catch(null),
+  kind: z.enum(['single', 'party', 'production']).catch('single'),
+})
+
+function getInitialValues(params: object, format: Formatters): BookingFormValues {
+  const { client_id, start_at, date, kind } = paramsSchema.parse(params)
+  const start = start_at ? format.toWallClock(start_at) : { date, minuteOfDay: null }
+  return { ...EMPTY_FORM_VALUES, client_id, kind, date: start.date, start_min: start.minuteOfDay }
+}
+
+type Props = { params: object }
+
+export function NewBookingScreen({ params }: Props) {
+  const format = useFormatters()
+  const related = useRelatedRecords()
+  const { createBooking } = useBookingEdits()
+  const resolveStart = useStartResolver()
+  const checkConflicts = useConflictCheck()
+  const showToast = useToast()
+  const [id] = useState(createId)
+
+  const formik = useFormik({
+    initialValues: getInitialValues(params, format),
+    validate: createValidator(bookingFormSchema),
+    onSubmit: saveBooking,
+  })
+  const { leaveScreen } = useUnsavedChangesGuard(formik.dirty)
+  useRepeatBookingPrefill(formik)
+
+  const body = { ...toBookingBody(formik.values, resolveStart(formik.values)), id }
+  const draft = buildBooking(body, related)
+
+  async function saveBooking() {
+    const resolution = await checkConflicts(draft)
+    if (!resolution) return
+    createBooking({ ...body, ...resolution })
+    showToast({ message: 'Booking saved' })
+    leaveScreen(() => router.replace(`/bookings/${id}`))
+  }
+
+  return (
+    <FormikProvider value={formik}>
+      <BookingForm isNew draft={draft} />
+    </FormikProvider>
+  )
+}
