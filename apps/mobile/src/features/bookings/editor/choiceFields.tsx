@@ -40,7 +40,7 @@ export function KindField() {
 
 export function StatusField() {
   const { value, setValue } = useFormField<Booking['status']>('status')
-  const hint = value === 'requested' ? 'Keeps the time free until you confirm it.' : undefined
+  const hint = value === 'requested' ? 'Holds the time until you confirm it.' : undefined
 
   return (
     <Field label="Status" hint={hint}>

@@ -1,5 +1,5 @@
 import type { FormikProps } from 'formik'
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent, useRef } from 'react'
 
 import { useClientBookingsQuery } from '@/api/bookings'
 import type { Booking, Service } from '@/api/generated'
@@ -13,43 +13,46 @@ import {
   type BookingFormValues,
 } from './bookingFormValues'
 
+function pickRepeatFields(values: BookingFormValues | Booking) {
+  const { items, location_type, address, travel_before_min, travel_after_min } = values
+  return { items, location_type, address, travel_before_min, travel_after_min }
+}
+
+const EMPTY_FIELDS = pickRepeatFields(EMPTY_FORM_VALUES)
+
 /** Services are taken at today's duration and price, and a deleted one is left out. */
-function getRepeatValues(booking: Booking, services: Service[]): Partial<BookingFormValues> {
-  const { location_type, address, travel_before_min, travel_after_min } = booking
+function copyRepeatFields(booking: Booking, services: Service[]) {
   const items = booking.items.flatMap((item) => {
     if (!item.service_id) return { ...toItemValues(item), id: createId(), party_member_id: null }
     const service = services.find(({ id }) => id === item.service_id)
     return service ? createItem(service) : []
   })
-  return { items, location_type, address, travel_before_min, travel_after_min }
+  return { ...pickRepeatFields(booking), items }
 }
 
-function hasOwnDetails({ kind, items, location_type, address }: BookingFormValues): boolean {
-  return (
-    kind !== 'single' ||
-    items.length > 0 ||
-    location_type !== EMPTY_FORM_VALUES.location_type ||
-    address !== ''
-  )
-}
-
-/** Copies the services and location of the client's latest appointment into a blank form. */
+/**
+ * Copies the services and location of the client's latest appointment into the form. Choosing
+ * another client replaces them, unless the artist has changed them.
+ */
 export function useRepeatBookingPrefill(formik: FormikProps<BookingFormValues>): void {
   const services = useServicesQuery().data
   const latestBooking = useClientBookingsQuery(formik.values.client_id || undefined).data?.find(
     ({ kind, status }) => kind === 'single' && status !== 'cancelled',
   )
+  const lastPrefillJson = useRef(JSON.stringify(EMPTY_FIELDS))
 
   const applyPrefill = useEffectEvent(() => {
-    if (!latestBooking || !services || hasOwnDetails(formik.values)) return
-    const values = { ...formik.values, ...getRepeatValues(latestBooking, services) }
+    const isEdited = JSON.stringify(pickRepeatFields(formik.values)) !== lastPrefillJson.current
+    if (isEdited || formik.values.kind !== 'single') return
+
+    const fields = latestBooking && services ? copyRepeatFields(latestBooking, services) : EMPTY_FIELDS
+    const values = { ...formik.values, ...fields }
+    lastPrefillJson.current = JSON.stringify(fields)
     // A prefill alone is not an unsaved change.
     if (formik.dirty) void formik.setValues(values)
     else formik.resetForm({ values })
   })
 
   const sourceId = services && latestBooking?.id
-  useEffect(() => {
-    if (sourceId) applyPrefill()
-  }, [sourceId])
+  useEffect(() => applyPrefill(), [sourceId])
 }
