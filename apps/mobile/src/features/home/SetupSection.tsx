@@ -54,7 +54,12 @@ export function SetupSection() {
         }))}
       />
       {hasBooking && (
-        <Button variant="ghost" size="small" label="Hide this list" onPress={() => void dismiss()} />
+        <Button
+          variant="ghost"
+          size="small"
+          label="Hide this list"
+          onPress={() => void dismiss()}
+        />
       )}
     </>
   )

@@ -31,7 +31,9 @@ export function buildAgenda(bookings: Booking[], today: Interval, now: Date): Ag
   return {
     nextJob:
       currentJob ??
-      todayBookings.find(({ status, end_at }) => status === 'confirmed' && toEpochMs(end_at) > nowMs),
+      todayBookings.find(
+        ({ status, end_at }) => status === 'confirmed' && toEpochMs(end_at) > nowMs,
+      ),
     todayBookings,
     upcomingBookings: jobs.filter(({ start_at }) => toEpochMs(start_at) >= today.endMs),
   }

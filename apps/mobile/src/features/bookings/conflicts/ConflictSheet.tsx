@@ -22,7 +22,8 @@ export function ConflictSheet({ visible, booking, conflicts, nextFreeStart, onRe
   const format = useFormatters()
 
   function formatStart(startAt: string): string {
-    const isSameDate = format.toWallClock(startAt).date === format.toWallClock(booking.start_at).date
+    const isSameDate =
+      format.toWallClock(startAt).date === format.toWallClock(booking.start_at).date
     return isSameDate ? format.formatTime(startAt) : format.formatDateTime(startAt)
   }
 

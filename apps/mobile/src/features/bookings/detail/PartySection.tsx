@@ -11,10 +11,7 @@ export function PartySection({ booking }: Props) {
 
   return (
     <>
-      <SectionHeader
-        title={getPartyTitle(kind)}
-        detail={describeHeadcount(members.length)}
-      />
+      <SectionHeader title={getPartyTitle(kind)} detail={describeHeadcount(members.length)} />
       <ListCard>
         {members.map(({ id, name }) => (
           <ListItem

@@ -18,7 +18,9 @@ export function StartFields({ draft, onChangeDate, onChangeTime }: Props) {
   const { conflicts } = useBookingConflicts(draft)
   const start = format.toWallClock(draft.start_at)
   const hints = [
-    draft.kind === 'single' && draft.items.length > 0 && `Ends at ${format.formatTime(draft.end_at)}`,
+    draft.kind === 'single' &&
+      draft.items.length > 0 &&
+      `Ends at ${format.formatTime(draft.end_at)}`,
     start.date < format.getToday() && 'This date is in the past',
     format.zoneNote,
   ]
@@ -37,7 +39,11 @@ export function StartFields({ draft, onChangeDate, onChangeTime }: Props) {
         </View>
       </Field>
       {conflicts.length > 0 && (
-        <Alert icon="alert-circle" title="Time taken." message={describeOverlap(draft, conflicts)} />
+        <Alert
+          icon="alert-circle"
+          title="Time taken."
+          message={describeOverlap(draft, conflicts)}
+        />
       )}
     </>
   )

@@ -31,7 +31,8 @@ function listHours(date: string, { windows, blockedDates }: Schedule): Hours[] {
 function findStartInHours(draft: BookingClaim, date: string, hours: Hours, schedule: Schedule) {
   const { timeZone, now, bookings } = schedule
   const clock = toWallClock(now, timeZone)
-  const soonestMin = Math.ceil((clock.minuteOfDay + LEAD_TIME_MIN) / START_STEP_MIN) * START_STEP_MIN
+  const soonestMin =
+    Math.ceil((clock.minuteOfDay + LEAD_TIME_MIN) / START_STEP_MIN) * START_STEP_MIN
   const firstMin = date === clock.date ? Math.max(hours.start_min, soonestMin) : hours.start_min
   const startAt = findFreeStart(moveBooking(draft, toInstant(date, firstMin, timeZone)), bookings)
   const closingMs = toEpochMs(toInstant(date, hours.end_min, timeZone))

@@ -45,7 +45,8 @@ export function useRepeatBookingPrefill(formik: FormikProps<BookingFormValues>):
     const isEdited = JSON.stringify(pickRepeatFields(formik.values)) !== lastPrefillJson.current
     if (isEdited || formik.values.kind !== 'single') return
 
-    const fields = latestBooking && services ? copyRepeatFields(latestBooking, services) : EMPTY_FIELDS
+    const fields =
+      latestBooking && services ? copyRepeatFields(latestBooking, services) : EMPTY_FIELDS
     const values = { ...formik.values, ...fields }
     lastPrefillJson.current = JSON.stringify(fields)
     // A prefill alone is not an unsaved change.

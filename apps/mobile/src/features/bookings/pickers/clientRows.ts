@@ -20,7 +20,9 @@ export function listClientRows(clients: Client[], recentClientIds: string[]): Cl
 export function filterClients(clients: Client[], searchTerm: string): Client[] {
   const normalizedTerm = normalizeText(searchTerm)
   return clients.filter(({ name, email, phone }) =>
-    normalizeText([name, email, phone, phone?.replace(/\D/g, '')].join(' ')).includes(normalizedTerm),
+    normalizeText([name, email, phone, phone?.replace(/\D/g, '')].join(' ')).includes(
+      normalizedTerm,
+    ),
   )
 }
 
