@@ -6,6 +6,7 @@ import { AdaptersProvider } from '@/adapters'
 import { BusinessContext, useBusinessQuery } from '@/api/business'
 import { getErrorMessage } from '@/api/errorMessages'
 import { UiProvider } from '@/components'
+import { ConflictProvider } from '@/features/bookings/conflicts/ConflictProvider'
 import { SyncBannerProvider } from '@/features/sync/SyncBanner'
 import type { AccountData } from '@/offline/accountData'
 import type { SessionManager } from '@/session/SessionManager'
@@ -30,7 +31,9 @@ function SignedInProviders({ children }: Props) {
   if (business === undefined) return null
   return (
     <BusinessContext value={business}>
-      <SyncBannerProvider>{children}</SyncBannerProvider>
+      <SyncBannerProvider>
+        <ConflictProvider>{children}</ConflictProvider>
+      </SyncBannerProvider>
     </BusinessContext>
   )
 }

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 
 import { Prefetcher } from '@/api/prefetch'
+import { ConflictProvider } from '@/features/bookings/conflicts/ConflictProvider'
 import { SyncBannerProvider } from '@/features/sync/SyncBanner'
 
 // A deep link opens above the tabs, so that going back has a screen to return to.
@@ -10,7 +11,9 @@ export default function AppLayout() {
   return (
     <SyncBannerProvider>
       <Prefetcher />
-      <Stack screenOptions={{ headerShown: false }} />
+      <ConflictProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </ConflictProvider>
     </SyncBannerProvider>
   )
 }
