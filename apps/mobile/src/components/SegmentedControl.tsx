@@ -53,7 +53,7 @@ export function SegmentedControl<Value extends OptionValue>({
               playSelectionHaptic()
               onChange(option.value)
             }}
-            className="min-h-11 flex-auto py-1 active:opacity-70"
+            className="min-h-11 shrink grow py-1 active:opacity-70"
           >
             <View
               className={`grow items-center justify-center rounded-full px-2 ${isSelected ? selectedClassName : 'bg-transparent'}`}
