@@ -31,7 +31,8 @@ function listBundleErrors(platform: Platform): string[] {
     .filter((source) => FORBIDDEN_SOURCE.test(source))
     .map((source) => `${bundle} contains ${source}`)
   if (!sources.includes(ENTRY_SOURCE)) errors.push(`${bundle}.map does not list ${ENTRY_SOURCE}`)
-  if (size >= MAX_BUNDLE_BYTES) errors.push(`${bundle} has ${size} bytes, limit ${MAX_BUNDLE_BYTES}`)
+  if (size >= MAX_BUNDLE_BYTES)
+    errors.push(`${bundle} has ${size} bytes, limit ${MAX_BUNDLE_BYTES}`)
   return errors
 }
 

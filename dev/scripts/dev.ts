@@ -16,9 +16,12 @@ const API_PORT = process.env.PORT ?? '5050'
 const EXPO_PORT = '8081'
 
 async function runDevEnvironment(): Promise<number> {
-  const server = spawnPython(['-m', 'brushbook_dev', '--lan', '--reload', ...process.argv.slice(2)], {
-    stdio: ['ignore', 'inherit', 'inherit'],
-  })
+  const server = spawnPython(
+    ['-m', 'brushbook_dev', '--lan', '--reload', ...process.argv.slice(2)],
+    {
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
+  )
   forwardSignals(server)
   if (!(await waitUntilHealthy(server, `http://127.0.0.1:${API_PORT}`))) return waitForExit(server)
 

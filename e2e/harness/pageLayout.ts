@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test'
+
+import type { Device } from './devices'
+
+const MAX_VIEWPORT_HEIGHT = 4000
+
+/** Approximates a phone's text size setting, which a browser does not apply to sizes in pixels. */
+export async function scaleText(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate((scale) => {
+    const textStyles = [...document.body.querySelectorAll<HTMLElement>('*')]
+      .filter(
+        (element) =>
+          element.matches('input, textarea, select') ||
+          [...element.childNodes].some((node) => node instanceof Text && node.data.trim()),
+      )
+      .map((element) => {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element)
+        return { element, fontFamily, fontSize, lineHeight }
+      })
+    for (const { element, fontFamily, fontSize, lineHeight } of textStyles) {
+      if (/ionicons/i.test(fontFamily)) continue
+      element.style.fontSize = `calc(${fontSize} * ${String(scale)})`
+      element.style.lineHeight = `calc(${lineHeight} * ${String(scale)})`
+    }
+  }, fontScale)
+}
+
+/** Makes the viewport tall enough for the content of the longest scroll view. */
+export async function expandViewport(page: Page, viewport: Device['viewport']): Promise<void> {
+  const overflowHeight = await page.evaluate(() =>
+    Math.max(
+      ...[...document.querySelectorAll('*')]
+        .filter(
+          (element) =>
+            element === document.scrollingElement ||
+            ['auto', 'scroll'].includes(getComputedStyle(element).overflowY),
+        )
+        .map((element) => element.scrollHeight - element.clientHeight),
+    ),
+  )
+  const height = Math.min(viewport.height + overflowHeight, MAX_VIEWPORT_HEIGHT)
+  await page.setViewportSize({ width: viewport.width, height })
+}
