@@ -7,6 +7,8 @@ from brushbook.documents import routes as document_routes
 from brushbook.media import routes as media_routes
 from brushbook.payments import routes as payment_routes
 from brushbook.portfolio import routes as portfolio_routes
+from brushbook.public import link_routes as page_link_routes
+from brushbook.public import routes as public_routes
 from brushbook.services import routes as service_routes
 from brushbook.web import health
 
@@ -22,8 +24,10 @@ API_BLUEPRINTS = (
     media_routes.logo_blueprint,
     media_routes.media_blueprint,
     media_routes.photo_blueprint,
+    page_link_routes.blueprint,
     payment_routes.blueprint,
     portfolio_routes.image_blueprint,
     portfolio_routes.item_blueprint,
+    public_routes.blueprint,
     service_routes.blueprint,
 )

@@ -8,7 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
+from brushbook.config import get_config
 from brushbook.database.base import BusinessRecord, Cents, ChildRecord
+from brushbook.tokens import generate_token
 
 
 class BookingKind(StrEnum):
@@ -75,6 +77,15 @@ class Booking(BusinessRecord):
     # The deposit that the booked services asked for.
     deposit_cents: Mapped[Cents] = mapped_column(default=0)
 
+    # Null while the artist has revoked the client's link.
+    manage_token: Mapped[str | None] = mapped_column(default=generate_token, unique=True)
+    # What the visitor of a page booking entered and accepted. The manage page shows these, never the client's record.
+    submitted_name: Mapped[str] = mapped_column(default="")
+    submitted_email: Mapped[str] = mapped_column(default="")
+    submitted_phone: Mapped[str] = mapped_column(default="")
+    client_message: Mapped[str] = mapped_column(default="")
+    accepted_policies: Mapped[str] = mapped_column(default="")
+
     status: Mapped[BookingStatus] = mapped_column(default=BookingStatus.CONFIRMED)
     # The status that undo restores.
     previous_status: Mapped[BookingStatus | None]
@@ -92,7 +103,7 @@ class Booking(BusinessRecord):
     buffer_min: Mapped[int] = mapped_column(default=0)
     busy_start_at: Mapped[datetime]
     busy_end_at: Mapped[datetime]
-    # The iCalendar SEQUENCE: raised by every change of time or status.
+    # The iCalendar SEQUENCE: raised by every change of time, place or status.
     sequence: Mapped[int] = mapped_column(default=0)
 
     business: Mapped[Business] = relationship()
@@ -103,3 +114,7 @@ class Booking(BusinessRecord):
     party_members: Mapped[list[PartyMember]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True, order_by=(PartyMember.sort, PartyMember.created_at)
     )
+
+    @property
+    def manage_url(self) -> str | None:
+        return self.manage_token and f"{get_config().public_url}/manage/{self.manage_token}"

@@ -5,7 +5,10 @@ from sqlalchemy.orm import joinedload, selectinload
 
 from brushbook.availability.slots import Interval
 from brushbook.bookings.conflicts import build_overlap_filter, check_no_conflicts
+from brushbook.bookings.descriptions import describe_location
+from brushbook.bookings.events import Actor
 from brushbook.bookings.items import merge_members_and_items
+from brushbook.bookings.mail import notify_details_change, notify_status_change
 from brushbook.bookings.models import Booking
 from brushbook.bookings.schedule import calculate_duration_min, update_schedule
 from brushbook.businesses.models import Business
@@ -14,6 +17,7 @@ from brushbook.database.pagination import Page, paginate
 from brushbook.database.records import add_record, check_id_is_unused, get_record_or_404
 from brushbook.database.session import db
 from brushbook.sync.edits import Edit, Values, apply_changes
+from brushbook.tokens import generate_token
 
 NON_COLUMN_NAMES = ("items", "party_members", "end_at", "allow_conflict")
 
@@ -37,18 +41,19 @@ def list_bookings(business: Business, query: Values) -> Page[Booking]:
     return paginate(statement, (Booking.start_at, Booking.id), query, descending=query["order"] == "desc")
 
 
-def create_booking(business: Business, values: Values, edit: Edit) -> Booking:
+def create_booking(business: Business, values: Values, edit: Edit, actor: Actor = Actor.ARTIST) -> Booking:
     booking = Booking(**_get_column_values(values, values["start_at"]))
     check_id_is_unused(Booking, business, booking.id)
     _apply_relations(business, booking, values, edit)
     add_record(business, booking)
     if not values.get("allow_conflict"):
         check_no_conflicts(booking)
+    notify_status_change(booking, None, actor)
     return booking
 
 
-def update_booking(booking: Booking, changes: Values, edit: Edit) -> Booking:
-    previous_times = (booking.start_at, booking.end_at)
+def update_booking(booking: Booking, changes: Values, edit: Edit, actor: Actor = Actor.ARTIST) -> Booking:
+    previous_client_id, previous_details = booking.client_id, _get_mailed_details(booking)
     previous_claim = (booking.busy_start_at, booking.busy_end_at, booking.hold_rank)
     with db.session.no_autoflush:
         if "client_id" in changes:
@@ -60,10 +65,26 @@ def update_booking(booking: Booking, changes: Values, edit: Edit) -> Booking:
     is_claim_changed = previous_claim != (booking.busy_start_at, booking.busy_end_at, booking.hold_rank)
     if is_claim_changed and not changes.get("allow_conflict"):
         check_no_conflicts(booking)
-    if previous_times != (booking.start_at, booking.end_at):
+    are_details_changed = previous_details != _get_mailed_details(booking)
+    if are_details_changed:
         booking.sequence += 1
+    if booking.client_id != previous_client_id:
+        _replace_manage_link(booking)
+        notify_status_change(booking, None, actor)
+    elif are_details_changed:
+        notify_details_change(booking, actor)
     db.session.flush()
     return booking
+
+
+def _get_mailed_details(booking: Booking) -> tuple[datetime, datetime, str]:
+    return booking.start_at, booking.end_at, describe_location(booking)
+
+
+def _replace_manage_link(booking: Booking) -> None:
+    """The previous client loses access, and the new one does not see the previous one's details."""
+    booking.manage_token = generate_token()
+    booking.submitted_name = booking.submitted_email = booking.submitted_phone = ""
 
 
 def _get_column_values(values: Values, start_at: datetime) -> Values:

@@ -81,6 +81,9 @@ class BookingCreateSchema(CreateSchema, BookingUpdateSchema):
 class BookingSchema(RecordSchema, BookingFieldsSchema):
     client = fields.Nested(ClientSummarySchema)
     source = Choice(BookingSource)
+    submitted_phone = fields.String()
+    client_message = fields.String()
+    accepted_policies = fields.String()
     status = Choice(BookingStatus)
     previous_status = Choice(BookingStatus, allow_none=True)
     checked_in_at = Instant(allow_none=True)

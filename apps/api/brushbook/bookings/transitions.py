@@ -1,11 +1,13 @@
 from brushbook.bookings.conflicts import check_no_conflicts
+from brushbook.bookings.events import Actor
+from brushbook.bookings.mail import notify_status_change
 from brushbook.bookings.models import Booking
 from brushbook.bookings.statuses import BLOCKING_STATUSES, BookingStatus, is_transition_allowed
 from brushbook.errors import ConflictError
 from brushbook.sync.edits import Edit
 
 
-def change_status(booking: Booking, status: BookingStatus, edit: Edit) -> Booking:
+def change_status(booking: Booking, status: BookingStatus, edit: Edit, actor: Actor = Actor.ARTIST) -> Booking:
     """Check-in and check-out are stamped with `edit.made_at`: the time of the tap, not of the sync."""
     if not is_transition_allowed(booking.status, status):
         raise _build_transition_error(booking, f"status={booking.status} cannot become {status}")
@@ -15,6 +17,7 @@ def change_status(booking: Booking, status: BookingStatus, edit: Edit) -> Bookin
         booking.checked_in_at = edit.made_at
     if status is BookingStatus.COMPLETED:
         booking.checked_out_at = edit.made_at
+    notify_status_change(booking, booking.previous_status, actor)
     return booking
 
 
@@ -31,6 +34,7 @@ def undo_status_change(booking: Booking, expected_status: BookingStatus, *, allo
         booking.checked_out_at = None
     if expected_status not in BLOCKING_STATUSES and not allow_conflict:
         check_no_conflicts(booking)
+    notify_status_change(booking, expected_status, Actor.ARTIST)
     return booking
 
 

@@ -2,11 +2,12 @@ from flask import Flask, Response, request
 from werkzeug.exceptions import NotFound
 
 from brushbook.formatting import JINJA_FILTERS
-from brushbook.pages import assets, pay
+from brushbook.pages import app_links, assets, pay
 from brushbook.pages.blueprint import set_page_headers
 from brushbook.pages.error_pages import render_error_page
 
 PAGE_BLUEPRINTS = (
+    app_links.blueprint,
     assets.blueprint,
     pay.blueprint,
 )

@@ -298,6 +298,12 @@ def upgrade() -> None:
         sa.Column("address", sa.Text(), nullable=False),
         sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("deposit_cents", sa.BigInteger(), nullable=False),
+        sa.Column("manage_token", sa.Text(), nullable=True),
+        sa.Column("submitted_name", sa.Text(), nullable=False),
+        sa.Column("submitted_email", sa.Text(), nullable=False),
+        sa.Column("submitted_phone", sa.Text(), nullable=False),
+        sa.Column("client_message", sa.Text(), nullable=False),
+        sa.Column("accepted_policies", sa.Text(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -347,6 +353,7 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_bookings_client_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+        sa.UniqueConstraint("manage_token", name=op.f("uq_bookings_manage_token")),
     )
     op.create_index(
         op.f("ix_bookings_business_id_start_at_id"), "bookings", ["business_id", "start_at", "id"], unique=False

@@ -1,0 +1,69 @@
+"""What a business shows to visitors: its services, prices and policies."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+
+from brushbook.availability.slots import SlotRequest
+from brushbook.businesses.models import Business
+from brushbook.database.session import db
+from brushbook.errors import NotFoundError
+from brushbook.services.models import Service
+
+
+@dataclass(frozen=True)
+class Policy:
+    title: str
+    text: str
+
+
+def get_published_business(slug: str) -> Business:
+    business = db.session.scalar(select(Business).where(Business.slug == slug.lower(), Business.published))
+    if business is None:
+        raise NotFoundError(f"slug={slug!r} is not a published page")
+    return business
+
+
+def list_visible_services(business: Business) -> Sequence[Service]:
+    return db.session.scalars(
+        select(Service)
+        .where(Service.business_id == business.id, Service.visible)
+        .order_by(Service.sort, Service.created_at)
+    ).all()
+
+
+def get_visible_services(business: Business, service_ids: Sequence[UUID]) -> list[Service]:
+    """Return the services in the order of `service_ids`, which decides whose buffer is the last."""
+    service_by_id = {service.id: service for service in list_visible_services(business)}
+    for service_id in service_ids:
+        if service_id not in service_by_id:
+            raise NotFoundError(f"Service id={service_id} does not exist", code="service_not_found")
+    return [service_by_id[service_id] for service_id in service_ids]
+
+
+def build_slot_request(services: Sequence[Service]) -> SlotRequest:
+    return SlotRequest(booked_min=sum(service.duration_min for service in services) + services[-1].buffer_min)
+
+
+def list_policies(business: Business) -> list[Policy]:
+    policies = [
+        Policy("Cancellation", business.cancellation_policy),
+        Policy("Deposit", business.deposit_policy),
+        Policy("Travel", business.travel_policy),
+        Policy("Good to know", business.policies),
+        Policy("Changes", describe_change_cutoff(business)),
+    ]
+    return [policy for policy in policies if policy.text.strip()]
+
+
+def build_policy_text(business: Business) -> str:
+    return "\n\n".join(f"{policy.title}\n{policy.text.strip()}" for policy in list_policies(business))
+
+
+def describe_change_cutoff(business: Business) -> str:
+    hour_count = business.change_cutoff_h
+    if hour_count == 0:
+        return "Move or cancel online until your appointment starts."
+    return f"Move or cancel online up to {hour_count} {'hour' if hour_count == 1 else 'hours'} before."

@@ -1,0 +1,74 @@
+"""Booking from the public page. The JSON route and the HTML form both come here."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from http import HTTPStatus
+
+from brushbook.availability.open_slots import is_slot_open
+from brushbook.bookings.events import Actor
+from brushbook.bookings.items import copy_service_values
+from brushbook.bookings.models import Booking, BookingSource
+from brushbook.bookings.operations import create_booking
+from brushbook.bookings.statuses import BookingStatus
+from brushbook.businesses.models import Business
+from brushbook.database.records import lock_business
+from brushbook.errors import ConflictError
+from brushbook.payments.amounts import calculate_deposit
+from brushbook.public.catalog import build_policy_text, build_slot_request, get_visible_services
+from brushbook.public.client_matching import find_or_create_client
+from brushbook.services.models import PriceType, Service
+from brushbook.sync.edits import Edit, Values
+from brushbook.sync.idempotency import build_idempotent_request, find_stored_response, store_response
+
+
+class SlotUnavailableError(ConflictError):
+    def __init__(self, start_at: datetime) -> None:
+        super().__init__("slot_unavailable", "slot no longer available", {"start_at": start_at.isoformat()})
+
+
+def book_slot(business: Business, values: Values, idempotency_key: str | None) -> Values:
+    """Return the values of `PublicBookingSchema`. A repeated `idempotency_key` returns the first result."""
+    lock_business(business)
+    if idempotency_key is None:
+        return _build_result(_create_page_booking(business, values))
+
+    idempotent_request = build_idempotent_request("visitor", idempotency_key, values)
+    stored = find_stored_response(business, idempotent_request)
+    if stored is not None:
+        return dict(stored.response_body)
+    result = _build_result(_create_page_booking(business, values))
+    store_response(business, idempotent_request, HTTPStatus.CREATED, result)
+    return result
+
+
+def choose_initial_status(business: Business, services: Sequence[Service]) -> BookingStatus:
+    is_priced = all(service.price_type is PriceType.FIXED for service in services)
+    return BookingStatus.CONFIRMED if business.auto_confirm and is_priced else BookingStatus.REQUESTED
+
+
+def _create_page_booking(business: Business, values: Values) -> Booking:
+    services = get_visible_services(business, values["service_ids"])
+    if not is_slot_open(business, build_slot_request(services), values["start_at"]):
+        raise SlotUnavailableError(values["start_at"])
+    contact = values["client"]
+    client = find_or_create_client(business, contact)
+    booking_values = {
+        "client_id": client.id,
+        "source": BookingSource.PAGE,
+        "status": choose_initial_status(business, services),
+        "start_at": values["start_at"],
+        "items": [copy_service_values(service) for service in services],
+        "deposit_cents": calculate_deposit(services, business.tax_rate_bp),
+        "accepted_policies": build_policy_text(business),
+        "client_message": values["message"].strip(),
+        "submitted_name": contact["name"],
+        "submitted_email": contact["email"],
+        "submitted_phone": contact["phone"] or "",
+        # `is_slot_open` has already excluded every overlap, under the business lock.
+        "allow_conflict": True,
+    }
+    return create_booking(business, booking_values, Edit(), Actor.CLIENT)
+
+
+def _build_result(booking: Booking) -> Values:
+    return {"id": str(booking.id), "status": booking.status, "manage_url": booking.manage_url, "checkout_url": None}
