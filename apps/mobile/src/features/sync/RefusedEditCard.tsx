@@ -17,8 +17,16 @@ import { useMutationQueue } from '@/offline/useMutationQueue'
 
 import { formatEditCount } from './editCount'
 import { getRecordType } from './recordTypes'
-import { describeRefusal, listTypedValues } from './refusalText'
+import { describeRefusal, listTypedValues, type TypedValue } from './refusalText'
 import { listResolutions, useRefusalCode } from './resolutions'
+
+const MAX_SHOWN_LENGTH = 300
+
+/** Keeps the card's buttons in reach of a long note. "Copy text" still copies all of it. */
+function truncateValue({ label, value }: TypedValue): TypedValue {
+  const isTooLong = value.length > MAX_SHOWN_LENGTH
+  return { label, value: isTooLong ? `${value.slice(0, MAX_SHOWN_LENGTH)}…` : value }
+}
 
 type Props = { mutation: QueuedMutation; refusal: Refusal }
 
@@ -61,7 +69,7 @@ export function RefusedEditCard({ mutation, refusal }: Props) {
         </Text>
       </View>
       <Alert tone="danger" message={describeRefusal({ ...refusal, code }, format)} />
-      {typedValues.length > 0 && <DescriptionList items={typedValues} />}
+      {typedValues.length > 0 && <DescriptionList items={typedValues.map(truncateValue)} />}
       <View className="flex-row flex-wrap gap-2">
         {listResolutions(queue, mutation, code).map((resolution, index) => (
           <Button
