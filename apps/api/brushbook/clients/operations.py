@@ -3,6 +3,7 @@ from sqlalchemy import select
 from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
 from brushbook.clients.normalization import normalize_phone
+from brushbook.clock import get_now
 from brushbook.database.pagination import Page, paginate
 from brushbook.database.records import add_record
 from brushbook.plans.limits import check_client_limit
@@ -24,6 +25,23 @@ def create_client(business: Business, values: Values) -> Client:
 def update_client(business: Business, client: Client, changes: Values, edit: Edit) -> Client:
     apply_changes(client, _normalize_contact(business, changes), edit)
     unpublish_if_withdrawn(client)
+    return client
+
+
+def archive_client(client: Client) -> Client:
+    client.archived_at = client.archived_at or get_now()
+    return client
+
+
+def restore_client(business: Business, client: Client) -> Client:
+    if client.archived_at is not None:
+        check_client_limit(business)
+        client.archived_at = None
+    return client
+
+
+def dismiss_duplicate(client: Client) -> Client:
+    client.possible_duplicate_of_id = None
     return client
 
 

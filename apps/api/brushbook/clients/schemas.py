@@ -19,6 +19,10 @@ class ClientUpdateSchema(Schema):
     products_used = fields.List(Name(), validate=validate.Length(max=MAX_PRODUCT_COUNT))
     private_notes = Text()
     photo_consent = fields.Boolean(allow_none=True)
+    is_company = fields.Boolean()
+    billing_contact = Line()
+    billing_email = Email(allow_none=True)
+    billing_address = Text(1000)
 
 
 class ClientCreateSchema(CreateSchema, ClientUpdateSchema):
@@ -46,3 +50,14 @@ class ClientQuerySchema(PageQuerySchema):
 
 class ClientPageSchema(PageSchema):
     items = fields.List(fields.Nested(ClientSchema))
+
+
+class ClientMergeSchema(Schema):
+    duplicate_id = fields.UUID(required=True)
+
+
+class ClientDeletionPreviewSchema(ResponseSchema):
+    is_archived_instead = fields.Boolean()
+    record_counts = fields.Dict(
+        keys=fields.String(), values=fields.Integer(), metadata={"description": "Rows to delete, by table name."}
+    )

@@ -1,0 +1,24 @@
+from dataclasses import dataclass
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+
+class ResultType(StrEnum):
+    """In the order in which the groups are listed."""
+
+    CLIENT = "client"
+    BOOKING = "booking"
+    INVOICE = "invoice"
+    QUOTE = "quote"
+    CONTRACT = "contract"
+
+
+@dataclass(frozen=True)
+class Result:
+    type: ResultType
+    id: UUID
+    title: str
+    detail: str
+    status: str | None = None
+    dated_at: datetime | None = None

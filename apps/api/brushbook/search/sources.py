@@ -1,0 +1,50 @@
+"""The records that search finds besides clients."""
+
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, null, true
+
+from brushbook.bookings.models import Booking, PartyMember
+from brushbook.clients.models import Client
+from brushbook.search.results import ResultType
+
+
+@dataclass(frozen=True)
+class Source:
+    """Rows of `model`, found by `search_text` or by their client. `title` or `detail` may be `Client.name`."""
+
+    type: ResultType
+    model: type[Booking]
+    search_text: SQLColumnExpression[str]
+    title: SQLColumnExpression[Any]
+    detail: SQLColumnExpression[Any]
+    dated_at: SQLColumnExpression[datetime]
+    status: SQLColumnExpression[Any] = field(default_factory=null)
+    condition: ColumnElement[bool] = field(default_factory=true)
+    matches_by_client: bool = True
+
+
+SOURCES = (
+    Source(
+        ResultType.BOOKING,
+        Booking,
+        search_text=PartyMember.search_text,
+        title=Client.name,
+        detail=PartyMember.name,
+        dated_at=Booking.start_at,
+        status=Booking.status,
+        condition=PartyMember.booking_id == Booking.id,
+        matches_by_client=False,
+    ),
+    Source(
+        ResultType.BOOKING,
+        Booking,
+        search_text=Booking.search_text,
+        title=Client.name,
+        detail=Booking.address,
+        dated_at=Booking.start_at,
+        status=Booking.status,
+    ),
+)
