@@ -1,0 +1,97 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.clients import fill_client_limit
+
+
+def search(artist, query):
+    response = artist.get("/search", query_string={"q": query})
+    assert response.status_code == 200, response.json
+    return [(item["type"], item["title"]) for item in response.json["items"]]
+
+
+@pytest.mark.parametrize("query", ["zoe", "MÜLLER", "ulle", "muller zoe", "Müller, Zoë", "z", "ll", "studio@ex", "mill rd"])
+def test_client_is_found_by_part_of_a_detail(artist, query):
+    artist.create_client(name="Zoë Müller", email="studio@example.com", address="1 Mill Rd")
+
+    assert search(artist, query) == [("client", "Zoë Müller")]
+
+
+@pytest.mark.parametrize(("name", "query"), [("Søren Łoś", "soren los"), ("Анна", "АНН"), ("王小明", "小明")])  # noqa: RUF001
+def test_name_outside_ascii_is_found(artist, name, query):
+    artist.create_client(name=name)
+
+    assert search(artist, query) == [("client", name)]
+
+
+@pytest.mark.parametrize("query", ["07700 900123", "+44 (0)7700-900.123", "0044 7700", "900-123", "0123"])
+def test_phone_is_found_however_it_is_punctuated(artist, query):
+    artist.create_client(phone="+44 7700 900123")
+
+    assert search(artist, query) == [("client", "Dana Reyes")]
+
+
+def test_word_start_ranks_above_a_match_inside_a_word(artist):
+    artist.create_client(name="Aubrey Cole", email=None)
+    artist.create_client(name="Dana Reyes", email=None)
+
+    assert search(artist, "rey") == [("client", "Dana Reyes"), ("client", "Aubrey Cole")]
+
+
+def test_booking_is_found_by_its_client(artist):
+    artist.create_booking()
+
+    assert search(artist, "Reyes") == [("client", "Dana Reyes"), ("booking", "Dana Reyes")]
+
+
+def test_booking_is_found_by_its_address(artist):
+    artist.create_booking(location_type="mobile", address="Château Harbor, Kingston")
+
+    assert search(artist, "chateau") == [("booking", "Dana Reyes")]
+
+
+def test_booking_is_found_by_a_party_member(artist):
+    artist.create_booking(kind="party", party_members=[{"id": str(uuid4()), "name": "Priya Nair"}])
+
+    assert [item["detail"] for item in artist.get("/search?q=nair").json["items"]] == ["Priya Nair"]
+
+
+def test_booking_that_matches_twice_is_listed_once(artist):
+    artist.create_booking(location_type="mobile", address="Reyes Farm")
+
+    assert search(artist, "reyes").count(("booking", "Dana Reyes")) == 1
+
+
+def test_renamed_client_is_found_by_the_new_name(artist):
+    artist.patch(f"/clients/{artist.create_client()['id']}", {"name": "Dana Cole"})
+
+    assert search(artist, "cole") == [("client", "Dana Cole")]
+
+
+def test_archived_client_is_marked(artist):
+    artist.post(f"/clients/{artist.create_client()['id']}/archive")
+
+    assert artist.get("/search?q=dana").json["items"][0]["status"] == "archived"
+
+
+@pytest.mark.parametrize("query", ["", "%", "d_na", "d%a", "d\\a"])
+def test_wildcards_are_plain_text(artist, query):
+    artist.create_client()
+
+    assert search(artist, query) == []
+
+
+def test_records_of_another_business_are_not_found(artist, other_artist):
+    other_artist.create_booking(kind="party", address="Reyes Farm", party_members=[{"name": "Elena Reyes"}])
+
+    assert search(artist, "reyes") == []
+
+
+def test_search_runs_a_fixed_number_of_queries(artist, record_queries):
+    fill_client_limit(artist)
+
+    with record_queries() as statements:
+        search(artist, "guest")
+
+    assert len(statements) <= 4
