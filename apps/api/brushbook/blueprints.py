@@ -9,6 +9,8 @@ from brushbook.payments import routes as payment_routes
 from brushbook.portfolio import routes as portfolio_routes
 from brushbook.public import link_routes as page_link_routes
 from brushbook.public import routes as public_routes
+from brushbook.clients.importing import routes as client_import_routes
+from brushbook.search import routes as search_routes
 from brushbook.services import routes as service_routes
 from brushbook.web import health
 
@@ -18,6 +20,7 @@ API_BLUEPRINTS = (
     availability_routes.blueprint,
     booking_routes.blueprint,
     business_routes.blueprint,
+    client_import_routes.blueprint,
     client_routes.blueprint,
     document_routes.blueprint,
     health.blueprint,
@@ -29,5 +32,6 @@ API_BLUEPRINTS = (
     portfolio_routes.image_blueprint,
     portfolio_routes.item_blueprint,
     public_routes.blueprint,
+    search_routes.blueprint,
     service_routes.blueprint,
 )

@@ -11,6 +11,7 @@ from brushbook.clients.models import Client
 from brushbook.config import get_config
 from brushbook.database.base import BusinessRecord, Cents, ChildRecord
 from brushbook.tokens import generate_token
+from brushbook.search.columns import build_search_column, build_search_index
 
 
 class BookingKind(StrEnum):
@@ -32,9 +33,11 @@ class BookingSource(StrEnum):
 
 class PartyMember(ChildRecord):
     __tablename__ = "party_members"
+    __table_args__ = (build_search_index("party_members", scope_columns=()),)
 
     booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id", ondelete="CASCADE"), index=True)
     name: Mapped[str]
+    search_text: Mapped[str] = build_search_column("name")
 
 
 class BookingItem(ChildRecord):
@@ -66,6 +69,7 @@ class Booking(BusinessRecord):
             text("tstzrange(busy_start_at, busy_end_at)"),
             postgresql_using="gist",
         ),
+        build_search_index("bookings"),
     )
 
     client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id", ondelete="CASCADE"))
@@ -105,6 +109,7 @@ class Booking(BusinessRecord):
     busy_end_at: Mapped[datetime]
     # The iCalendar SEQUENCE: raised by every change of time, place or status.
     sequence: Mapped[int] = mapped_column(default=0)
+    search_text: Mapped[str] = build_search_column("address")
 
     business: Mapped[Business] = relationship()
     client: Mapped[Client] = relationship(foreign_keys=[client_id])

@@ -15,7 +15,7 @@ from brushbook.search.results import ResultType
 class Source:
     """Rows of `model`, found by `search_text` or by their client. `title` or `detail` may be `Client.name`."""
 
-    type: ResultType
+    result_type: ResultType
     model: type[Booking]
     search_text: SQLColumnExpression[str]
     title: SQLColumnExpression[Any]

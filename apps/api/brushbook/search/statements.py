@@ -78,7 +78,7 @@ def _select_clients(match: ColumnElement[bool], rank: int) -> AnySelect:
 def _select_records(source: Source, match: ColumnElement[bool]) -> AnySelect:
     return (
         select(
-            literal(source.type.value).label("type"),
+            literal(source.result_type.value).label("type"),
             source.model.id,
             _select_text(source, source.title).label("title"),
             _select_text(source, source.detail).label("detail"),

@@ -72,7 +72,9 @@ def test_row_with_only_a_company_becomes_a_company(artist):
 
 
 def test_android_vcard_is_decoded(artist):
-    content = "BEGIN:VCARD\nVERSION:2.1\nN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:M=C3=BCller;Zo=\n=C3=AB;;;\nEND:VCARD"
+    content = (
+        "BEGIN:VCARD\nVERSION:2.1\nN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:M=C3=BCller;Zo=\n=C3=AB;;;\nEND:VCARD"
+    )
 
     assert import_fields(artist, content, ["name"]) == [{"name": "Zoë Müller"}]
 

@@ -11,7 +11,9 @@ def search(artist, query):
     return [(item["type"], item["title"]) for item in response.json["items"]]
 
 
-@pytest.mark.parametrize("query", ["zoe", "MÜLLER", "ulle", "muller zoe", "Müller, Zoë", "z", "ll", "studio@ex", "mill rd"])
+@pytest.mark.parametrize(
+    "query", ["zoe", "MÜLLER", "ulle", "muller zoe", "Müller, Zoë", "z", "ll", "studio@ex", "mill rd"]
+)
 def test_client_is_found_by_part_of_a_detail(artist, query):
     artist.create_client(name="Zoë Müller", email="studio@example.com", address="1 Mill Rd")
 

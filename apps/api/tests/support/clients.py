@@ -57,7 +57,7 @@ def upgrade_to_pro(app, artist):
         db.session.commit()
 
 
-def insert_row(app, table, artist, client_id, **values):
+def insert_row(app, table, artist, client_id, /, **values):
     """Insert a minimal row of any table, with the parent rows that it requires, and return its id."""
     known_ids = {"businesses": artist.business["id"], "clients": client_id}
     with app.app_context():

@@ -9,6 +9,7 @@ RECORD_FACTORIES = {
     "booking_id": lambda artist: artist.create_booking(allow_conflict=True),
     "client_id": lambda artist: artist.create_client(),
     "document_id": create_document,
+    "duplicate_id": lambda artist: artist.create_client(),
     "extra_hours_id": lambda artist: artist.create(
         "/extra-hours", {"date": "2027-06-13", "start_min": 0, "end_min": 60}
     ),
