@@ -3,13 +3,13 @@ from brushbook.availability import routes as availability_routes
 from brushbook.bookings import routes as booking_routes
 from brushbook.businesses import routes as business_routes
 from brushbook.clients import routes as client_routes
+from brushbook.clients.importing import routes as client_import_routes
 from brushbook.documents import routes as document_routes
 from brushbook.media import routes as media_routes
 from brushbook.payments import routes as payment_routes
 from brushbook.portfolio import routes as portfolio_routes
 from brushbook.public import link_routes as page_link_routes
 from brushbook.public import routes as public_routes
-from brushbook.clients.importing import routes as client_import_routes
 from brushbook.search import routes as search_routes
 from brushbook.services import routes as service_routes
 from brushbook.web import health

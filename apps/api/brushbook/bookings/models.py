@@ -10,8 +10,8 @@ from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
 from brushbook.config import get_config
 from brushbook.database.base import BusinessRecord, Cents, ChildRecord
-from brushbook.tokens import generate_token
 from brushbook.search.columns import build_search_column, build_search_index
+from brushbook.tokens import generate_token
 
 
 class BookingKind(StrEnum):

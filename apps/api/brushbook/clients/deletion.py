@@ -1,11 +1,15 @@
 from dataclasses import dataclass
 
+from sqlalchemy import exists, select
+
 from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
 from brushbook.clients.operations import archive_client
 from brushbook.clients.references import find_cascaded_ids
 from brushbook.database.session import db
 from brushbook.live.changes import record_change
+from brushbook.media.photos import delete_client_photos
+from brushbook.payments.models import RECEIVED_STATUSES, Payment
 
 
 @dataclass(frozen=True)
@@ -27,10 +31,12 @@ def delete_client(business: Business, client: Client) -> None:
         archive_client(client)
         return
     cascaded_ids = find_cascaded_ids(client)
+    delete_client_photos(client)
     db.session.delete(client)
     for table_name in cascaded_ids:
         record_change(business.id, table_name)
 
 
 def _has_retained_records(client: Client) -> bool:
-    return False
+    has_payment = exists().where(Payment.client_id == client.id, Payment.status.in_(RECEIVED_STATUSES))
+    return db.session.scalars(select(has_payment)).one()

@@ -10,6 +10,7 @@ from brushbook.clients.schemas import ClientUpdateSchema
 from brushbook.database.session import db
 from brushbook.errors import InvalidFieldError, UnprocessableError
 from brushbook.live.changes import record_change
+from brushbook.portfolio.consent import unpublish_if_withdrawn
 from brushbook.sync.edits import Edit, Values, apply_changes
 
 JOINED_FIELD_NAMES = ("preferences", "allergies", "skin_notes", "private_notes")
@@ -32,6 +33,7 @@ def merge_clients(business: Business, client: Client, duplicate: Client) -> Clie
         client.possible_duplicate_of_id = None
     db.session.flush()
     _move_references(business, client, duplicate)
+    unpublish_if_withdrawn(client)
     db.session.delete(duplicate)
     return client
 
@@ -52,6 +54,8 @@ def _merge_fields(client: Client, duplicate: Client) -> Values:
         merged[name] = kept_value or other_value
         if name in JOINED_FIELD_NAMES:
             merged[name] = _join_notes(kept_value, other_value)
+        elif name == "photo_consent" and False in (kept_value, other_value):
+            merged[name] = False
         elif isinstance(kept_value, list):
             merged[name] = list(dict.fromkeys([*kept_value, *other_value]))
         elif _is_different_text(kept_value, other_value):

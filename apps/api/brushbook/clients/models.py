@@ -39,6 +39,8 @@ class Client(BusinessRecord):
     possible_duplicate_of_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("clients.id", ondelete="SET NULL"), index=True
     )
+    # Set when the artist rules out a suggested duplicate.
+    is_duplicate_dismissed: Mapped[bool] = mapped_column(default=False)
     search_text: Mapped[str] = build_search_column(
         "name", "email", "regexp_replace(phone, '[^0-9]', '', 'g')", "address", "billing_contact", "billing_email"
     )

@@ -42,6 +42,7 @@ def restore_client(business: Business, client: Client) -> Client:
 
 def dismiss_duplicate(client: Client) -> Client:
     client.possible_duplicate_of_id = None
+    client.is_duplicate_dismissed = True
     return client
 
 

@@ -32,6 +32,7 @@ class ClientCreateSchema(CreateSchema, ClientUpdateSchema):
 class ClientSchema(RecordSchema, ClientUpdateSchema):
     archived_at = Instant(allow_none=True)
     possible_duplicate_of_id = fields.UUID(allow_none=True)
+    is_duplicate_dismissed = fields.Boolean()
 
 
 class ClientSummarySchema(ResponseSchema):

@@ -137,10 +137,24 @@ def upgrade() -> None:
         sa.Column("products_used", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("private_notes", sa.Text(), nullable=False),
         sa.Column("photo_consent", sa.Boolean(), nullable=True),
+        sa.Column("is_company", sa.Boolean(), nullable=False),
+        sa.Column("billing_contact", sa.Text(), nullable=False),
+        sa.Column("billing_email", sa.Text(), nullable=True),
+        sa.Column("billing_address", sa.Text(), nullable=False),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("possible_duplicate_of_id", sa.Uuid(), nullable=True),
+        sa.Column("is_duplicate_dismissed", sa.Boolean(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_text(' ' || coalesce(name, '') || ' ' || coalesce(email, '') || ' ' || coalesce(regexp_replace(phone, '[^0-9]', '', 'g'), '') || ' ' || coalesce(address, '') || ' ' || coalesce(billing_contact, '') || ' ' || coalesce(billing_email, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_clients_business_id"), ondelete="CASCADE"
         ),
@@ -160,6 +174,15 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_clients_possible_duplicate_of_id"), "clients", ["possible_duplicate_of_id"], unique=False)
+    op.create_index(
+        "ix_clients_search_text",
+        "clients",
+        ["business_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
     op.create_table(
         "extra_hours",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -348,6 +371,12 @@ def upgrade() -> None:
         sa.Column("sequence", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_text(' ' || coalesce(address, ''))", persisted=True),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_bookings_business_id"), ondelete="CASCADE"
         ),
@@ -369,6 +398,15 @@ def upgrade() -> None:
         postgresql_using="gist",
     )
     op.create_index(op.f("ix_bookings_client_id_start_at"), "bookings", ["client_id", "start_at"], unique=False)
+    op.create_index(
+        "ix_bookings_search_text",
+        "bookings",
+        ["business_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
     op.create_table(
         "documents",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -520,12 +558,27 @@ def upgrade() -> None:
         sa.Column("sort", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_text(' ' || coalesce(name, ''))", persisted=True),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["booking_id"], ["bookings.id"], name=op.f("fk_party_members_booking_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_party_members")),
     )
     op.create_index(op.f("ix_party_members_booking_id"), "party_members", ["booking_id"], unique=False)
+    op.create_index(
+        "ix_party_members_search_text",
+        "party_members",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
     op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -720,6 +773,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payments_business_id_paid_at_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_booking_id"), table_name="payments")
     op.drop_table("payments")
+    op.drop_index(
+        "ix_party_members_search_text",
+        table_name="party_members",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
     op.drop_index(op.f("ix_party_members_booking_id"), table_name="party_members")
     op.drop_table("party_members")
     op.drop_index(op.f("ix_line_items_document_id"), table_name="line_items")
@@ -740,6 +800,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_documents_business_id_type_stored_status_created_at_id"), table_name="documents")
     op.drop_index(op.f("ix_documents_business_id_type_created_at_id"), table_name="documents")
     op.drop_table("documents")
+    op.drop_index(
+        "ix_bookings_search_text",
+        table_name="bookings",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
     op.drop_index(op.f("ix_bookings_client_id_start_at"), table_name="bookings")
     op.drop_index("ix_bookings_busy_range", table_name="bookings", postgresql_using="gist")
     op.drop_index(op.f("ix_bookings_business_id_status_start_at"), table_name="bookings")
@@ -757,6 +824,13 @@ def downgrade() -> None:
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_extra_hours_business_id_date"), table_name="extra_hours")
     op.drop_table("extra_hours")
+    op.drop_index(
+        "ix_clients_search_text",
+        table_name="clients",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
     op.drop_index(op.f("ix_clients_possible_duplicate_of_id"), table_name="clients")
     op.drop_index(op.f("ix_clients_business_id_normalized_name_id"), table_name="clients")
     op.drop_index(op.f("ix_clients_business_id_email"), table_name="clients")

@@ -31,6 +31,7 @@ export function buildClient(values: ClientCreate): Client {
     billing_address: '',
     archived_at: null,
     possible_duplicate_of_id: null,
+    is_duplicate_dismissed: false,
     ...omitUndefined(values),
     ...createRecordFields(values.id),
   }
