@@ -93,7 +93,7 @@ function MonthGrid({
         className="h-11 flex-1 items-center justify-center active:opacity-60"
       >
         <View
-          className={`h-10 w-10 items-center justify-center rounded-full border ${className} ${date === today && !isSelected ? 'border-borderStrong' : 'border-transparent'}`}
+          className={`aspect-square w-10 max-w-full items-center justify-center rounded-full border ${className} ${date === today && !isSelected ? 'border-borderStrong' : 'border-transparent'}`}
         >
           <Text
             color={color}

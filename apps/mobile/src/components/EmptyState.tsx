@@ -1,9 +1,11 @@
 import type { ComponentProps, ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { Button } from './Button'
 import { Illustration, type Motif } from './Illustration'
 import { Text } from './Text'
+
+const MIN_TALL_WINDOW_HEIGHT = 700
 
 type Props = {
   motif?: Motif
@@ -23,9 +25,12 @@ export function EmptyState({
   compact = false,
   children,
 }: Props) {
+  const { height: windowHeight } = useWindowDimensions()
+  const isIllustrationSmall = compact || windowHeight < MIN_TALL_WINDOW_HEIGHT
+
   return (
     <View className={`items-center justify-center gap-2 px-4 ${compact ? 'py-4' : 'grow py-8'}`}>
-      <Illustration motif={motif} size={compact ? 104 : 180} />
+      <Illustration motif={motif} size={isIllustrationSmall ? 104 : 180} />
       <Text
         role="heading"
         variant={compact ? 'title3' : 'title1'}
