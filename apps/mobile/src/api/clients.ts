@@ -1,9 +1,14 @@
+import { useQuery } from '@tanstack/react-query'
+
 import { useListQuery, useRecordQuery } from '@/offline/queries'
+import { useOnlineAction } from '@/offline/useOnlineAction'
 import { useRecordEdits } from '@/offline/useRecordEdits'
 
 import {
   getClient,
   listClients,
+  mergeClients,
+  previewClientDeletion,
   type Client,
   type ClientCreate,
   type ClientUpdate,
@@ -73,5 +78,38 @@ export function useClientEdits() {
     deleteClient(client: Client) {
       edits.remove({ id: client.id, label: `Delete ${client.name}` })
     },
+    archiveClient({ id, name }: Client) {
+      const fields = { archived_at: new Date().toISOString() }
+      edits.runAction({ id, action: 'archive', fields, label: `Archive ${name}` })
+    },
+    restoreClient({ id, name }: Client) {
+      const fields = { archived_at: null }
+      edits.runAction({ id, action: 'restore', fields, label: `Restore ${name}` })
+    },
+    dismissDuplicate({ id, name }: Client) {
+      const fields = { possible_duplicate_of_id: null, is_duplicate_dismissed: true }
+      edits.runAction({ id, action: 'dismiss-duplicate', fields, label: `Keep ${name} separate` })
+    },
   }
+}
+
+/** Neither stored nor kept: outdated counts would understate what a delete removes. */
+export function useClientDeletionPreviewQuery(clientId: string, enabled: boolean) {
+  return useQuery({
+    queryKey: ['client-deletion-preview', clientId],
+    queryFn: async () => (await previewClientDeletion({ path: { client_id: clientId } })).data,
+    enabled,
+    persister: undefined,
+    staleTime: 0,
+    gcTime: 0,
+  })
+}
+
+export function useMergeClients() {
+  return useOnlineAction({
+    run: ({ keptId, duplicateId }: { keptId: string; duplicateId: string }, headers) =>
+      mergeClients({ path: { client_id: keptId }, body: { duplicate_id: duplicateId }, headers }),
+    invalidates: ['clients', 'bookings', 'photos', 'documents', 'payments', 'sent_documents'],
+    getRecordIds: ({ keptId, duplicateId }) => [keptId, duplicateId],
+  })
 }
