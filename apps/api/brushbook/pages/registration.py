@@ -2,13 +2,16 @@ from flask import Flask, Response, request
 from werkzeug.exceptions import NotFound
 
 from brushbook.formatting import JINJA_FILTERS
-from brushbook.pages import app_links, assets, pay
+from brushbook.pages import app_links, assets, manage, pay
 from brushbook.pages.blueprint import set_page_headers
+from brushbook.pages.book import routes as book_routes
 from brushbook.pages.error_pages import render_error_page
 
 PAGE_BLUEPRINTS = (
     app_links.blueprint,
     assets.blueprint,
+    book_routes.blueprint,
+    manage.blueprint,
     pay.blueprint,
 )
 

@@ -23,6 +23,7 @@ from brushbook.sync.edits import Edit
 class ChangeNotAllowedError(ConflictError):
     def __init__(self, booking: Booking) -> None:
         super().__init__("change_not_allowed", f"Booking id={booking.id} cannot be changed by its client")
+        self.booking = booking
 
 
 def find_booking_by_token(token: str) -> Booking | None:
@@ -56,6 +57,11 @@ def can_client_change(booking: Booking) -> bool:
     )
 
 
+def check_client_can_change(booking: Booking) -> None:
+    if not can_client_change(booking):
+        raise ChangeNotAllowedError(booking)
+
+
 def build_move_request(booking: Booking) -> SlotRequest:
     duration_min = (booking.end_at - booking.start_at) // timedelta(minutes=1)
     return SlotRequest(duration_min + booking.buffer_min, booking.travel_before_min, booking.travel_after_min)
@@ -65,8 +71,7 @@ def move_booking(booking: Booking, start_at: datetime) -> None:
     """Repeating a move that succeeded changes nothing."""
     if start_at == booking.start_at:
         return
-    if not can_client_change(booking):
-        raise ChangeNotAllowedError(booking)
+    check_client_can_change(booking)
     if not is_slot_open(booking.business, build_move_request(booking), start_at, booking.id):
         raise SlotUnavailableError(start_at)
     update_booking(booking, {"start_at": start_at}, Edit(), Actor.CLIENT)
@@ -76,6 +81,5 @@ def cancel_booking(booking: Booking) -> None:
     """Repeating a cancellation changes nothing."""
     if booking.status is BookingStatus.CANCELLED:
         return
-    if not can_client_change(booking):
-        raise ChangeNotAllowedError(booking)
+    check_client_can_change(booking)
     change_status(booking, BookingStatus.CANCELLED, Edit(), Actor.CLIENT)

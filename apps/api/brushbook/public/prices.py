@@ -18,7 +18,9 @@ class PriceSummary:
 
     lines: Sequence[PriceLine]
     tax_rate_bp: Decimal
+    # The part of the deposit that is still due.
     deposit_cents: int
+    paid_cents: int = 0
 
     @property
     def needs_quote(self) -> bool:

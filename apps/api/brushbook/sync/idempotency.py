@@ -15,6 +15,11 @@ MAX_KEY_LENGTH = 200
 RETENTION = timedelta(days=90)
 
 
+class IdempotencyKeyReusedError(UnprocessableError):
+    def __init__(self) -> None:
+        super().__init__("idempotency_key_reused", "Idempotency-Key was already used with another request")
+
+
 @dataclass(frozen=True)
 class IdempotentRequest:
     key: str
@@ -33,7 +38,7 @@ def find_stored_response(business: Business, request: IdempotentRequest) -> Idem
     """The caller must hold the business lock, or a concurrent retry would miss the first answer."""
     record = db.session.get(IdempotencyRecord, (business.id, request.key))
     if record is not None and record.request_hash != request.request_hash:
-        raise UnprocessableError("idempotency_key_reused", "Idempotency-Key was already used with another request")
+        raise IdempotencyKeyReusedError
     return record
 
 

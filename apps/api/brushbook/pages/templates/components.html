@@ -68,7 +68,7 @@
 {# Inside a form, makes forms.js send it in the background and show this message if that fails. #}
 {% macro retry_alert() %}
 <div data-retry-alert hidden>
-  {{ alert("Check your connection and try again. What you entered is still here, and it won’t be sent twice.", title="That didn’t go through.") }}
+  {{ alert("Check your connection, wait a moment and try again. What you entered is still here, and it won’t be sent twice.", title="That didn’t go through.") }}
 </div>
 {% endmacro %}
 

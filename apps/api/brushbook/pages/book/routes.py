@@ -1,0 +1,73 @@
+from datetime import datetime
+from urllib.parse import urlsplit
+
+from flask import abort, redirect
+from flask.typing import ResponseReturnValue
+
+from brushbook.availability.open_slots import is_slot_open
+from brushbook.pages.blueprint import PageBlueprint
+from brushbook.pages.book.details_form import InvalidDetailsError, load_booking_values, read_details
+from brushbook.pages.book.selection import InvalidSelectionError, Selection, read_empty_selection, read_selection
+from brushbook.pages.book.steps import render_details_step, render_services_step, render_time_step
+from brushbook.pages.time_picker import NO_TIME_MESSAGE, SLOT_TAKEN_MESSAGE, read_requested_date, read_start_at
+from brushbook.public.operations import SlotUnavailableError, book_slot
+from brushbook.public.rate_limits import limit_bookings
+from brushbook.sync.idempotency import IdempotencyKeyReusedError
+
+ALREADY_SENT_MESSAGE = (
+    "You’ve already booked with this form, so we didn’t send it again. "
+    "Look for the email about it, or start again to make another booking."
+)
+# The Back button then shows the same form with the same idempotency key, which `no-store` would replace.
+DETAILS_HEADERS = {"Cache-Control": "private, no-cache"}
+
+blueprint = PageBlueprint("book", __name__, url_prefix="/book")
+
+
+@blueprint.get("/<slug>", strict_slashes=False)
+def show_services(slug: str) -> str:
+    return render_services_step(read_empty_selection(slug))
+
+
+@blueprint.route("/<slug>/time", methods=["GET", "POST"])
+def show_times(slug: str) -> str:
+    return render_time_step(read_selection(slug), read_requested_date())
+
+
+@blueprint.route("/<slug>/details", methods=["GET", "POST"])
+def show_details(slug: str) -> ResponseReturnValue:
+    selection, start_at = read_selection(slug), read_start_at()
+    if start_at is None:
+        return render_time_step(selection, None, NO_TIME_MESSAGE), 422
+    if not is_slot_open(selection.business, selection.slot_request, start_at):
+        return _render_taken_slot(selection, start_at)
+    return render_details_step(selection, start_at), DETAILS_HEADERS
+
+
+@blueprint.post("/<slug>")
+@limit_bookings
+def submit_booking(slug: str) -> ResponseReturnValue:
+    selection, start_at, details = read_selection(slug), read_start_at(), read_details()
+    if selection.preview_token:
+        abort(403)
+    if start_at is None:
+        return render_time_step(selection, None, NO_TIME_MESSAGE), 422
+    try:
+        values = load_booking_values(selection, start_at, details)
+        result = book_slot(selection.business, values, details["idempotency_key"])
+    except InvalidDetailsError as error:
+        return render_details_step(selection, start_at, error.field_errors), 422
+    except IdempotencyKeyReusedError:
+        return render_details_step(selection, start_at, error=ALREADY_SENT_MESSAGE), 422
+    except SlotUnavailableError:
+        return _render_taken_slot(selection, start_at)
+    return redirect(urlsplit(result["manage_url"]).path, 303)
+
+
+@blueprint.errorhandler(InvalidSelectionError)
+def handle_invalid_selection(error: InvalidSelectionError) -> ResponseReturnValue:
+    return render_services_step(error.selection, error.visitor_message), 422
+
+
+def _render_taken_slot(selection: Selection, start_at: datetime) -> ResponseReturnValue:
+    return render_time_step(selection, start_at.astimezone(selection.business.zone).date(), SLOT_TAKEN_MESSAGE), 409

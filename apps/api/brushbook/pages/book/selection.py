@@ -1,0 +1,81 @@
+"""The choices that each step passes to the next in its URL. The flow uses no cookie."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cached_property
+from urllib.parse import urlencode
+
+from flask import request, url_for
+from marshmallow import ValidationError
+
+from brushbook.availability.slots import SlotRequest
+from brushbook.businesses.models import Business
+from brushbook.errors import NotFoundError
+from brushbook.pages.blueprint import allow_framing
+from brushbook.payments.amounts import calculate_deposit
+from brushbook.public import catalog
+from brushbook.public.preview import get_previewed_business
+from brushbook.public.prices import PriceLine, PriceSummary
+from brushbook.public.schemas import ServiceIds
+from brushbook.services.models import PriceType, Service
+
+
+@dataclass(frozen=True)
+class Selection:
+    business: Business
+    preview_token: str | None
+    services: Sequence[Service] = ()
+
+    @property
+    def duration_min(self) -> int:
+        return sum(service.duration_min for service in self.services)
+
+    @property
+    def slot_request(self) -> SlotRequest:
+        return catalog.build_slot_request(self.services)
+
+    @cached_property
+    def prices(self) -> PriceSummary:
+        tax_rate_bp = self.business.tax_rate_bp
+        lines = [
+            PriceLine(service.name, service.price_cents if service.price_type is PriceType.FIXED else None)
+            for service in self.services
+        ]
+        return PriceSummary(lines, tax_rate_bp, calculate_deposit(self.services, tax_rate_bp))
+
+    def list_fields(self) -> list[tuple[str, str]]:
+        """Return the `(name, value)` pairs from which `read_selection` rebuilds this selection."""
+        preview_fields = [("preview", self.preview_token)] if self.preview_token else []
+        return [*preview_fields, *(("service_id", str(service.id)) for service in self.services)]
+
+    def build_url(self, endpoint: str, **parameters: str) -> str:
+        query = urlencode([*self.list_fields(), *parameters.items()])
+        return f"{url_for(endpoint, slug=self.business.slug)}?{query}"
+
+
+class InvalidSelectionError(Exception):
+    """The request has no usable choice of services. `visitor_message` is shown on the first step."""
+
+    def __init__(self, selection: Selection, visitor_message: str) -> None:
+        super().__init__("service_id is missing or not a visible service")
+        self.selection = selection
+        self.visitor_message = visitor_message
+
+
+def read_empty_selection(slug: str) -> Selection:
+    preview_token = request.values.get("preview")
+    if preview_token is None:
+        return Selection(catalog.get_published_business(slug), None)
+    allow_framing()
+    return Selection(get_previewed_business(slug, preview_token), preview_token)
+
+
+def read_selection(slug: str) -> Selection:
+    empty = read_empty_selection(slug)
+    try:
+        service_ids = ServiceIds().deserialize(request.values.getlist("service_id"))
+        return Selection(empty.business, empty.preview_token, catalog.get_visible_services(empty.business, service_ids))
+    except ValidationError as error:
+        raise InvalidSelectionError(empty, "Choose at least one service to continue.") from error
+    except NotFoundError as error:
+        raise InvalidSelectionError(empty, "That service is no longer offered. Please choose again.") from error

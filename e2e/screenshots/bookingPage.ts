@@ -1,0 +1,121 @@
+import type { Page } from '@playwright/test'
+
+import {
+  createBlockedDate,
+  createService,
+  getManageLink,
+  getPagePreview,
+  updateBusiness,
+} from '@/api/generated'
+
+import { type Artist, defineScenarios, getLocalDate, type Scenario } from '../harness'
+
+const LONG_NAME = 'Anastasia Featherstonehaugh-Okonkwo Bridal and Editorial Artistry'
+
+async function openTimes(page: Page) {
+  await page.getByRole('checkbox', { name: /^Event makeup/ }).check()
+  await page.getByRole('button', { name: 'Choose a time' }).click()
+}
+
+async function chooseTime(page: Page) {
+  await openTimes(page)
+  await page.getByRole('button', { name: 'Next month' }).click()
+  await page.getByRole('radio').nth(2).check()
+}
+
+async function fillDetails(page: Page) {
+  await chooseTime(page)
+  await page.getByRole('button', { name: 'Continue' }).click()
+  await page.getByLabel('Full name').fill('Noor Haddad')
+  await page.getByLabel('Email').fill('noor@example.com')
+  await page.getByLabel('Message').fill('A winter gala. Soft bronze eyes, please.')
+  await page.getByLabel('accept the policies').check()
+}
+
+async function submitDetails(page: Page) {
+  await page.getByRole('button', { name: 'Request booking' }).click()
+}
+
+async function sendRequest(page: Page) {
+  await fillDetails(page)
+  await submitDetails(page)
+  await page.getByText('Request sent').waitFor()
+}
+
+async function getManageUrl({ client, getDemoId }: Artist, key: string) {
+  const path = { booking_id: getDemoId('bookings', key) }
+  return String((await getManageLink({ client, path })).data.url)
+}
+
+async function getPreviewPath({ client }: Artist) {
+  return (await getPagePreview({ client })).data.url
+}
+
+const scenarios: (Omit<Scenario, 'path'> & Partial<Scenario>)[] = [
+  { name: 'services' },
+  { name: 'services-full', fullPage: true },
+  { name: 'time', steps: chooseTime },
+  { name: 'details', steps: fillDetails, fullPage: true },
+  { name: 'request-sent', steps: sendRequest, fullPage: true },
+  {
+    name: 'move',
+    steps: async (page) => {
+      await sendRequest(page)
+      await page.getByRole('link', { name: 'Change time' }).click()
+    },
+  },
+  {
+    name: 'cancel',
+    steps: async (page) => {
+      await sendRequest(page)
+      await page.getByRole('link', { name: 'Cancel booking' }).click()
+    },
+  },
+  { name: 'confirmed-party', path: (artist) => getManageUrl(artist, 'wedding') },
+  {
+    name: 'details-error',
+    steps: async (page) => {
+      await fillDetails(page)
+      await page.getByLabel('Email').fill('noor@example')
+      await submitDetails(page)
+    },
+  },
+  {
+    name: 'details-offline',
+    steps: async (page) => {
+      await fillDetails(page)
+      await page.context().setOffline(true)
+      await submitDetails(page)
+    },
+  },
+  {
+    name: 'fully-booked',
+    prepare: ({ client }) =>
+      createBlockedDate({ client, body: { date: getLocalDate(0), end_date: getLocalDate(366) } }),
+    steps: openTimes,
+  },
+  {
+    name: 'light-brand-long-names',
+    account: 'new',
+    prepare: async ({ client }) => {
+      await updateBusiness({ client, body: { name: LONG_NAME, brand_color: '#FFF3C4' } })
+      await createService({
+        client,
+        body: { name: LONG_NAME, duration_min: 135, price_cents: 125050 },
+      })
+    },
+    path: getPreviewPath,
+  },
+  { name: 'preview-empty', account: 'new', path: getPreviewPath },
+  { name: 'not-found', path: '/book/nobody' },
+  { name: 'revoked-link', path: '/manage/revoked' },
+  { name: 'sign-in-link', path: '/open/verify?code=sample' },
+]
+
+defineScenarios(
+  scenarios.map((scenario) => ({
+    surface: 'public',
+    path: (artist) => artist.business.page_url,
+    ...scenario,
+  })),
+)
