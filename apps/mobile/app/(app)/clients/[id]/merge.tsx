@@ -1,0 +1,1 @@
+export { MergeClientsScreen as default } from '@/features/clients/merge/MergeClientsScreen'

@@ -1,0 +1,1 @@
+export { ClientLimitScreen as default } from '@/features/clients/ClientLimitScreen'

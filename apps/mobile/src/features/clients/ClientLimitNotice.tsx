@@ -1,0 +1,35 @@
+import { router } from 'expo-router'
+
+import { Button, EmptyState, ListCard, ListItem } from '@/components'
+
+import { FREE_CLIENT_LIMIT } from './useClientLimit'
+
+/** A screen body that explains the free plan's client limit and how to get past it. */
+export function ClientLimitNotice() {
+  return (
+    <>
+      <EmptyState
+        motif="clients"
+        title="Your client list is full"
+        message={`The free plan holds ${FREE_CLIENT_LIMIT} active clients.`}
+      />
+      <ListCard>
+        <ListItem
+          icon="archive-outline"
+          title="Archive someone to make room"
+          subtitle="Their notes, photos and history are all kept."
+        />
+        <ListItem
+          icon="globe-outline"
+          title="Your booking page stays open"
+          subtitle="New clients can always book online."
+        />
+      </ListCard>
+      <Button
+        label="Choose a client to archive"
+        variant="outline"
+        onPress={() => router.dismissTo('/clients')}
+      />
+    </>
+  )
+}

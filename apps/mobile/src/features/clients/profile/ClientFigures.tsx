@@ -1,0 +1,61 @@
+import { Pressable, View } from 'react-native'
+
+import type { Client } from '@/api/generated'
+import { Card, Divider, Icon, Metric, Text } from '@/components'
+
+import { describeSkin } from '../clientText'
+import { useClientHistoryQuery } from './useClientHistoryQuery'
+
+const UNKNOWN_VALUE = '–'
+
+type Props = { client: Client; onOpenSkin: () => void }
+
+export function ClientFigures({ client, onOpenSkin }: Props) {
+  const historyQuery = useClientHistoryQuery(client.id)
+  const history = historyQuery.isComplete ? historyQuery.data : undefined
+
+  return (
+    <Card padded={false} className="px-4">
+      <View className="flex-row py-3">
+        <Metric label="Visits" value={String(history?.visitCount ?? UNKNOWN_VALUE)} />
+        <Divider vertical />
+        <Metric
+          label="No-shows"
+          value={String(history?.noShowCount ?? UNKNOWN_VALUE)}
+          color={history?.noShowCount ? 'danger' : 'text'}
+        />
+      </View>
+      {!client.is_company && (
+        <SummaryLink
+          label="Skin"
+          text={describeSkin(client) || 'Not recorded yet'}
+          onPress={onOpenSkin}
+        />
+      )}
+      {client.products_used.length > 0 && (
+        <SummaryLink label="Products" text={client.products_used.join(', ')} onPress={onOpenSkin} />
+      )}
+    </Card>
+  )
+}
+
+type SummaryLinkProps = { label: string; text: string; onPress: () => void }
+
+function SummaryLink({ label, text, onPress }: SummaryLinkProps) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-11 flex-row items-center gap-2 border-t border-border py-2 active:opacity-60"
+    >
+      <Text variant="small" color="textSecondary" numberOfLines={2} className="flex-1">
+        <Text weight="semibold" color="text">
+          {label}
+        </Text>
+        {'  '}
+        {text}
+      </Text>
+      <Icon name="chevron-forward" size={18} color="textSecondary" />
+    </Pressable>
+  )
+}

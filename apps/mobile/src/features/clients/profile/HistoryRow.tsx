@@ -1,0 +1,39 @@
+import { router } from 'expo-router'
+import { View } from 'react-native'
+
+import type { Booking } from '@/api/generated'
+import { ListItem, Text } from '@/components'
+import { BookingStatusBadge } from '@/features/bookings/BookingStatusBadge'
+import { describeWork, sumPrices } from '@/features/bookings/bookingText'
+import { useFormatters } from '@/formatting/useFormatters'
+
+type Props = { booking: Booking }
+
+export function HistoryRow({ booking }: Props) {
+  const format = useFormatters()
+  const { date } = format.toWallClock(booking.start_at)
+  const [year, , day] = date.split('-')
+  const priceCents = sumPrices(booking.items)
+  const details = [
+    format.getToday().startsWith(`${year}-`) ? format.formatTime(booking.start_at) : year,
+    priceCents > 0 && format.formatMoney(priceCents),
+  ]
+
+  return (
+    <ListItem
+      title={describeWork(booking)}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={
+        <View className="min-w-9 items-center">
+          <Text variant="title3">{Number(day)}</Text>
+          <Text variant="overline" color="textSecondary">
+            {format.formatDate(date, 'monthShort')}
+          </Text>
+        </View>
+      }
+      trailing={<BookingStatusBadge booking={booking} />}
+      showChevron={false}
+      onPress={() => router.push(`/bookings/${booking.id}`)}
+    />
+  )
+}
