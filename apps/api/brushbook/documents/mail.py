@@ -4,10 +4,10 @@ from brushbook.documents.pdf import get_pdf_filename, render_document_pdf
 from brushbook.documents.statuses import DocumentStatus
 from brushbook.documents.view import build_fact_rows, build_headline, describe_due_deposit
 from brushbook.formatting import format_money
+from brushbook.media.models import PDF_TYPE
 from brushbook.notifications.content import MailContent, MailLink, build_artist_mail, build_client_mail
 from brushbook.notifications.models import MailAttachment
 from brushbook.notifications.outbox import enqueue_mail
-from brushbook.pdf.renderer import PDF_CONTENT_TYPE
 
 
 def mail_document(document: Document, recipient: str, message: str, *, attach_pdf: bool) -> None:
@@ -23,7 +23,7 @@ def mail_document(document: Document, recipient: str, message: str, *, attach_pd
     mail = build_client_mail(document.business, recipient, content)
     if attach_pdf:
         attachment = MailAttachment(
-            filename=get_pdf_filename(document), content_type=PDF_CONTENT_TYPE, content=render_document_pdf(document)
+            filename=get_pdf_filename(document), content_type=PDF_TYPE, content=render_document_pdf(document)
         )
         mail.attachments.append(attachment)
     enqueue_mail(mail)

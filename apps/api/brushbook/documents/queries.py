@@ -13,7 +13,7 @@ from brushbook.database.pagination import Page, paginate
 from brushbook.database.records import get_record_or_404
 from brushbook.database.session import db
 from brushbook.documents.balances import build_booking_filter
-from brushbook.documents.models import Document
+from brushbook.documents.models import Document, DocumentBooking
 from brushbook.documents.statuses import UNPAID_STATUSES, DocumentStatus, DocumentType
 from brushbook.payments.models import RECEIVED_STATUSES, Payment
 from brushbook.sync.edits import Values
@@ -49,6 +49,8 @@ def list_documents(business: Business, query: Values) -> Page[Document]:
         statement = statement.where(Document.client_id == get_record_or_404(Client, business, query["client_id"]).id)
     if "booking_id" in query:
         statement = statement.where(build_booking_filter(get_record_or_404(Booking, business, query["booking_id"]).id))
+    if "bookings_start_at" in query:
+        statement = statement.where(_build_booking_range_filter(business, query))
     if query["unpaid"]:
         # An invoice that has left `draft` always has a due date.
         return paginate(statement.where(IS_UNPAID_INVOICE), (Document.due_date, Document.id), query)
@@ -75,6 +77,17 @@ def calculate_client_figures(client: Client) -> ClientFigures:
     balance = select(func.sum(Document.balance_cents)).where(Document.client_id == client.id, IS_UNPAID_INVOICE)
     row = db.session.execute(select(spend.scalar_subquery(), balance.scalar_subquery())).one()
     return ClientFigures(*(int(value or 0) for value in row))
+
+
+def _build_booking_range_filter(business: Business, query: Values) -> ColumnElement[bool]:
+    document_ids = (
+        select(DocumentBooking.document_id)
+        .join(Booking)
+        .where(Booking.business_id == business.id, Booking.start_at >= query["bookings_start_at"])
+    )
+    if "bookings_end_at" in query:
+        document_ids = document_ids.where(Booking.start_at < query["bookings_end_at"])
+    return Document.id.in_(document_ids)
 
 
 def _build_status_filter(status: DocumentStatus, today: date) -> ColumnElement[bool]:

@@ -1,5 +1,11 @@
 """Factories for quotes, invoices and payments."""
 
+from concurrent.futures import ThreadPoolExecutor
+from io import BytesIO
+from threading import Barrier
+
+from pypdf import PdfReader
+
 
 def make_line(unit_cents, qty="1", description="Event makeup"):
     return {"description": description, "qty": qty, "unit_cents": unit_cents}
@@ -38,3 +44,26 @@ def record_booking_payment(artist, booking, amount_cents, **values):
 def link_to_booking(booking):
     """Return the document fields that tie it to `booking`."""
     return {"client_id": booking["client_id"], "booking_id": booking["id"]}
+
+
+def get_page_path(document):
+    return f"/pay/{document['public_token']}"
+
+
+def read_pdf_pages(content):
+    return [page.extract_text() for page in PdfReader(BytesIO(content)).pages]
+
+
+def get_pdf_text(artist, document):
+    return "\n".join(read_pdf_pages(artist.get(f"/documents/{document['id']}/pdf").data))
+
+
+def run_concurrently(action, call_count):
+    barrier = Barrier(call_count)
+
+    def run_at_barrier(_index):
+        barrier.wait()
+        return action()
+
+    with ThreadPoolExecutor(call_count) as executor:
+        return list(executor.map(run_at_barrier, range(call_count)))

@@ -14,6 +14,9 @@
   <div class="masthead">
     <table>
       <tr>
+        {% if logo_data_url %}
+        <td class="masthead-logo"><img src="{{ logo_data_url }}" alt=""></td>
+        {% endif %}
         <td class="masthead-name serif">{% block business_name %}{{ business.name }}{% endblock %}</td>
       </tr>
     </table>
