@@ -1,0 +1,104 @@
+import { useRef } from 'react'
+import { ScrollView, View } from 'react-native'
+
+import { Text, useRefreshControl } from '@/components'
+import type { WallClock } from '@/formatting/time'
+import { useFormatters } from '@/formatting/useFormatters'
+
+import { DayColumn } from './DayColumn'
+import { listAppointments, MINUTES_PER_DAY, type DayLayout } from './dayLayout'
+import { AXIS_WIDTH, getOffset, HOURS } from './gridMetrics'
+
+const DEFAULT_FIRST_MIN = 8 * 60
+const LEAD_IN_MIN = 30
+const LABEL_CLEARANCE_MIN = 15
+
+type Props = { days: DayLayout[]; now: WallClock; onRefresh: () => unknown }
+
+/** One date in detail, or a week side by side. */
+export function TimeGrid({ days, now, onRefresh }: Props) {
+  const format = useFormatters()
+  const scrollViewRef = useRef<ScrollView>(null)
+  const refreshControl = useRefreshControl(onRefresh)
+  const showsToday = days.some((day) => day.date === now.date)
+
+  function formatHour(hour: number): string {
+    const text = format.formatMinuteOfDay(hour * 60)
+    return format.timeFormat.uses24HourClock ? text : text.replace(/[:.]00/, '')
+  }
+
+  function isCoveredByNow(hour: number): boolean {
+    return showsToday && Math.abs(hour * 60 - now.minuteOfDay) < LABEL_CLEARANCE_MIN
+  }
+
+  return (
+    <View className="-mx-5 flex-1">
+      <ScrollView
+        ref={scrollViewRef}
+        refreshControl={refreshControl}
+        contentContainerClassName="px-5 py-3"
+        onContentSizeChange={() =>
+          scrollViewRef.current?.scrollTo({
+            y: getOffset(getFirstMinute(days, now) - LEAD_IN_MIN),
+            animated: false,
+          })
+        }
+      >
+        <View
+          className="flex-row"
+          style={{ height: getOffset(MINUTES_PER_DAY), paddingLeft: AXIS_WIDTH }}
+        >
+          {HOURS.filter((hour) => !isCoveredByNow(hour)).map((hour) => (
+            <Text
+              key={hour}
+              aria-hidden
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.1}
+              className="absolute left-0 -mt-2"
+              style={{ top: getOffset(hour * 60) }}
+            >
+              {formatHour(hour)}
+            </Text>
+          ))}
+          {days.map((day) => (
+            <DayColumn
+              key={day.date}
+              day={day}
+              isNarrow={days.length > 1}
+              nowMin={day.date === now.date ? now.minuteOfDay : null}
+            />
+          ))}
+          {showsToday && (
+            <View
+              className="absolute -left-1 -mt-2.5 h-5 justify-center rounded-full bg-text px-2"
+              style={{ top: getOffset(now.minuteOfDay) }}
+            >
+              <Text
+                variant="caption"
+                weight="semibold"
+                color="onPrimary"
+                maxFontSizeMultiplier={1.1}
+                aria-label={`Now, ${format.formatMinuteOfDay(now.minuteOfDay)}`}
+              >
+                {/\d+\D\d+/.exec(format.formatMinuteOfDay(now.minuteOfDay))?.[0]}
+              </Text>
+            </View>
+          )}
+        </View>
+      </ScrollView>
+    </View>
+  )
+}
+
+/** The minute to open on: today's current work, or else the earliest booking. */
+function getFirstMinute(days: DayLayout[], now: WallClock): number {
+  const entries = days.flatMap(listAppointments)
+  const isToday = days.every((day) => day.date === now.date)
+  const remainingEntries = entries.filter((entry) => !isToday || entry.endMin > now.minuteOfDay)
+  const startMins = (remainingEntries.length > 0 ? remainingEntries : entries).map(
+    (entry) => entry.busyStartMin,
+  )
+  if (startMins.length > 0) return Math.min(...startMins)
+  return isToday ? now.minuteOfDay : DEFAULT_FIRST_MIN
+}
