@@ -7,7 +7,7 @@ from brushbook.web.schemas import CreateSchema, PageQuerySchema, PageSchema, Rec
 
 
 class MediaFileSchema(Schema):
-    file = Upload(required=True)  # type: ignore[no-untyped-call]
+    file = Upload(required=True)
 
 
 class MediaFormSchema(Schema):

@@ -1,0 +1,1 @@
+export { PhotoCaptureScreen as default } from '@/features/photos/PhotoCaptureScreen'

@@ -1,0 +1,1 @@
+export { PortfolioEditorScreen as default } from '@/features/portfolio/PortfolioEditorScreen'

@@ -1,0 +1,1 @@
+export { PortfolioViewerScreen as default } from '@/features/portfolio/PortfolioViewerScreen'

@@ -1,0 +1,1 @@
+export { PortfolioLimitScreen as default } from '@/features/portfolio/PortfolioLimitScreen'

@@ -1,0 +1,1 @@
+export { PortfolioReorderScreen as default } from '@/features/portfolio/PortfolioReorderScreen'

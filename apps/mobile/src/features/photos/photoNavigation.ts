@@ -1,0 +1,14 @@
+import { router } from 'expo-router'
+
+import type { Photo } from '@/api/generated'
+
+export type CaptureStage = 'check_in' | 'check_out'
+
+export function openPhotoCapture(bookingId: string, stage: CaptureStage): void {
+  router.push({ pathname: '/photos/capture', params: { bookingId, stage } })
+}
+
+/** With `bookingId`, the viewer pages through that booking's photos instead of the client's. */
+export function openPhotoViewer({ id, client_id }: Photo, bookingId?: string): void {
+  router.push({ pathname: '/photos/[id]', params: { id, clientId: client_id, bookingId } })
+}
