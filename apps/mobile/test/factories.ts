@@ -28,6 +28,8 @@ export function makeBusiness(overrides: Partial<Business> = {}): Business {
     phone: null,
     address: '',
     brand_color: '#6B2737',
+    logo_media_id: null,
+    logo_url: null,
     country: 'US',
     currency: 'USD',
     currency_exponent: 2,

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import type { Adapters, KeyValueStorage } from '@/adapters'
 
 import { FAKE_API_URL, type FakeNetwork } from './fakeApi'
+import { createFakeCamera, createMemoryFiles } from './fakeFiles'
 
 export function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>()
@@ -20,6 +21,8 @@ export function createFakeAdapters(network: FakeNetwork): Adapters {
     network,
     keyValueStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
+    files: createMemoryFiles(),
+    camera: createFakeCamera(),
     sharing: {
       shareText: jest.fn(async () => undefined),
       shareFile: jest.fn(async () => undefined),

@@ -1,6 +1,8 @@
 import type { Adapters } from '@/adapters'
 import { createDeviceNetwork } from '@/adapters/device/network'
 
+import { camera } from './camera'
+import { files } from './files'
 import { IframeWebView } from './IframeWebView'
 import { InputPicker } from './InputPicker'
 import { clipboard, sharing } from './sharing'
@@ -12,6 +14,8 @@ export function createBrowserAdapters(apiUrl: string): Adapters {
     network: createDeviceNetwork(apiUrl),
     keyValueStorage: createLocalStorage('storage:'),
     secureStorage: createLocalStorage('secure:'),
+    files,
+    camera,
     sharing,
     clipboard,
     dateTimePicker: { presentation: 'inline', Picker: InputPicker },

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 
 import { Prefetcher } from '@/api/prefetch'
 import { ConflictProvider } from '@/features/bookings/conflicts/ConflictProvider'
+import { MediaSync } from '@/features/photos/MediaSync'
 import { SyncBannerProvider } from '@/features/sync/SyncBanner'
 
 // A deep link opens above the tabs, so that going back has a screen to return to.
@@ -11,6 +12,7 @@ export default function AppLayout() {
   return (
     <SyncBannerProvider>
       <Prefetcher />
+      <MediaSync />
       <ConflictProvider>
         <Stack screenOptions={{ headerShown: false }} />
       </ConflictProvider>

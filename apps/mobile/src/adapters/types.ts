@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react'
 
+import type { Camera } from './camera'
+import type { Files } from './files'
 import type { Network } from './network'
 
 export type KeyValueStorage = {
@@ -53,6 +55,8 @@ export type Adapters = {
   network: Network
   keyValueStorage: KeyValueStorage
   secureStorage: SecureStorage
+  files: Files
+  camera: Camera
   sharing: Sharing
   clipboard: Clipboard
   dateTimePicker: DateTimePicker

@@ -1,11 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query'
 import type { AxiosInstance } from 'axios'
 
-import type { KeyValueStorage } from '@/adapters'
+import type { Adapters } from '@/adapters'
 
 import { createAccountStorage, type AccountStorage } from './accountStorage'
+import { MediaFiles } from './MediaFiles'
 import { MutationQueue } from './MutationQueue'
 import { invalidateResources, openQueryClient } from './queryCache'
+import { UploadQueue } from './UploadQueue'
 
 const INVALIDATION_DELAY_MS = 150
 
@@ -15,6 +17,8 @@ export type AccountData = {
   storage: AccountStorage
   queryClient: QueryClient
   queue: MutationQueue
+  uploadQueue: UploadQueue
+  mediaFiles: MediaFiles
   /** Refetches the queries of `resourceType` shortly; a burst of calls causes one refetch. */
   scheduleInvalidation: (resourceType: string) => void
   /** Stops all activity and keeps what is stored. */
@@ -23,10 +27,10 @@ export type AccountData = {
 
 export async function openAccountData(
   accountId: string,
-  deviceStorage: KeyValueStorage,
+  { keyValueStorage, files }: Pick<Adapters, 'keyValueStorage' | 'files'>,
   http: AxiosInstance,
 ): Promise<AccountData> {
-  const storage = createAccountStorage(deviceStorage, accountId)
+  const storage = createAccountStorage(keyValueStorage, accountId)
   const queryClient = await openQueryClient(storage)
   const changedTypes = new Set<string>()
   let invalidationTimer: ReturnType<typeof setTimeout> | undefined
@@ -46,7 +50,18 @@ export async function openAccountData(
     onSettled: (mutation) => scheduleInvalidation(mutation.resourceType),
   })
 
+  const mediaFiles = new MediaFiles(files, http, accountId)
+  const uploadQueue = await UploadQueue.open({
+    http,
+    storage,
+    mediaFiles,
+    mutationQueue: queue,
+    onUploaded: () => scheduleInvalidation('media'),
+  })
+
   async function close() {
+    uploadQueue.stop()
+    mediaFiles.close()
     queue.stop()
     clearTimeout(invalidationTimer)
     await queryClient.cancelQueries()
@@ -54,5 +69,14 @@ export async function openAccountData(
     storage.close()
   }
 
-  return { accountId, storage, queryClient, queue, scheduleInvalidation, close }
+  return {
+    accountId,
+    storage,
+    queryClient,
+    queue,
+    uploadQueue,
+    mediaFiles,
+    scheduleInvalidation,
+    close,
+  }
 }

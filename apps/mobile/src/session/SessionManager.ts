@@ -38,7 +38,9 @@ export class SessionManager implements Credentials {
   private deviceId = ''
   private activeRefresh: Promise<void> | null = null
 
-  constructor(private readonly adapters: SessionStorages & Pick<Adapters, 'apiUrl' | 'network'>) {
+  constructor(
+    private readonly adapters: SessionStorages & Pick<Adapters, 'apiUrl' | 'network' | 'files'>,
+  ) {
     const httpOptions = { apiUrl: adapters.apiUrl, adapter: adapters.network.httpAdapter }
     this.http = createAuthenticatedHttp(httpOptions, this)
     this.anonymousHttp = createAnonymousHttp(httpOptions)
@@ -103,6 +105,7 @@ export class SessionManager implements Credentials {
     const { secureStorage } = this.adapters
     await accountData?.close()
     await accountData?.storage.erase()
+    await accountData?.mediaFiles.erase()
     await writePendingRevocation(secureStorage, session?.tokens?.refresh_token ?? null)
     await writeSession(secureStorage, null)
     this.store.setState({ session: null, accountData: null })
@@ -124,7 +127,7 @@ export class SessionManager implements Credentials {
   }
 
   private openAccount(account: SessionAccount): Promise<AccountData> {
-    return openAccountData(account.id, this.adapters.keyValueStorage, this.http)
+    return openAccountData(account.id, this.adapters, this.http)
   }
 
   private async saveSession(session: StoredSession): Promise<void> {

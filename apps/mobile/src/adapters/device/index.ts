@@ -1,4 +1,6 @@
 import type { Adapters } from '../types'
+import { camera } from './camera'
+import { files } from './files'
 import { clipboard } from './clipboard'
 import { dateTimePicker } from './dateTimePicker'
 import { DeviceWebView } from './DeviceWebView'
@@ -12,6 +14,8 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     network: createDeviceNetwork(apiUrl),
     keyValueStorage,
     secureStorage,
+    files,
+    camera,
     sharing,
     clipboard,
     dateTimePicker,

@@ -7,6 +7,7 @@ import { AllergyAlert } from '@/features/bookings/AllergyAlert'
 import { describeLocation, describeWork } from '@/features/bookings/bookingText'
 import { CheckInButton } from '@/features/bookings/CheckInButton'
 import { useClientContact } from '@/features/bookings/useClientContact'
+import { useClientAvatar } from '@/features/photos/useClientAvatar'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useNow } from '@/formatting/useNow'
 
@@ -19,6 +20,7 @@ export function NextJobCard({ booking }: Props) {
   const now = useNow()
   const { client } = booking
   const { call } = useClientContact(client)
+  const avatarSource = useClientAvatar(client.id)
 
   return (
     <Card className="gap-3" testID="next-job">
@@ -41,7 +43,7 @@ export function NextJobCard({ booking }: Props) {
             {describeLocation(booking)}
           </Text>
         </View>
-        <Avatar hasRing name={client.name} size={60} />
+        <Avatar hasRing name={client.name} source={avatarSource} size={60} />
       </Pressable>
       <AllergyAlert allergies={client.allergies} />
       <View className="flex-row gap-2">

@@ -18,7 +18,12 @@ export function BookingThumbnails({ booking, fallback }: Props) {
   return (
     <View className="flex-row gap-1">
       {photos.map(({ id, media_id, stage }) => (
-        <MediaThumbnail key={id} mediaId={media_id} label={`${STAGE_LABELS[stage]} photo`} size={40} />
+        <MediaThumbnail
+          key={id}
+          mediaId={media_id}
+          label={`${STAGE_LABELS[stage]} photo`}
+          size={40}
+        />
       ))}
     </View>
   )

@@ -37,7 +37,9 @@ export function MediaImage({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        thumbnailQuery.isError && <Icon name="cloud-offline-outline" size={24} color="borderStrong" />
+        thumbnailQuery.isError && (
+          <Icon name="cloud-offline-outline" size={24} color="borderStrong" />
+        )
       )}
     </View>
   )

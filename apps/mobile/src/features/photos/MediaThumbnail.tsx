@@ -35,7 +35,11 @@ export function MediaThumbnail({ mediaId, label, size, onPress, children }: Prop
         </View>
       )}
       {progress !== null && !isSmall && (
-        <ProgressBar label="Uploading" progress={progress} className="absolute inset-x-2 bottom-2" />
+        <ProgressBar
+          label="Uploading"
+          progress={progress}
+          className="absolute inset-x-2 bottom-2"
+        />
       )}
       {children}
     </>

@@ -16,8 +16,14 @@ import { usePhotoCapture } from './usePhotoCapture'
 import type { PhotoSource } from './usePhotoPicker'
 
 const EMPTY_TEXTS = {
-  check_in: { title: 'Start with a before', message: 'Face the light, and take as many as you like.' },
-  check_out: { title: 'Show the result', message: 'Match the light and angle of the check-in photo.' },
+  check_in: {
+    title: 'Start with a before',
+    message: 'Face the light, and take as many as you like.',
+  },
+  check_out: {
+    title: 'Show the result',
+    message: 'Match the light and angle of the check-in photo.',
+  },
 }
 
 type Props = { booking: Booking; stage: CaptureStage }
@@ -48,7 +54,11 @@ export function StageCapture({ booking, stage }: Props) {
             compact
             motif="photos"
             {...EMPTY_TEXTS[stage]}
-            action={{ label: 'Take a photo', icon: 'camera-outline', onPress: () => capture('camera') }}
+            action={{
+              label: 'Take a photo',
+              icon: 'camera-outline',
+              onPress: () => capture('camera'),
+            }}
           />
         ) : (
           <ImageGrid>

@@ -1,5 +1,10 @@
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { MediaImage } from './MediaImage'

@@ -21,7 +21,8 @@ export function BeforeAfterSlider({ before, after }: Props) {
   const [area, setArea] = useState({ width: 0, height: 0 })
   const [announcedFraction, setAnnouncedFraction] = useState(0.5)
   const fraction = useSharedValue(0.5)
-  const aspectRatio = after.width && after.height ? after.width / after.height : DEFAULT_ASPECT_RATIO
+  const aspectRatio =
+    after.width && after.height ? after.width / after.height : DEFAULT_ASPECT_RATIO
   const width = Math.min(area.width, area.height * aspectRatio)
   const size = { width, height: width / aspectRatio }
 

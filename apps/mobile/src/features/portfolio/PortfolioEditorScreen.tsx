@@ -100,7 +100,9 @@ function PortfolioForm({ item }: Props) {
             name="public"
             label="Show on my booking page"
             subtitle={
-              canPublish ? 'With its caption, category and credits' : 'Publishing needs a connection'
+              canPublish
+                ? 'With its caption, category and credits'
+                : 'Publishing needs a connection'
             }
             disabled={!canPublish && !formik.values.public}
           />

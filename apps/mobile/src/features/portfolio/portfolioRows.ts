@@ -12,7 +12,8 @@ export function buildPortfolioRows(items: PortfolioItem[]): PortfolioRow[] {
   for (const item of items) {
     const lastRow = rows.at(-1)
     if (item.pair_photo) rows.push({ key: item.id, type: 'pair', item })
-    else if (lastRow?.type === 'looks' && lastRow.items.length < COLUMN_COUNT) lastRow.items.push(item)
+    else if (lastRow?.type === 'looks' && lastRow.items.length < COLUMN_COUNT)
+      lastRow.items.push(item)
     else rows.push({ key: item.id, type: 'looks', items: [item] })
   }
   return rows

@@ -2,6 +2,9 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { Banner, ScreenBannerProvider } from '@/components'
+import { getErrorMessage } from '@/api/errorMessages'
+import { formatCount } from '@/formatting/text'
+import { useUploadState } from '@/offline/useUploadQueue'
 import { useIsOnline } from '@/offline/useIsOnline'
 import { useQueueState } from '@/offline/useMutationQueue'
 
@@ -20,6 +23,9 @@ export function SyncBanner() {
   )
   const hasSendError = useQueueState(({ sendError }) => sendError !== null)
   const hasStorageError = useQueueState((state) => state.hasStorageError)
+  const uploads = useUploadState((state) => state.uploads)
+  const uploadError = useUploadState((state) => state.sendError)
+  const refusedUploadCount = uploads.filter((upload) => upload.refusalCode).length
 
   if (hasStorageError && queuedCount > 0) {
     return (
@@ -41,6 +47,16 @@ export function SyncBanner() {
       />
     )
   }
+  if (refusedUploadCount > 0) {
+    return (
+      <Banner
+        tone="danger"
+        title={`${formatCount(refusedUploadCount, 'file')} couldn’t be uploaded`}
+        message="Tap to see why."
+        onPress={openSyncScreen}
+      />
+    )
+  }
   if (!isOnline) {
     const subject = queuedCount > 0 ? formatEditCount(queuedCount) : 'Edits'
     return (
@@ -48,7 +64,7 @@ export function SyncBanner() {
         icon="cloud-offline-outline"
         title="You’re offline"
         message={`${subject} will sync when you reconnect. Sending, payments and publishing are paused.`}
-        onPress={queuedCount > 0 ? openSyncScreen : undefined}
+        onPress={queuedCount + uploads.length > 0 ? openSyncScreen : undefined}
       />
     )
   }
@@ -58,6 +74,16 @@ export function SyncBanner() {
         icon="cloud-upload-outline"
         title={`${formatEditCount(queuedCount)} waiting to sync`}
         message="We can’t reach Brushbook right now, and will keep trying."
+        onPress={openSyncScreen}
+      />
+    )
+  }
+  if (uploadError && uploads.length > 0) {
+    return (
+      <Banner
+        icon="cloud-upload-outline"
+        title={`${formatCount(uploads.length, 'file')} waiting to upload`}
+        message={getErrorMessage(uploadError)}
         onPress={openSyncScreen}
       />
     )

@@ -11,6 +11,8 @@ import {
   ScreenLayout,
   SectionHeader,
 } from '@/components'
+import { UploadsSection } from '@/features/photos/UploadsSection'
+import { useUploadState } from '@/offline/useUploadQueue'
 import { listSendable } from '@/offline/mutations'
 import { useIsOnline } from '@/offline/useIsOnline'
 import { useMutationQueue, useQueueState } from '@/offline/useMutationQueue'
@@ -54,6 +56,7 @@ function SyncNowButton() {
 export function SyncScreen() {
   const isOnline = useIsOnline()
   const mutations = useQueueState((state) => state.mutations)
+  const uploadCount = useUploadState((state) => state.uploads.length)
   const sendable = listSendable(mutations)
   const waiting = mutations.filter((mutation) => !mutation.refusal)
   const refusedCount = mutations.length - waiting.length
@@ -65,7 +68,7 @@ export function SyncScreen() {
         navigation="back"
         footer={isOnline && sendable.length > 0 ? <SyncNowButton /> : undefined}
       >
-        {mutations.length === 0 && (
+        {mutations.length + uploadCount === 0 && (
           <EmptyState
             motif="done"
             title="Everything is saved"
@@ -102,6 +105,8 @@ export function SyncScreen() {
             </ListCard>
           </>
         )}
+
+        <UploadsSection />
       </ScreenLayout>
     </ScreenBannerProvider>
   )

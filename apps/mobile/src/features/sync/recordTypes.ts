@@ -46,6 +46,9 @@ const RECORD_TYPES: Record<string, RecordType> = {
     getEditPath: () => '/availability',
     createSchema: zExtraHoursCreate,
   },
+  media: { icon: 'image-outline' },
+  photos: { icon: 'camera-outline' },
+  portfolio_items: { icon: 'images-outline', getEditPath: (id) => `/portfolio/${id}/edit` },
   services: {
     icon: 'brush-outline',
     getEditPath: (id) => `/services/${id}`,

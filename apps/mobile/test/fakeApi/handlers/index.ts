@@ -4,6 +4,7 @@ import { availabilityRoutes } from './availability'
 import { bookingRoutes } from './bookings'
 import { businessRoutes } from './business'
 import { clientRoutes } from './clients'
+import { mediaRoutes } from './media'
 import { serviceRoutes } from './services'
 
 export const routes: Routes = {
@@ -12,5 +13,6 @@ export const routes: Routes = {
   ...bookingRoutes,
   ...businessRoutes,
   ...clientRoutes,
+  ...mediaRoutes,
   ...serviceRoutes,
 }

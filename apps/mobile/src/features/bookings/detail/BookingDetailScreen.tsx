@@ -1,6 +1,7 @@
 import { useBookingQuery } from '@/api/bookings'
 import type { Booking } from '@/api/generated'
 import { ScreenLayout } from '@/components'
+import { BookingPhotosSection } from '@/features/photos/BookingPhotosSection'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
 import { AllergyAlert } from '../AllergyAlert'
@@ -46,6 +47,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <ConflictSection booking={booking} />
       <AllergyAlert allergies={booking.client.allergies} />
       <ScheduleSection booking={booking} />
+      <BookingPhotosSection booking={booking} />
       <ServicesSection booking={booking} />
       <PartySection booking={booking} />
       <NotesSection booking={booking} />
