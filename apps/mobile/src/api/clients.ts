@@ -30,6 +30,7 @@ export function buildClient(values: ClientCreate): Client {
     skin_notes: '',
     products_used: [],
     private_notes: '',
+    photo_consent: null,
     is_company: false,
     billing_contact: '',
     billing_email: null,
