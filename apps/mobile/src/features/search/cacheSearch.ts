@@ -1,0 +1,59 @@
+import type { Booking, Client, Document, SearchResult } from '@/api/generated'
+import { filterClients } from '@/features/clients/clientMatching'
+import { createTextMatcher, foldText } from '@/formatting/textMatching'
+
+/** As on the server. */
+export const MAX_RESULTS_PER_TYPE = 10
+
+export type CachedRecords = { clients: Client[]; bookings: Booking[]; documents: Document[] }
+
+/** A result with the text and the client by which it is found. */
+type Candidate = SearchResult & { clientId: string; text: string }
+
+function describeClient(client: Client): SearchResult {
+  return {
+    type: 'client',
+    id: client.id,
+    title: client.name,
+    detail: client.email ?? client.phone ?? '',
+    status: client.archived_at && 'archived',
+    dated_at: null,
+  }
+}
+
+function listBookingCandidates(booking: Booking): Candidate[] {
+  const { id, client, status, start_at, address, party_members } = booking
+  const result = { type: 'booking', id, title: client.name, status, dated_at: start_at } as const
+  return [
+    ...party_members.map(({ name }) => ({ ...result, detail: name, text: name, clientId: '' })),
+    { ...result, detail: address, text: address, clientId: client.id },
+  ]
+}
+
+function describeDocument(document: Document): Candidate {
+  return {
+    type: document.type,
+    id: document.id,
+    title: document.number,
+    detail: document.client.name,
+    status: null,
+    dated_at: document.created_at,
+    clientId: document.client_id,
+    text: `${document.number} ${document.po_number}`,
+  }
+}
+
+/** The offline counterpart of `GET /search`, over the records that are on the device. */
+export function searchCachedRecords(records: CachedRecords, query: string): SearchResult[] {
+  const clients = filterClients(records.clients, query).slice(0, MAX_RESULTS_PER_TYPE)
+  const clientIds = new Set(clients.map(({ id }) => id))
+  const isMatch = createTextMatcher(query)
+  const matches = [
+    ...records.bookings.flatMap(listBookingCandidates),
+    ...records.documents.map(describeDocument),
+  ]
+    .filter(({ clientId, text }) => clientIds.has(clientId) || isMatch(foldText(text)))
+    .sort((left, right) => Date.parse(right.dated_at ?? '') - Date.parse(left.dated_at ?? ''))
+  const distinctMatches = new Map(matches.map((match) => [match.id, match]))
+  return [...clients.map(describeClient), ...distinctMatches.values()]
+}
