@@ -29,6 +29,7 @@ export function createFakeAdapters(network: FakeNetwork): Adapters {
       shareRemoteFile: jest.fn(async () => undefined),
     },
     clipboard: { copyText: jest.fn(async () => undefined) },
+    documentPicker: { pickDocument: jest.fn(async () => null) },
     // Pick a value with fireEvent(screen.getByTestId('date-time-picker'), 'change', date).
     dateTimePicker: {
       presentation: 'inline',

@@ -3,6 +3,7 @@ import { createDeviceNetwork } from '@/adapters/device/network'
 
 import { camera } from './camera'
 import { files } from './files'
+import { documentPicker } from './documentPicker'
 import { IframeWebView } from './IframeWebView'
 import { InputPicker } from './InputPicker'
 import { clipboard, sharing } from './sharing'
@@ -18,6 +19,7 @@ export function createBrowserAdapters(apiUrl: string): Adapters {
     camera,
     sharing,
     clipboard,
+    documentPicker,
     dateTimePicker: { presentation: 'inline', Picker: InputPicker },
     webView: IframeWebView,
   }

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react'
 
 import type { Camera } from './camera'
+import type { DocumentPicker } from './documentPicker'
 import type { Files } from './files'
 import type { Network } from './network'
 
@@ -59,6 +60,7 @@ export type Adapters = {
   camera: Camera
   sharing: Sharing
   clipboard: Clipboard
+  documentPicker: DocumentPicker
   dateTimePicker: DateTimePicker
   webView: ComponentType<WebViewProps>
 }

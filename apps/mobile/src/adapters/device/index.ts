@@ -4,6 +4,7 @@ import { files } from './files'
 import { clipboard } from './clipboard'
 import { dateTimePicker } from './dateTimePicker'
 import { DeviceWebView } from './DeviceWebView'
+import { documentPicker } from './documentPicker'
 import { createDeviceNetwork } from './network'
 import { sharing } from './sharing'
 import { keyValueStorage, secureStorage } from './storage'
@@ -18,6 +19,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     camera,
     sharing,
     clipboard,
+    documentPicker,
     dateTimePicker,
     webView: DeviceWebView,
   }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 
 import { useBusiness } from '@/api/business'
-import { IconButton, ScreenLayout } from '@/components'
+import { IconButton, ScreenLayout, SearchButton } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useNow } from '@/formatting/useNow'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
@@ -32,6 +32,13 @@ export function HomeScreen() {
           icon="add"
           label="New booking"
           onPress={() => router.push('/bookings/new')}
+        />
+      }
+      headerContent={
+        <SearchButton
+          variant="inverse"
+          placeholder="Search clients, bookings, invoices"
+          onPress={() => router.push('/search')}
         />
       }
       onRefresh={refreshScreen}

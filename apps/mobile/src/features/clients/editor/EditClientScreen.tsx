@@ -44,7 +44,9 @@ function EditClientForm({ client, section }: Props) {
       <ScreenLayout
         navigation="close"
         navigationTitle={section ? client.name : 'Edit client'}
-        footer={<Button label="Save" disabled={formik.isSubmitting} onPress={formik.handleSubmit} />}
+        footer={
+          <Button label="Save" disabled={formik.isSubmitting} onPress={formik.handleSubmit} />
+        }
       >
         <ClientFormFields section={section} />
       </ScreenLayout>

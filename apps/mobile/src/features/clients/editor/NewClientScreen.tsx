@@ -33,7 +33,11 @@ export function NewClientScreen() {
         navigation="close"
         navigationTitle="New client"
         footer={
-          <Button label="Save client" disabled={formik.isSubmitting} onPress={formik.handleSubmit} />
+          <Button
+            label="Save client"
+            disabled={formik.isSubmitting}
+            onPress={formik.handleSubmit}
+          />
         }
       >
         <ClientFormFields />

@@ -2,7 +2,16 @@ import { View } from 'react-native'
 
 import { useClientDeletionPreviewQuery, useClientEdits } from '@/api/clients'
 import type { Client } from '@/api/generated'
-import { Alert, BottomSheet, Button, Icon, navigateBack, Skeleton, Text, useToast } from '@/components'
+import {
+  Alert,
+  BottomSheet,
+  Button,
+  Icon,
+  navigateBack,
+  Skeleton,
+  Text,
+  useToast,
+} from '@/components'
 
 import { listDeletionItems } from './deletionItems'
 import { useClientArchiving } from './useClientArchiving'
