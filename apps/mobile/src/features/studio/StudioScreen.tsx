@@ -1,0 +1,68 @@
+import { router } from 'expo-router'
+
+import { useBusiness } from '@/api/business'
+import { Avatar, IconButton, ListCard, ScreenLayout, SectionHeader } from '@/components'
+import { useRefreshScreen } from '@/offline/useRefreshScreen'
+
+import { BookingPageCard } from './BookingPageCard'
+import { AvailabilityRow, ServicesRow } from './summaryRows'
+import { StudioRow } from './StudioRow'
+
+export function StudioScreen() {
+  const business = useBusiness()
+  const refreshScreen = useRefreshScreen()
+
+  return (
+    <ScreenLayout
+      overlap
+      overline="Studio"
+      title={business.name}
+      titleLeading={
+        <Avatar
+          hasRing
+          size={48}
+          variant="inverse"
+          name={business.name}
+          source={business.logo_url ? { uri: business.logo_url } : null}
+        />
+      }
+      actions={
+        <IconButton
+          variant="inverse"
+          icon="create-outline"
+          label="Edit business profile"
+          onPress={() => router.push('/business-profile')}
+        />
+      }
+      onRefresh={refreshScreen}
+    >
+      <BookingPageCard />
+
+      <SectionHeader title="Your work" />
+      <ListCard>
+        <ServicesRow />
+        <AvailabilityRow />
+      </ListCard>
+
+      <SectionHeader title="Your business" />
+      <ListCard>
+        <StudioRow
+          icon="storefront-outline"
+          title="Business profile"
+          subtitle="Name, brand, contact details and tax"
+          href="/business-profile"
+        />
+      </ListCard>
+
+      <SectionHeader title="Brushbook" />
+      <ListCard>
+        <StudioRow
+          icon="person-circle-outline"
+          title="Account"
+          subtitle="Sign-in, devices and your data"
+          href="/account"
+        />
+      </ListCard>
+    </ScreenLayout>
+  )
+}
