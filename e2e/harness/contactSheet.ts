@@ -18,10 +18,10 @@ function renderSheet(imagePaths: string[], columnCount: number, device: Device):
   return `<!doctype html>
     <style>
       body { margin: 0; padding: 16px; width: max-content; display: grid; gap: 16px;
-        grid-template-columns: repeat(${String(columnCount)}, auto);
+        grid-template-columns: repeat(${columnCount}, auto);
         background: gainsboro; font: 600 18px/28px sans-serif }
-      figure { margin: 0; width: ${String(width)}px }
-      img { display: block; width: 100%; height: ${String(height)}px;
+      figure { margin: 0; width: ${width}px }
+      img { display: block; width: 100%; height: ${height}px;
         object-fit: cover; object-position: top }
     </style>
     ${imagePaths.map(renderFigure).join('')}`
@@ -42,7 +42,7 @@ export async function writeContactSheets(
     await page.setContent(
       renderSheet(sheetImages, Math.min(columnCount, sheetImages.length), device),
     )
-    await page.locator('body').screenshot({ path: `${pathPrefix}-${String(index + 1)}.png` })
+    await page.locator('body').screenshot({ path: `${pathPrefix}-${index + 1}.png` })
   }
   await page.close()
 }

@@ -5,11 +5,10 @@ import { startPreviewServer } from './previewServer'
 
 export default async function startServers(config: FullConfig): Promise<() => Promise<void>> {
   const { serverTimeOfDay } = config.metadata as { serverTimeOfDay?: string }
-  const preview = await startPreviewServer()
-  const previewUrl = process.env.PREVIEW_URL ?? preview.url
-  const api = await startApiServer({ previewUrl, timeOfDay: serverTimeOfDay })
+  const preview = await startPreviewServer(process.env.PREVIEW_URL)
+  const api = await startApiServer({ previewUrl: preview.url, timeOfDay: serverTimeOfDay })
   process.env.E2E_API_URL = api.url
-  process.env.E2E_PREVIEW_URL = previewUrl
+  process.env.E2E_PREVIEW_URL = preview.url
 
   return async () => {
     await Promise.all([api.stop(), preview.stop()])

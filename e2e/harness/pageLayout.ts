@@ -19,8 +19,8 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
       })
     for (const { element, fontFamily, fontSize, lineHeight } of textStyles) {
       if (/ionicons/i.test(fontFamily)) continue
-      element.style.fontSize = `calc(${fontSize} * ${String(scale)})`
-      element.style.lineHeight = `calc(${lineHeight} * ${String(scale)})`
+      element.style.fontSize = `calc(${fontSize} * ${scale})`
+      element.style.lineHeight = `calc(${lineHeight} * ${scale})`
     }
   }, fontScale)
 }

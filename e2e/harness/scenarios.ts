@@ -69,13 +69,13 @@ async function getSignedInAccount(scenario: Scenario, artist: Artist): Promise<A
   return scenario.account === 'no-business' ? createAccount() : artist
 }
 
-function getOutputDirectory({ project }: TestInfo): string {
-  return path.join(OUTPUT_DIRECTORY, project.name)
+/** `<device>/<feature>`. The first title is the scenario file; `testInfo.file` is this module. */
+function getOutputDirectory({ project, titlePath: [fileName = ''] }: TestInfo): string {
+  return path.join(OUTPUT_DIRECTORY, project.name, path.parse(fileName).name)
 }
 
 function getImagePath(testInfo: TestInfo, scenario: Scenario): string {
-  const feature = path.parse(testInfo.file).name
-  return path.join(getOutputDirectory(testInfo), feature, `${scenario.name}.png`)
+  return path.join(getOutputDirectory(testInfo), `${scenario.name}.png`)
 }
 
 function getDevice({ project }: TestInfo): Device {
@@ -147,7 +147,7 @@ export function defineScenarios(scenarios: Scenario[]): void {
 
   test.afterAll(async ({ browser }, testInfo) => {
     const imagePaths = scenarios.map((scenario) => getImagePath(testInfo, scenario))
-    const pathPrefix = path.join(getOutputDirectory(testInfo), path.parse(testInfo.file).name)
+    const pathPrefix = getOutputDirectory(testInfo)
     await writeContactSheets(
       browser,
       getDevice(testInfo),

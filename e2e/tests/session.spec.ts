@@ -11,10 +11,10 @@ test('the offline banner follows the connection', async ({ artist, openApp }) =>
   await expect(app.getByText('Everything is saved')).toBeVisible()
 
   await goOffline(app)
-  await expect(app.getByText('You’re offline')).toBeVisible()
+  await expect(app.getByText('Your edits are kept on this phone')).toBeVisible()
 
   await goOnline(app)
-  await expect(app.getByText('You’re offline')).toBeHidden()
+  await expect(app.getByText('Your edits are kept on this phone')).toBeHidden()
 })
 
 test('the sync screen has no accessibility violation', async ({ artist, openApp }) => {
