@@ -12,6 +12,7 @@ from brushbook.config import get_config
 from brushbook.database.base import Base, BusinessRecord, Cents, ChildRecord
 from brushbook.documents.statuses import LOCKED_STATUSES, UNPAID_STATUSES, DocumentStatus, DocumentType
 from brushbook.documents.totals import calculate_line_amount
+from brushbook.search.columns import build_search_column, build_search_index
 from brushbook.tokens import generate_token
 
 
@@ -62,6 +63,7 @@ class Document(BusinessRecord):
         Index(None, "business_id", "type", "created_at", "id"),
         Index(None, "business_id", "type", "stored_status", "created_at", "id"),
         Index(None, "client_id", "created_at"),
+        build_search_index("documents"),
         Index(
             "ix_documents_unpaid",
             "business_id",
@@ -88,6 +90,7 @@ class Document(BusinessRecord):
     bill_to_name: Mapped[str] = mapped_column(default="")
     bill_to_address: Mapped[str] = mapped_column(default="")
     notes: Mapped[str] = mapped_column(default="")
+    search_text: Mapped[str] = build_search_column("number", "replace(number, '-', '')", "po_number")
     # `parties.Party` values, frozen when the document leaves `draft`.
     issuer_snapshot: Mapped[dict[str, Any]] = mapped_column(default=dict)
     recipient_snapshot: Mapped[dict[str, Any]] = mapped_column(default=dict)

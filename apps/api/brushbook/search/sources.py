@@ -8,6 +8,8 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, null, true
 
 from brushbook.bookings.models import Booking, PartyMember
 from brushbook.clients.models import Client
+from brushbook.documents.models import Document
+from brushbook.documents.statuses import DocumentType
 from brushbook.search.results import ResultType
 
 
@@ -16,7 +18,7 @@ class Source:
     """Rows of `model`, found by `search_text` or by their client. `title` or `detail` may be `Client.name`."""
 
     result_type: ResultType
-    model: type[Booking]
+    model: type[Booking | Document]
     search_text: SQLColumnExpression[str]
     title: SQLColumnExpression[Any]
     detail: SQLColumnExpression[Any]
@@ -46,5 +48,23 @@ SOURCES = (
         detail=Booking.address,
         dated_at=Booking.start_at,
         status=Booking.status,
+    ),
+    Source(
+        ResultType.INVOICE,
+        Document,
+        search_text=Document.search_text,
+        title=Document.number,
+        detail=Client.name,
+        dated_at=Document.created_at,
+        condition=Document.type == DocumentType.INVOICE,
+    ),
+    Source(
+        ResultType.QUOTE,
+        Document,
+        search_text=Document.search_text,
+        title=Document.number,
+        detail=Client.name,
+        dated_at=Document.created_at,
+        condition=Document.type == DocumentType.QUOTE,
     ),
 )

@@ -467,6 +467,15 @@ def upgrade() -> None:
         sa.Column("balance_cents", sa.BigInteger(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_text(' ' || coalesce(number, '') || ' ' || coalesce(replace(number, '-', ''), '') || ' ' || coalesce(po_number, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_documents_business_id"), ondelete="CASCADE"
         ),
@@ -496,6 +505,15 @@ def upgrade() -> None:
     op.create_index(op.f("ix_documents_client_id_created_at"), "documents", ["client_id", "created_at"], unique=False)
     op.create_index(op.f("ix_documents_invoice_id"), "documents", ["invoice_id"], unique=False)
     op.create_index(op.f("ix_documents_quote_id"), "documents", ["quote_id"], unique=False)
+    op.create_index(
+        "ix_documents_search_text",
+        "documents",
+        ["business_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
     op.create_index(
         "ix_documents_unpaid",
         "documents",
@@ -793,6 +811,13 @@ def downgrade() -> None:
         table_name="documents",
         postgresql_include=["balance_cents"],
         postgresql_where=sa.text("type = 'invoice' AND stored_status IN ('sent', 'partially_paid')"),
+    )
+    op.drop_index(
+        "ix_documents_search_text",
+        table_name="documents",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
     )
     op.drop_index(op.f("ix_documents_quote_id"), table_name="documents")
     op.drop_index(op.f("ix_documents_invoice_id"), table_name="documents")

@@ -55,6 +55,12 @@ def test_merge_is_refused_when_the_notes_would_exceed_their_limit(artist):
     assert merge(artist, kept, duplicate).json["code"] == "merged_notes_too_long"
 
 
+def test_merge_keeps_a_withdrawn_photo_consent(artist):
+    kept, duplicate = artist.create_client(photo_consent=True), artist.create_client(photo_consent=False)
+
+    assert merge(artist, kept, duplicate).json["photo_consent"] is False
+
+
 def test_merge_with_itself_returns_422(artist):
     client = artist.create_client()
 

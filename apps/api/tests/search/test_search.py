@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.clients import fill_client_limit
+from tests.support.documents import create_document
 
 
 def search(artist, query):
@@ -63,6 +64,25 @@ def test_booking_that_matches_twice_is_listed_once(artist):
     artist.create_booking(location_type="mobile", address="Reyes Farm")
 
     assert search(artist, "reyes").count(("booking", "Dana Reyes")) == 1
+
+
+def test_client_name_finds_the_client_and_the_invoice(artist):
+    create_document(artist)
+
+    assert search(artist, "Reyes") == [("client", "Dana Reyes"), ("invoice", "INV-0001")]
+
+
+@pytest.mark.parametrize("query", ["INV-0001", "inv0001", "#0001", "nl-20417"])
+def test_invoice_is_found_by_its_number_or_po_number(artist, query):
+    create_document(artist, po_number="NL-20417")
+
+    assert search(artist, query) == [("invoice", "INV-0001")]
+
+
+def test_quote_is_listed_as_a_quote(artist):
+    create_document(artist, type="quote")
+
+    assert search(artist, "quo") == [("quote", "QUO-0001")]
 
 
 def test_renamed_client_is_found_by_the_new_name(artist):

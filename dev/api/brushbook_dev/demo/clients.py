@@ -39,6 +39,8 @@ CLIENTS: tuple[Values, ...] = (
         "email": "accounts@fieldnote.example",
         "phone": "(212) 555-0150",
         "address": "90 Mercer Street, New York, NY 10012",
+        "is_company": True,
+        "billing_contact": "Marcus Bell, accounts",
         "private_notes": "Pays on the last Friday of the month.",
     },
     {
@@ -46,6 +48,10 @@ CLIENTS: tuple[Values, ...] = (
         "email": "ruth.adeyemi@northlight.example",
         "phone": "(845) 555-0186",
         "address": "Ferry Lane Studios, Kingston, NY 12401",
+        "is_company": True,
+        "billing_contact": "Ruth Adeyemi, accounts",
+        "billing_email": "accounts@northlight.example",
+        "billing_address": "Northlight Pictures LLC\n210 Wall Street\nKingston, NY 12401",
     },
     {
         "name": "Sofía Álvarez",
@@ -67,6 +73,8 @@ CLIENTS: tuple[Values, ...] = (
     {"name": "Bridget O’Connell", "email": "bridget.oconnell@example.com", "skin_type": "Dry", "undertone": "Cool"},
     {"name": "Amara Whitfield", "email": "amara.whitfield@example.com", "phone": "(845) 555-0174"},
     {"name": "Jules Tanaka", "phone": "(518) 555-0138"},
+    # A possible duplicate, to merge.
+    {"name": "Lena Fisher", "phone": "(845) 555-0131", "preferences": "Soft pink lips, no false lashes."},
 )
 
 
