@@ -104,6 +104,10 @@ legend {
   font-size: 0.8125rem;
   text-align: center;
 }
+.note,
+.outcome {
+  text-wrap: balance;
+}
 .note .icon {
   margin-right: 4px;
   vertical-align: -0.25em;
@@ -207,6 +211,9 @@ legend {
   color: var(--on-brand);
   box-shadow: 0 1px 0 var(--brand-border);
 }
+.header:has(.progress) {
+  box-shadow: none;
+}
 .header :focus-visible {
   outline-color: var(--on-brand);
 }
@@ -235,7 +242,7 @@ legend {
   width: 44px;
   height: 44px;
   border-radius: 50%;
-  background: #8883;
+  background: #aaa4;
   color: inherit;
 }
 .progress {

@@ -8,7 +8,15 @@
 .section-header {
   min-height: 32px;
 }
+.section-hint {
+  margin-left: 4px;
+  font:
+    0.8125rem 'DM Sans',
+    system-ui,
+    sans-serif;
+}
 .section-link {
+  flex: none;
   margin-block: -12px;
   padding-block: 12px;
   font-size: 0.8125rem;

@@ -56,7 +56,7 @@
 </div>
 {% else %}
 <div class="card stack empty-month">
-  <h2>No free times from {{ picker.shown_date | date(business, "month_year") }} on</h2>
+  <h2>No {{ "later " if picker.previous_month else "" }}times are free</h2>
   <p class="muted">{{ "Try an earlier month, or ask" if picker.previous_month else "Ask" }} {{ business.name }} about other dates.</p>
   {{ parts.contact_links(business) }}
 </div>

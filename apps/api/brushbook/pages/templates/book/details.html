@@ -7,7 +7,7 @@
 {% block title %}Your details{% endblock %}
 
 {% block content %}
-{{ ui.page_title("Your details", business.name ~ " will confirm your request by email." if is_request else "You’ll get your confirmation by email.") }}
+{{ ui.page_title("Your details", "You’ll get an answer by email." if is_request else "You’ll get your confirmation by email.") }}
 {% if error %}{{ ui.alert(error) }}{% endif %}
 <form id="details" class="columns columns-summary-first" action="{{ url_for('book.submit_booking', slug=business.slug) }}" method="post">
   {# The Enter key activates a form's first submit button, which must not be "Change". #}

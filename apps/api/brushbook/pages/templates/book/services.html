@@ -34,7 +34,7 @@
 <div class="columns">
   <section class="stack-tight">
     <div class="row section-header">
-      <h2 id="services-title">Services</h2>
+      <h2 id="services-title">Services{% if services | length > 1 %} <span class="section-hint muted">Choose one or more</span>{% endif %}</h2>
       <a class="section-link" href="#policies">Read policies</a>
     </div>
     {% if services %}
