@@ -1,0 +1,19 @@
+import { calculateLineAmount } from '@/api/documentTotals'
+import type { LineItem } from '@/api/generated'
+import { ListItem } from '@/components'
+import { formatDecimal } from '@/formatting/money'
+import { useFormatters } from '@/formatting/useFormatters'
+
+type Props = { line: Omit<LineItem, 'sort'>; onPress?: () => void }
+
+export function LineItemRow({ line, onPress }: Props) {
+  const format = useFormatters()
+  return (
+    <ListItem
+      title={line.description}
+      subtitle={`${formatDecimal(line.qty, format.locale)} × ${format.formatMoney(line.unit_cents)}`}
+      value={format.formatMoney(calculateLineAmount(line))}
+      onPress={onPress}
+    />
+  )
+}

@@ -1,0 +1,25 @@
+import { View } from 'react-native'
+
+import { Button } from '@/components'
+
+import { openNewDocument } from './openNewDocument'
+
+type Props = { origin: { booking_id: string } | { client_id: string } }
+
+export function NewDocumentButtons({ origin }: Props) {
+  return (
+    <View className="flex-row gap-3">
+      {(['quote', 'invoice'] as const).map((type) => (
+        <Button
+          key={type}
+          variant="tonal"
+          size="small"
+          icon="add"
+          label={`New ${type}`}
+          className="flex-1"
+          onPress={() => openNewDocument(type, origin)}
+        />
+      ))}
+    </View>
+  )
+}

@@ -1,0 +1,72 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import type { Document } from '@/api/generated'
+import { makeDocument } from '@test/documentFactories'
+import { makeClient } from '@test/factories'
+import { mockRouter, renderScreen } from '@test/renderScreen'
+
+import { DocumentDetailScreen } from './DocumentDetailScreen'
+
+const client = makeClient()
+
+function renderDetail(document: Document) {
+  return renderScreen(<DocumentDetailScreen documentId={document.id} />, {
+    seed: (api) => {
+      api.insert('clients', client)
+      api.insert('documents', document)
+    },
+  })
+}
+
+async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name })
+  await act(async () => fireEvent.press(button))
+}
+
+test('a payment of 50.00 on 198.00 leaves a part-paid balance of 148.00', async () => {
+  await renderDetail(makeDocument(client))
+
+  await pressButton('Record payment')
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Amount'), '50'))
+  await pressButton('Save payment')
+
+  expect(await screen.findByText('Part paid')).toBeOnTheScreen()
+  expect(screen.getByText('$148.00')).toBeOnTheScreen()
+})
+
+test('sending and payments are disabled offline', async () => {
+  const { setOnline } = await renderDetail(makeDocument(client))
+  await screen.findByText('Event makeup')
+
+  await setOnline(false)
+
+  expect(screen.getByRole('button', { name: 'Send link' })).toBeDisabled()
+  expect(screen.getByRole('button', { name: 'Record payment' })).toBeDisabled()
+})
+
+test('sharing a draft hands its link to the share sheet', async () => {
+  const draft = makeDocument(client, { status: 'draft' })
+  const { adapters } = await renderDetail(draft)
+
+  await pressButton('Send link')
+  await pressButton('Share link')
+
+  await waitFor(() =>
+    expect(adapters.sharing.shareText).toHaveBeenCalledWith({
+      message: expect.stringContaining(`/pay/${draft.id}`),
+    }),
+  )
+})
+
+test('converting a quote opens its invoice', async () => {
+  const quote = makeDocument(client, { type: 'quote' })
+  const { api } = await renderDetail(quote)
+
+  await pressButton('Make invoice')
+
+  await waitFor(() =>
+    expect(mockRouter.push).toHaveBeenCalledWith(
+      `/documents/${api.get('documents', quote.id).invoice_id}`,
+    ),
+  )
+})

@@ -1,0 +1,44 @@
+import { PENDING_NUMBER } from '@/api/documentChanges'
+import type { Document } from '@/api/generated'
+import { Alert } from '@/components'
+import { useFormatters } from '@/formatting/useFormatters'
+import { useIsOnline } from '@/offline/useIsOnline'
+
+type Props = { document: Document }
+
+export function DocumentNotice({ document }: Props) {
+  const format = useFormatters()
+  const isOnline = useIsOnline()
+  const { type, status, number, public_url, totals_cents } = document
+
+  if (number === PENDING_NUMBER && !isOnline) {
+    return (
+      <Alert
+        tone="info"
+        icon="phone-portrait-outline"
+        title="Saved on this phone."
+        message="It gets its number when you’re back online."
+      />
+    )
+  }
+  if (type === 'invoice' && totals_cents.balance < 0) {
+    return (
+      <Alert
+        tone="warning"
+        title={`Overpaid by ${format.formatMoney(-totals_cents.balance)}.`}
+        message="Open a payment below to record a refund."
+      />
+    )
+  }
+  if (public_url === null && status !== 'draft' && status !== 'void') {
+    return (
+      <Alert
+        tone="neutral"
+        icon="unlink-outline"
+        title="Link revoked."
+        message="Sending it again makes a new link."
+      />
+    )
+  }
+  return null
+}
