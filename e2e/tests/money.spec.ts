@@ -53,7 +53,10 @@ test('acceptance check 4: 2 × 100.00, less 20.00, with 10% tax is 198.00', asyn
   visitor,
 }) => {
   const email = createEmail()
-  const app = await openApp(artist, `/documents/new?client_id=${(await addClient(artist, email)).id}`)
+  const app = await openApp(
+    artist,
+    `/documents/new?client_id=${(await addClient(artist, email)).id}`,
+  )
 
   await addLineItem(app, '2', '100')
   await fillField(app, 'Discount', '20')

@@ -51,7 +51,9 @@ export function BookingMoneySection({ booking }: Props) {
       <NewDocumentButtons origin={{ booking_id: booking.id }} />
       {isRecording && (
         <RecordPaymentSheet
-          target={openDocument ? getDocumentTarget(openDocument) : getBookingTarget(booking, paidCents)}
+          target={
+            openDocument ? getDocumentTarget(openDocument) : getBookingTarget(booking, paidCents)
+          }
           onClose={() => setIsRecording(false)}
         />
       )}

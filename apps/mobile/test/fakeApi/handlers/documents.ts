@@ -113,7 +113,10 @@ function validateDocument({ line_items, totals_cents, deposit_cents }: Document)
 }
 
 function createDocument(body: DocumentCreate, api: FakeApi): Document {
-  const context = { client: api.get('clients', body.client_id), currency: getBusiness(api).currency }
+  const context = {
+    client: api.get('clients', body.client_id),
+    currency: getBusiness(api).currency,
+  }
   const document = buildDocument(body, context)
   validateDocument(document)
   const number = assignNumber(document.type, api)
@@ -251,7 +254,9 @@ export const documentRoutes: Routes = {
       .filter(({ client_id, status }) => client_id === id && status === 'succeeded')
       .reduce((sum, payment) => sum + payment.applied_cents + payment.tip_cents, 0),
     balance_cents: sumBalances(
-      listDocuments(api).filter((document) => document.client_id === id && isUnpaidInvoice(document)),
+      listDocuments(api).filter(
+        (document) => document.client_id === id && isUnpaidInvoice(document),
+      ),
     ),
   }),
 }

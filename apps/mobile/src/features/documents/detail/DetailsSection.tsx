@@ -32,7 +32,9 @@ type Props = { document: Document }
 
 export function DetailsSection({ document }: Props) {
   const facts = listFacts(document, useFormatters())
-  const linkedDocument = useDocumentQuery(document.quote_id ?? document.invoice_id ?? undefined).data
+  const linkedDocument = useDocumentQuery(
+    document.quote_id ?? document.invoice_id ?? undefined,
+  ).data
   const { client } = document
 
   return (

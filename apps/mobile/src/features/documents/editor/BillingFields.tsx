@@ -7,7 +7,9 @@ import type { DocumentFormValues } from './documentFormValues'
 
 export function BillingFields() {
   const { po_number, bill_to_name, bill_to_address } = useFormikContext<DocumentFormValues>().values
-  const [isExpanded, setIsExpanded] = useState(Boolean(po_number || bill_to_name || bill_to_address))
+  const [isExpanded, setIsExpanded] = useState(
+    Boolean(po_number || bill_to_name || bill_to_address),
+  )
 
   if (!isExpanded) {
     return (

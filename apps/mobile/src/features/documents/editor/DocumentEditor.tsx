@@ -49,7 +49,10 @@ export function DocumentEditor({ document, title, onSave, navigateAfterSave }: P
   })
   const { leaveScreen } = useUnsavedChangesGuard(formik.dirty)
   const { values } = formik
-  const preview = updateDerivedFields({ ...document, ...omitUndefined(toDocumentBody(values)) } as Document)
+  const preview = updateDerivedFields({
+    ...document,
+    ...omitUndefined(toDocumentBody(values)),
+  } as Document)
   const isDraft = document.status === 'draft'
 
   function saveDocument(savedValues: DocumentFormValues) {
@@ -95,7 +98,12 @@ export function DocumentEditor({ document, title, onSave, navigateAfterSave }: P
         <View className="flex-row gap-3">
           <AmountOrPercentField name="deposit" label="Deposit" maxPercentDecimals={0} />
           {preview.deposit_cents > 0 ? (
-            <FormDateField name="deposit_due_date" label="Deposit due" clearable className="flex-1" />
+            <FormDateField
+              name="deposit_due_date"
+              label="Deposit due"
+              clearable
+              className="flex-1"
+            />
           ) : (
             <View className="flex-1" />
           )}

@@ -50,7 +50,9 @@ export function NewDocumentScreen({ params }: Props) {
       payments: paymentsQuery.data ?? [],
     }
     const today = format.getToday()
-    setDraft(buildNewDraft({ type, business, settings, today, clientId: client_id, bookingRecords }))
+    setDraft(
+      buildNewDraft({ type, business, settings, today, clientId: client_id, bookingRecords }),
+    )
   }
 
   if (draft) return <DraftEditor draft={draft} />

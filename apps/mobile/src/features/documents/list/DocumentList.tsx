@@ -67,7 +67,11 @@ export function DocumentList({ type, filterName, onChangeFilter }: Props) {
 
   if (filter === 'all' && query.data?.length === 0) {
     const { title, message, actionLabel } = EMPTY_TEXTS[type]
-    const action = { label: actionLabel, icon: 'add', onPress: () => openNewDocument(type) } as const
+    const action = {
+      label: actionLabel,
+      icon: 'add',
+      onPress: () => openNewDocument(type),
+    } as const
     return <EmptyState title={title} message={message} action={action} />
   }
 
