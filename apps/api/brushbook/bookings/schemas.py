@@ -81,6 +81,7 @@ class BookingCreateSchema(CreateSchema, BookingUpdateSchema):
 class BookingSchema(RecordSchema, BookingFieldsSchema):
     client = fields.Nested(ClientSummarySchema)
     source = Choice(BookingSource)
+    deposit_cents = fields.Integer()
     submitted_phone = fields.String()
     client_message = fields.String()
     accepted_policies = fields.String()

@@ -8,7 +8,7 @@ from brushbook.documents import content
 from brushbook.documents.balances import release_payments, take_unassigned_payments, update_balance
 from brushbook.documents.mail import mail_document, mail_quote_answer
 from brushbook.documents.models import Document
-from brushbook.documents.parties import freeze_parties
+from brushbook.documents.parties import freeze_parties, get_billing_email
 from brushbook.documents.statuses import DocumentStatus
 from brushbook.errors import ConflictError, NotFoundError, UnprocessableError
 from brushbook.sync.edits import Values
@@ -54,7 +54,7 @@ def mark_sent(document: Document) -> None:
 
 def send_document(document: Document, options: Values) -> Document:
     mark_sent(document)
-    recipient = options.get("email") or document.client.email
+    recipient = options.get("email") or get_billing_email(document.client)
     channel = options.get("channel", "email" if recipient else "link")
     if channel == "email":
         if recipient is None:

@@ -2,6 +2,7 @@
 
 from dataclasses import asdict, dataclass, replace
 
+from brushbook.clients.models import Client
 from brushbook.documents.models import Document
 from brushbook.documents.settings import get_invoice_settings
 
@@ -42,6 +43,10 @@ def get_recipient(document: Document) -> Party:
     return replace(client_party, address=document.bill_to_address or client_party.address)
 
 
+def get_billing_email(client: Client) -> str | None:
+    return client.billing_email or client.email
+
+
 def freeze_parties(document: Document) -> None:
     document.issuer_snapshot = asdict(get_issuer(document))
     document.recipient_snapshot = asdict(_get_client_party(document))
@@ -50,4 +55,7 @@ def freeze_parties(document: Document) -> None:
 def _get_client_party(document: Document) -> Party:
     if document.recipient_snapshot:
         return Party(**document.recipient_snapshot)
-    return Party(name=document.client.name, address=document.client.address, email=document.client.email)
+    client = document.client
+    attention_line = client.billing_contact and f"Attn: {client.billing_contact}"
+    address = "\n".join(filter(None, (attention_line, client.billing_address or client.address)))
+    return Party(name=client.name, address=address, email=get_billing_email(client))

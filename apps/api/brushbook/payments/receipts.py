@@ -1,4 +1,5 @@
 from brushbook.documents.mail import build_document_link
+from brushbook.documents.parties import get_billing_email
 from brushbook.documents.view import build_headline
 from brushbook.formatting import format_date, format_datetime, format_money
 from brushbook.notifications.content import MailContent, build_client_mail
@@ -8,7 +9,8 @@ from brushbook.payments.models import METHOD_LABELS, Payment
 
 def mail_receipt(payment: Payment) -> None:
     """Mail the client a receipt, if they have an email address."""
-    if payment.client.email is None:
+    recipient = get_billing_email(payment.client)
+    if recipient is None:
         return
     business = payment.business
     document = payment.document or payment.quote
@@ -20,7 +22,7 @@ def mail_receipt(payment: Payment) -> None:
         details=_list_receipt_details(payment),
         link=build_document_link(document) if document else None,
     )
-    enqueue_mail(build_client_mail(business, payment.client.email, content))
+    enqueue_mail(build_client_mail(business, recipient, content))
 
 
 def _list_receipt_details(payment: Payment) -> list[tuple[str, str]]:

@@ -119,6 +119,7 @@ export function buildBooking(values: BookingCreate, related: RelatedRecords): Bo
     source: 'app',
     status: 'confirmed',
     previous_status: null,
+    deposit_cents: 0,
     submitted_phone: '',
     client_message: '',
     accepted_policies: '',

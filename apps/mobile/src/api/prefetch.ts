@@ -5,7 +5,10 @@ import { useAvailabilityWindowsQuery } from './availabilityWindows'
 import { useBlockedDatesQuery } from './blockedDates'
 import { useBookingsByStatusQuery, useBookingsInRangeQuery } from './bookings'
 import { useClientsQuery } from './clients'
+import { useDocumentsOfBookingsQuery, useDocumentsQuery } from './documents'
 import { useExtraHoursQuery } from './extraHours'
+import { useInvoiceSettingsQuery } from './invoiceSettings'
+import { useRecentPaymentsQuery } from './payments'
 import { useServicesQuery } from './services'
 
 const PAST_DAY_COUNT = 7
@@ -20,6 +23,14 @@ export function usePrefetchedBookingsQuery() {
   )
 }
 
+function usePrefetchedDocumentsQuery() {
+  const today = useFormatters().getToday()
+  return useDocumentsOfBookingsQuery(
+    addDaysToDate(today, -PAST_DAY_COUNT),
+    addDaysToDate(today, UPCOMING_DAY_COUNT),
+  )
+}
+
 /** Keeps these queries current while signed in, so that their records open offline. */
 export function Prefetcher(): null {
   usePrefetchedBookingsQuery()
@@ -29,5 +40,9 @@ export function Prefetcher(): null {
   useAvailabilityWindowsQuery()
   useBlockedDatesQuery()
   useExtraHoursQuery()
+  usePrefetchedDocumentsQuery()
+  useDocumentsQuery('invoice', 'unpaid')
+  useRecentPaymentsQuery()
+  useInvoiceSettingsQuery()
   return null
 }

@@ -5,7 +5,10 @@ import type {
   Booking,
   Business,
   Client,
+  Document,
   ExtraHours,
+  InvoiceSettings,
+  Payment,
   Service,
 } from '@/api/generated'
 import type { Fields, Identified } from '@/offline/patches'
@@ -18,7 +21,10 @@ type KnownTables = {
   bookings: Booking
   businesses: Business
   clients: Client
+  documents: Document
   extra_hours: ExtraHours
+  invoice_settings: InvoiceSettings
+  payments: Payment
   services: Service
 }
 

@@ -5,6 +5,7 @@ import {
   zBlockedDateCreate,
   zBookingCreate,
   zClientCreate,
+  zDocumentCreate,
   zExtraHoursCreate,
   zServiceCreate,
 } from '@/api/generated/zod.gen'
@@ -41,6 +42,12 @@ const RECORD_TYPES: Record<string, RecordType> = {
     getEditPath: (id) => `/clients/${id}/edit`,
     createSchema: zClientCreate,
   },
+  documents: {
+    icon: 'receipt-outline',
+    getEditPath: (id) => `/documents/${id}/edit`,
+    createSchema: zDocumentCreate,
+  },
+  invoice_settings: { icon: 'receipt-outline', getEditPath: () => '/invoice-settings' },
   extra_hours: {
     icon: 'time-outline',
     getEditPath: () => '/availability',

@@ -4,6 +4,7 @@ import { availabilityRoutes } from './availability'
 import { bookingRoutes } from './bookings'
 import { businessRoutes } from './business'
 import { clientRoutes } from './clients'
+import { documentRoutes } from './documents'
 import { mediaRoutes } from './media'
 import { serviceRoutes } from './services'
 
@@ -13,6 +14,7 @@ export const routes: Routes = {
   ...bookingRoutes,
   ...businessRoutes,
   ...clientRoutes,
+  ...documentRoutes,
   ...mediaRoutes,
   ...serviceRoutes,
 }
