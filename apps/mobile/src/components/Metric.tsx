@@ -4,12 +4,12 @@ import type { ColorName } from '@/theme'
 
 import { Text } from './Text'
 
-type Props = { value: string; label: string; color?: ColorName }
+type Props = { value: string; label: string; color?: ColorName; wide?: boolean }
 
-/** Shares a `flex-row` equally with its siblings. */
-export function Metric({ value, label, color }: Props) {
+/** Shares a `flex-row` equally with its siblings. A `wide` one, for an amount, takes two shares. */
+export function Metric({ value, label, color, wide = false }: Props) {
   return (
-    <View accessible className="flex-1 items-center px-1">
+    <View accessible className={`items-center px-1 ${wide ? 'flex-[2]' : 'flex-1'}`}>
       <Text variant="title2" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>

@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 
 import { useBusiness } from '@/api/business'
 import { IconButton, ScreenLayout, SearchButton } from '@/components'
+import { UnpaidInvoicesSection } from '@/features/documents/UnpaidInvoicesSection'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useNow } from '@/formatting/useNow'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
@@ -46,6 +47,7 @@ export function HomeScreen() {
       <NextJobSection />
       <RequestsSection />
       <TodaySection />
+      <UnpaidInvoicesSection />
       <SetupSection />
       <UpcomingSection />
     </ScreenLayout>

@@ -52,6 +52,12 @@ export function StudioScreen() {
           subtitle="Name, brand, contact details and tax"
           href="/business-profile"
         />
+        <StudioRow
+          icon="receipt-outline"
+          title="Invoice settings"
+          subtitle="How clients pay, terms and numbering"
+          href="/invoice-settings"
+        />
       </ListCard>
 
       <SectionHeader title="Brushbook" />

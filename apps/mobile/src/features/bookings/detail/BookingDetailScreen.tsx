@@ -1,6 +1,7 @@
 import { useBookingQuery } from '@/api/bookings'
 import type { Booking } from '@/api/generated'
 import { ScreenLayout } from '@/components'
+import { BookingMoneySection } from '@/features/documents/BookingMoneySection'
 import { BookingPhotosSection } from '@/features/photos/BookingPhotosSection'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
@@ -49,6 +50,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <ScheduleSection booking={booking} />
       <BookingPhotosSection booking={booking} />
       <ServicesSection booking={booking} />
+      <BookingMoneySection booking={booking} />
       <PartySection booking={booking} />
       <NotesSection booking={booking} />
       <ClientSection booking={booking} />

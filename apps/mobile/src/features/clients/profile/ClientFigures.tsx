@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native'
 
 import type { Client } from '@/api/generated'
 import { Card, Divider, Icon, Metric, Text } from '@/components'
+import { ClientMoneyFigures } from '@/features/documents/ClientMoneyFigures'
 
 import { describeSkin } from '../clientText'
 import { useClientHistoryQuery } from './useClientHistoryQuery'
@@ -24,6 +25,7 @@ export function ClientFigures({ client, onOpenSkin }: Props) {
           value={String(history?.noShowCount ?? UNKNOWN_VALUE)}
           color={history?.noShowCount ? 'danger' : 'text'}
         />
+        <ClientMoneyFigures clientId={client.id} />
       </View>
       {!client.is_company && (
         <SummaryLink

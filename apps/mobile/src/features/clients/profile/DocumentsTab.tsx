@@ -1,8 +1,8 @@
 import type { Client } from '@/api/generated'
-import { EmptyState } from '@/components'
+import { ClientMoneySection } from '@/features/documents/ClientMoneySection'
 
 type Props = { client: Client }
 
 export function DocumentsTab({ client }: Props) {
-  return <EmptyState compact title={`No documents for ${client.name} yet`} />
+  return <ClientMoneySection clientId={client.id} />
 }
