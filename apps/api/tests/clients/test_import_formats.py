@@ -42,6 +42,8 @@ def test_delimiter_is_detected(artist, delimiter):
         pytest.param(f"sep=,\n{ZOE_CSV}", id="separator-line"),
         pytest.param(ZOE_CSV.replace("\n", "\r"), id="carriage-returns"),
         pytest.param(f"{ZOE_CSV}Name,Email,Phone\n", id="repeated-header"),
+        pytest.param(f"{ZOE_CSV}=====\n", id="rule-line"),
+        pytest.param(ZOE_CSV.replace(" ", "\N{NO-BREAK SPACE}"), id="no-break-spaces"),
         pytest.param(f"{ZOE_CSV}Total,,\n", id="total-row"),
         pytest.param(ZOE_CSV.replace("0142", "0142.0").replace(" 555 ", "555"), id="phone-as-float"),
         pytest.param(ZOE_CSV.replace("zoe@example.com", "Zoë <zoe@example.com>"), id="email-with-name"),

@@ -25,6 +25,8 @@ from brushbook.web.fields import MAX_NAME_LENGTH
 
 PREVIEW_CLIENT_COUNT = 3
 TOTAL_ROW_NAME = re.compile(r"(grand |sub)?totals?:?( (clients|customers|rows):?)?( \d+)?", re.IGNORECASE)
+# Nothing, or only the punctuation that separates the parts of a report.
+RULE_LINE = re.compile(r"[\s`=*_~#.+-]*")
 CLIENT_SCHEMA = ClientUpdateSchema()
 
 IdentityKey = tuple[str, str | None]
@@ -126,7 +128,7 @@ def _describe_columns(table: Table, mapping: list[ImportField]) -> list[Column]:
 
 def _validate_row(parsed: ParsedRow) -> SkipReason | None:
     """Replace `parsed.values` with their validated form, or return why the row is not a client."""
-    if not parsed.values["name"]:
+    if RULE_LINE.fullmatch(parsed.values["name"]):
         return SkipReason.NO_NAME
     if TOTAL_ROW_NAME.fullmatch(parsed.values["name"]):
         return SkipReason.TOTAL_ROW

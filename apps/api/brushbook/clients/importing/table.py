@@ -37,7 +37,7 @@ class Table:
 def collect_rows(records: Iterable[Sequence[str]]) -> list[Row]:
     """Return the rows that are not blank. Reading stops once the row limit is certain to be exceeded."""
     rows = (
-        Row(number, [cell.strip() for cell in cells[:MAX_COLUMN_COUNT]])
+        Row(number, [cell.replace("\N{NO-BREAK SPACE}", " ").strip() for cell in cells[:MAX_COLUMN_COUNT]])
         for number, cells in enumerate(records, start=1)
         if any(cell.strip() for cell in cells)
     )

@@ -17,6 +17,10 @@ function buildWithinLimit(body: ClientCreate, api: FakeApi): Client {
   return buildClient(body)
 }
 
+function listBookings(api: FakeApi, clientId: string) {
+  return api.list('bookings').filter((booking) => booking.client_id === clientId)
+}
+
 export const clientRoutes: Routes = {
   ...createCollectionRoutes({
     table: 'clients',
@@ -26,4 +30,21 @@ export const clientRoutes: Routes = {
     filter: (client, query) => (client.archived_at !== null) === (query.get('archived') === 'true'),
     compare: (left, right) => left.name.localeCompare(right.name),
   }),
+  'POST /clients/:id/archive': ({ id }, api) =>
+    api.update('clients', id, { archived_at: new Date().toISOString() }),
+  'POST /clients/:id/restore': ({ id }, api) => api.update('clients', id, { archived_at: null }),
+  'POST /clients/:id/dismiss-duplicate': ({ id }, api) =>
+    api.update('clients', id, { possible_duplicate_of_id: null, is_duplicate_dismissed: true }),
+  'GET /clients/:id/deletion-preview': ({ id }, api) => ({
+    is_archived_instead: false,
+    record_counts: { bookings: listBookings(api, id).length },
+  }),
+  'POST /clients/:id/merge': ({ id, body }, api) => {
+    const duplicateId = String(body.duplicate_id)
+    for (const booking of listBookings(api, duplicateId)) {
+      api.update('bookings', booking.id, { client_id: id })
+    }
+    api.remove('clients', duplicateId)
+    return api.get('clients', id)
+  },
 }

@@ -6,6 +6,7 @@ import { businessRoutes } from './business'
 import { clientRoutes } from './clients'
 import { documentRoutes } from './documents'
 import { mediaRoutes } from './media'
+import { searchRoutes } from './search'
 import { serviceRoutes } from './services'
 
 export const routes: Routes = {
@@ -16,5 +17,6 @@ export const routes: Routes = {
   ...clientRoutes,
   ...documentRoutes,
   ...mediaRoutes,
+  ...searchRoutes,
   ...serviceRoutes,
 }

@@ -5,11 +5,12 @@ import { BOOKING_RESOURCE, compareStartTimes } from '@/api/bookings'
 import { useClientsQuery } from '@/api/clients'
 import { listBookings, type Client } from '@/api/generated'
 import { Avatar, Icon, IconTile, ListItem, QueryBoundary, SearchField, Text } from '@/components'
+import { filterClients } from '@/features/clients/clientMatching'
 import { addDaysToDate, toEpochMs } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useInfiniteListQuery } from '@/offline/queries'
 
-import { filterClients, listClientRows, type ClientRow } from './clientRows'
+import { listClientRows, type ClientRow } from './clientRows'
 
 /** The first page of the bookings up to today, latest first. */
 function useRecentBookingsQuery() {

@@ -16,19 +16,3 @@ export function listClientRows(clients: Client[], recentClientIds: string[]): Cl
   const otherRows = otherClients.length > 0 ? ['Everyone else', ...otherClients] : []
   return ['Recent', ...recentClients, ...otherRows]
 }
-
-export function filterClients(clients: Client[], searchTerm: string): Client[] {
-  const normalizedTerm = normalizeText(searchTerm)
-  return clients.filter(({ name, email, phone }) =>
-    normalizeText([name, email, phone, phone?.replace(/\D/g, '')].join(' ')).includes(
-      normalizedTerm,
-    ),
-  )
-}
-
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-}

@@ -1,0 +1,62 @@
+import { makeBooking, makeClient } from '@test/factories'
+import { renderScreen } from '@test/renderScreen'
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { ClientProfileScreen } from './ClientProfileScreen'
+
+const dana = makeClient({ name: 'Dana Reyes', allergies: 'Latex' })
+
+async function renderProfile(tab = 'overview') {
+  const rendered = await renderScreen(<ClientProfileScreen />, {
+    params: { id: dana.id, tab },
+    seed(api) {
+      api.insert('clients', dana)
+      api.insert('bookings', makeBooking({ client: dana }))
+    },
+  })
+  await screen.findByText('Dana Reyes')
+  return rendered
+}
+
+async function chooseMenuAction(name: RegExp) {
+  fireEvent.press(screen.getByRole('button', { name: 'More actions' }))
+  fireEvent.press(await screen.findByRole('button', { name }))
+}
+
+test('allergies show on a tab other than the overview', async () => {
+  await renderProfile('notes')
+
+  expect(screen.getByText('Latex')).toBeOnTheScreen()
+})
+
+test('archiving works offline', async () => {
+  const { setOnline } = await renderProfile()
+  await setOnline(false)
+
+  await chooseMenuAction(/Archive/)
+
+  expect(await screen.findByText('Restore')).toBeOnTheScreen()
+})
+
+test('the delete confirmation counts the linked records', async () => {
+  await renderProfile()
+
+  await chooseMenuAction(/Delete/)
+
+  expect(await screen.findByText('1 booking')).toBeOnTheScreen()
+})
+
+test('offline, the delete confirmation names every kind of record', async () => {
+  const { setOnline } = await renderProfile()
+  await setOnline(false)
+
+  await chooseMenuAction(/Delete/)
+
+  expect(await screen.findByText('Any portfolio items')).toBeOnTheScreen()
+})
+
+test('an unknown id shows that the client is gone', async () => {
+  await renderScreen(<ClientProfileScreen />, { params: { id: dana.id } })
+
+  expect(await screen.findByText('This client is gone')).toBeOnTheScreen()
+})

@@ -1,0 +1,46 @@
+import { makeClient } from '@test/factories'
+import { mockRouter, renderScreen } from '@test/renderScreen'
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { SearchScreen } from './SearchScreen'
+
+const dana = makeClient({ name: 'Dana Reyes' })
+
+async function renderSearch() {
+  const rendered = await renderScreen(<SearchScreen />, {
+    seed: (api) => api.insert('clients', dana),
+  })
+  await rendered.waitForSync()
+  return rendered
+}
+
+function search(query: string) {
+  fireEvent.changeText(screen.getByRole('searchbox'), query)
+}
+
+test('a result opens its record', async () => {
+  await renderSearch()
+
+  search('reyes')
+  fireEvent.press(await screen.findByText('Dana Reyes'))
+
+  expect(mockRouter.push).toHaveBeenCalledWith(`/clients/${dana.id}`)
+})
+
+test('offline, it searches the cache and says so', async () => {
+  const { setOnline } = await renderSearch()
+  await setOnline(false)
+
+  search('reyes')
+
+  expect(await screen.findByText('Dana Reyes')).toBeOnTheScreen()
+  expect(screen.getByText('Searching only what’s saved on this phone.')).toBeOnTheScreen()
+})
+
+test('a query without matches is named in the empty state', async () => {
+  await renderSearch()
+
+  search('zzz')
+
+  expect(await screen.findByText('Nothing matches “zzz”')).toBeOnTheScreen()
+})

@@ -1,0 +1,10 @@
+import { searchCachedRecords } from '@/features/search/cacheSearch'
+
+import type { Routes } from '../routing'
+
+export const searchRoutes: Routes = {
+  'GET /search': ({ query }, api) => {
+    const records = { clients: api.list('clients'), bookings: api.list('bookings'), documents: [] }
+    return { items: searchCachedRecords(records, query.get('q') ?? ''), next_cursor: null }
+  },
+}
