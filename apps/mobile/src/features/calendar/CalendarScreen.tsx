@@ -61,8 +61,7 @@ export function CalendarScreen() {
   }
 
   function formatPeriod(): string {
-    if (view === 'list')
-      return `${String(LIST_DAY_COUNT)} days from ${format.formatDate(date, 'short')}`
+    if (view === 'list') return `From ${format.formatDate(date, 'short')}`
     if (view === 'week') return `Week of ${format.formatDate(weekStart, 'short')}`
     return date === now.date ? 'Today' : format.formatDate(date, 'weekday')
   }

@@ -10,7 +10,7 @@ import { listAppointments, MINUTES_PER_DAY, type DayLayout } from './dayLayout'
 import { AXIS_WIDTH, getOffset, HOURS } from './gridMetrics'
 
 const DEFAULT_FIRST_MIN = 8 * 60
-const LEAD_IN_MIN = 30
+const LEAD_IN_MIN = 15
 const LABEL_CLEARANCE_MIN = 15
 
 type Props = { days: DayLayout[]; now: WallClock; onRefresh: () => unknown }
@@ -39,7 +39,7 @@ export function TimeGrid({ days, now, onRefresh }: Props) {
         contentContainerClassName="px-5 py-3"
         onContentSizeChange={() =>
           scrollViewRef.current?.scrollTo({
-            y: getOffset(getFirstMinute(days, now) - LEAD_IN_MIN),
+            y: getOffset(Math.floor((getFirstMinute(days, now) - LEAD_IN_MIN) / 60) * 60),
             animated: false,
           })
         }
