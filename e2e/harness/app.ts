@@ -8,6 +8,7 @@ import { type Account, createTokens } from './artists'
 import { getApiUrl, getPreviewUrl } from './environment'
 
 const BUILD_TIMEOUT_MS = 900_000
+const BOOT_TIMEOUT_MS = 120_000
 
 let previewBuild: Promise<void> | undefined
 
@@ -45,7 +46,7 @@ async function buildSessionEntries(account: Account): Promise<Record<string, str
   return { 'storage:device-id': randomUUID(), 'secure:session': JSON.stringify(session) }
 }
 
-/** Opens the preview at `appPath` on a page that has not loaded it yet. */
+/** Opens the preview at `appPath` on a page that has not loaded it yet, and waits for its first text. */
 export async function loadApp(page: Page, account: Account | null, appPath: string): Promise<void> {
   await waitForPreview()
   const storageEntries = account ? await buildSessionEntries(account) : {}
@@ -63,4 +64,7 @@ export async function loadApp(page: Page, account: Account | null, appPath: stri
     },
   )
   await page.goto(new URL(appPath, getPreviewUrl()).href)
+  await page.waitForFunction(() => document.body.innerText.trim(), null, {
+    timeout: BOOT_TIMEOUT_MS,
+  })
 }

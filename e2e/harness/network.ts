@@ -4,7 +4,11 @@ import type { Client } from '@/api/generated/client'
 
 import { getApiUrl } from './environment'
 
+const IDLE_TIMEOUT_MS = 90_000
+
 export async function goOffline(page: Page): Promise<void> {
+  // A phone has the app's fonts in its bundle; a browser fetches each on its first use.
+  await page.evaluate(() => Promise.allSettled([...document.fonts].map((font) => font.load())))
   await page.context().setOffline(true)
 }
 
@@ -21,8 +25,9 @@ export class RequestTracker {
   hasWritten = false
   private readonly pendingRequests = new Set<Request>()
   private lastActivityTime = Date.now()
+  private lastElementCount = 0
 
-  constructor(page: Page) {
+  constructor(private readonly page: Page) {
     page.on('request', (request) => {
       this.pendingRequests.add(request)
       this.lastActivityTime = Date.now()
@@ -49,17 +54,26 @@ export class RequestTracker {
     this.lastActivityTime = Date.now()
   }
 
-  /** Resolves once no request has been pending for `idleDurationMs`. */
+  /** Resolves once no request has been pending and no element has been added for `idleDurationMs`. */
   async waitUntilIdle(idleDurationMs: number): Promise<void> {
     this.lastActivityTime = Date.now()
     await expect
-      .poll(
-        () => ({
-          pendingUrls: [...this.pendingRequests].map((request) => request.url()),
-          isIdle: Date.now() - this.lastActivityTime >= idleDurationMs,
-        }),
-        { intervals: [100] },
-      )
+      .poll(() => this.getActivity(idleDurationMs), { intervals: [150], timeout: IDLE_TIMEOUT_MS })
       .toEqual({ pendingUrls: [], isIdle: true })
+  }
+
+  private async getActivity(idleDurationMs: number) {
+    // Time that the page spends rendering, and so cannot answer, does not count as idle.
+    const pollTime = Date.now()
+    // The evaluation fails during a navigation; NaN differs from every count.
+    const elementCount = await this.page
+      .evaluate(() => document.querySelectorAll('*').length)
+      .catch(() => NaN)
+    if (elementCount !== this.lastElementCount) this.lastActivityTime = Date.now()
+    this.lastElementCount = elementCount
+    return {
+      pendingUrls: [...this.pendingRequests].map((request) => request.url()),
+      isIdle: pollTime - this.lastActivityTime >= idleDurationMs,
+    }
   }
 }
