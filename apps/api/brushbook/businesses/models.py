@@ -84,11 +84,15 @@ class Business(EditableRecord):
         return self.contact_email or self.owner.email
 
     @property
-    def logo_url(self) -> str | None:
+    def logo_path(self) -> str | None:
         if self.logo is None or not self.logo.is_image:
             return None
         # The path stays valid in old mail; the version makes caches load a new logo.
-        return f"{get_config().public_url}/logos/{self.id}?version={self.logo.id.hex[:8]}"
+        return f"/logos/{self.id}?version={self.logo.id.hex[:8]}"
+
+    @property
+    def logo_url(self) -> str | None:
+        return self.logo_path and get_config().public_url + self.logo_path
 
     @property
     def page_url(self) -> str:

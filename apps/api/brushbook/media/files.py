@@ -4,7 +4,8 @@ import base64
 import errno
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
-from typing import IO, BinaryIO
+from io import BytesIO
+from typing import BinaryIO
 from uuid import UUID
 
 from flask import current_app
@@ -41,12 +42,12 @@ def translate_write_errors() -> Iterator[None]:
         raise ServiceUnavailableError("service_unavailable", "The file was not stored; retry the upload") from error
 
 
-def save_media_files(media: Media, renditions: Mapping[Rendition, IO[bytes]]) -> None:
+def save_media_files(media: Media, renditions: Mapping[Rendition, bytes]) -> None:
     storage, prefix = get_adapters().storage, get_media_prefix(media)
     with translate_write_errors():
         try:
             for rendition, content in renditions.items():
-                storage.save_file(f"{prefix}/{rendition}", content)
+                storage.save_file(f"{prefix}/{rendition}", BytesIO(content))
         except OSError:
             storage.delete_prefix(prefix)
             raise

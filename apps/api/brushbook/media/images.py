@@ -36,7 +36,7 @@ register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 @dataclass(frozen=True)
 class ProcessedFile:
     content_type: str
-    renditions: dict[Rendition, IO[bytes]]
+    renditions: dict[Rendition, bytes]
     width: int | None = None
     height: int | None = None
 
@@ -109,7 +109,7 @@ def _transpose_by_band(image: Image.Image, transpose: Image.Transpose) -> Image.
     return Image.merge(mode, bands)
 
 
-def _encode_image(image: Image.Image, rendition: Rendition, icc_profile: bytes | None) -> IO[bytes]:
+def _encode_image(image: Image.Image, rendition: Rendition, icc_profile: bytes | None) -> bytes:
     # The JPEG encoder copies a comment from `info` unless it is given one; no other metadata is copied.
     output = BytesIO()
     is_thumbnail = rendition is Rendition.THUMBNAIL
@@ -118,5 +118,4 @@ def _encode_image(image: Image.Image, rendition: Rendition, icc_profile: bytes |
     else:
         quality = JPEG_QUALITY_BY_RENDITION[rendition]
         image.save(output, "JPEG", icc_profile=icc_profile, quality=quality, optimize=is_thumbnail, comment=b"")
-    output.seek(0)
-    return output
+    return output.getvalue()

@@ -104,7 +104,7 @@ def _process_file(content: IO[bytes]) -> ProcessedFile:
     content.seek(0)
     if content.read(len(PDF_HEADER)) != PDF_HEADER:
         return process_image(content)
-    if PDF_TRAILER not in content.read():
+    pdf = _read_all(content)
+    if PDF_TRAILER not in pdf:
         raise UnprocessableError("corrupt_file", "file is a truncated PDF")
-    content.seek(0)
-    return ProcessedFile(PDF_TYPE, {Rendition.ORIGINAL: content})
+    return ProcessedFile(PDF_TYPE, {Rendition.ORIGINAL: pdf})

@@ -2,7 +2,7 @@ from flask import Flask, Response, request
 from werkzeug.exceptions import NotFound
 
 from brushbook.formatting import JINJA_FILTERS
-from brushbook.pages import app_links, assets, manage, pay
+from brushbook.pages import app_links, assets, manage, pay, portfolio
 from brushbook.pages.blueprint import set_page_headers
 from brushbook.pages.book import routes as book_routes
 from brushbook.pages.error_pages import render_error_page
@@ -13,6 +13,7 @@ PAGE_BLUEPRINTS = (
     book_routes.blueprint,
     manage.blueprint,
     pay.blueprint,
+    portfolio.blueprint,
 )
 
 

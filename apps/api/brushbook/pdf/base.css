@@ -28,7 +28,7 @@ tr { break-inside: avoid; }
 .masthead td { vertical-align: middle; }
 .masthead-name { font-size: 16pt; line-height: 1.25; }
 .masthead-logo { width: 46pt; }
-.masthead-logo img { display: block; width: 36pt; height: 36pt; border-radius: 50%; background: #fff; object-fit: cover; }
+.masthead-logo img { display: block; width: 36pt; height: 36pt; border-radius: 8pt; background: #fff; object-fit: contain; }
 .overline { margin-bottom: 3pt; color: #6c5f61; font-size: 7.5pt; font-weight: 600; text-transform: uppercase; break-after: avoid; }
 .muted { color: #6c5f61; }
 .prose { white-space: pre-line; }

@@ -1,6 +1,5 @@
 """Renders a Jinja template that extends `pdf/base.html` to a PDF."""
 
-import base64
 from functools import cache
 from io import BytesIO
 from pathlib import Path
@@ -11,7 +10,7 @@ from flask import Response, render_template, send_file
 
 from brushbook.businesses.branding import choose_text_color
 from brushbook.businesses.models import Business
-from brushbook.media.files import open_media_file
+from brushbook.media.files import read_image_data_uri
 from brushbook.media.models import PDF_TYPE, Rendition
 
 if TYPE_CHECKING:
@@ -32,7 +31,7 @@ def render_pdf(template_name: str, business: Business, **context: object) -> byt
         business=business,
         paper_size="letter" if business.country in LETTER_PAPER_COUNTRIES else "A4",
         on_brand_color=choose_text_color(business.brand_color),
-        logo_data_url=_build_logo_data_url(business),
+        logo_data_url=read_image_data_uri(business.logo, Rendition.THUMBNAIL),
         **context,
     )
     return convert_html_to_pdf(html)
@@ -53,13 +52,6 @@ def convert_html_to_pdf(html: str) -> bytes:
 
 def build_pdf_response(content: bytes, filename: str) -> Response:
     return send_file(BytesIO(content), mimetype=PDF_TYPE, as_attachment=True, download_name=filename)
-
-
-def _build_logo_data_url(business: Business) -> str | None:
-    if business.logo is None or not business.logo.is_image:
-        return None
-    with open_media_file(business.logo, Rendition.THUMBNAIL) as logo_file:
-        return f"data:{business.logo.content_type};base64,{base64.b64encode(logo_file.read()).decode()}"
 
 
 @cache

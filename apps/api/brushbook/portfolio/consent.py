@@ -1,6 +1,6 @@
 """A client's consent to public photos: `photo_consent` is true if given, false if withdrawn, null if not asked."""
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 
 from brushbook.clients.models import Client
 from brushbook.database.session import db
@@ -34,10 +34,6 @@ def unpublish_if_withdrawn(client: Client) -> None:
     for item in db.session.scalars(select(PortfolioItem).where(_build_client_filter(client), PortfolioItem.public)):
         apply_changes(item, {"public": False}, Edit())
         item.public_token = None
-
-
-def count_client_items(client: Client) -> int:
-    return db.session.scalars(select(func.count(PortfolioItem.id)).where(_build_client_filter(client))).one()
 
 
 def _build_client_filter(client: Client) -> ColumnElement[bool]:

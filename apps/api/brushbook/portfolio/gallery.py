@@ -38,6 +38,15 @@ class PublicImage:
         return self.build_url(Rendition.THUMBNAIL)
 
     @property
+    def thumbnail_path(self) -> str:
+        return self.build_path(Rendition.THUMBNAIL)
+
+    @property
+    def preview_url(self) -> str:
+        """Messaging apps skip a link preview image of more than a few hundred kilobytes."""
+        return self.build_url(Rendition.MEDIUM)
+
+    @property
     def width(self) -> int:
         return self.calculate_size(Rendition.LARGE)[0]
 
@@ -68,6 +77,10 @@ class PublicItem:
     credits: str
     image: PublicImage
     before_image: PublicImage | None
+
+    @property
+    def title(self) -> str:
+        return self.caption or ("Before and after" if self.before_image else "Makeup look")
 
     @property
     def kind(self) -> PortfolioKind:

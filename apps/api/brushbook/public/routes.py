@@ -1,6 +1,7 @@
 from flask import request
 
 from brushbook.availability.open_slots import find_open_slots
+from brushbook.portfolio.gallery import list_public_items
 from brushbook.public import catalog, operations, schemas
 from brushbook.public.next_slots import find_next_slots
 from brushbook.public.rate_limits import limit_bookings
@@ -22,6 +23,7 @@ def get_public_business(slug: str) -> Values:
         "business": business,
         "services": services,
         "policies": catalog.list_policies(business),
+        "portfolio": list_public_items(business),
         "next_slots": [slot.astimezone(business.zone) for slot in slots[:NEXT_SLOT_COUNT]],
     }
 

@@ -5,6 +5,7 @@ from typing import Any
 from marshmallow import Schema, ValidationError, fields, validate, validates_schema
 
 from brushbook.bookings.statuses import BookingStatus
+from brushbook.portfolio.schemas import PublicPortfolioItemSchema
 from brushbook.services.models import DepositType, PriceType
 from brushbook.sync.children import MAX_CHILD_COUNT
 from brushbook.web.fields import Choice, Date, Email, Instant, Line, Name, Text
@@ -44,10 +45,12 @@ class PublicBusinessSchema(ResponseSchema):
     slug = fields.String(attribute="business.slug")
     tagline = fields.String(attribute="business.tagline")
     brand_color = fields.String(attribute="business.brand_color")
+    logo_url = fields.String(attribute="business.logo_url", allow_none=True)
     currency = fields.String(attribute="business.currency")
     timezone = fields.String(attribute="business.timezone")
     services = fields.List(fields.Nested(PublicServiceSchema))
     policies = fields.List(fields.Nested(PublicPolicySchema))
+    portfolio = fields.List(fields.Nested(PublicPortfolioItemSchema))
     next_slots = fields.List(Instant(), metadata={"description": "The first open slots of the first service."})
 
 

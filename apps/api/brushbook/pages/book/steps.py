@@ -8,9 +8,12 @@ from brushbook.bookings.statuses import BookingStatus
 from brushbook.pages.book.details_form import calculate_policy_hash, read_details
 from brushbook.pages.book.selection import Selection
 from brushbook.pages.time_picker import build_time_picker
+from brushbook.portfolio.gallery import list_public_items
 from brushbook.public import catalog
 from brushbook.public.operations import choose_initial_status
 from brushbook.public.schemas import MAX_MESSAGE_LENGTH
+
+STRIP_LOOK_COUNT = 6
 
 
 def render_services_step(selection: Selection, error: str | None = None) -> str:
@@ -20,6 +23,7 @@ def render_services_step(selection: Selection, error: str | None = None) -> str:
         business=business,
         selection=selection,
         services=catalog.list_visible_services(business),
+        looks=list_public_items(business, STRIP_LOOK_COUNT),
         checked_ids=request.values.getlist("service_id"),
         policies=catalog.list_policies(business),
         cutoff_text=catalog.describe_change_cutoff(business),

@@ -277,6 +277,20 @@ legend {
   height: 56px;
   font-size: 21px;
 }
+.brand-logo {
+  flex: none;
+  width: auto;
+  max-width: 96px;
+  height: 36px;
+  border-radius: 10px;
+  background: var(--surface);
+  object-fit: contain;
+}
+.brand-logo-large {
+  max-width: 220px;
+  height: 64px;
+  border-radius: 16px;
+}
 
 /* Buttons */
 .button {

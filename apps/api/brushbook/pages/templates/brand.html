@@ -1,6 +1,10 @@
-{# The business's round mark. `size` is "small" or "large". #}
+{# The business's logo, or its initials in a circle. `size` is "small" or "large". #}
 {% macro mark(business, size="small") %}
+{% if business.logo_path %}
+<img class="brand-logo brand-logo-{{ size }}" src="{{ business.logo_path }}" alt="" width="{{ business.logo.width }}" height="{{ business.logo.height }}">
+{% else %}
 <span class="brand-mark brand-mark-{{ size }}" aria-hidden="true">{{ business.name | initials }}</span>
+{% endif %}
 {% endmacro %}
 
 {# The business's name; the last of several words is italic. #}

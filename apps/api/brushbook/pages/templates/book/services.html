@@ -1,5 +1,6 @@
 {% extends "book/step.html" %}
 {% import "brand.html" as brand %}
+{% import "portfolio/parts.html" as portfolio %}
 {% from "book/service_option.html" import service_option %}
 
 {% block title %}Book online{% endblock %}
@@ -14,11 +15,12 @@
 <meta property="og:title" content="Book with {{ business.name }}">
 <meta property="og:description" content="{{ description }}">
 <meta property="og:url" content="{{ business.page_url }}">
-<meta name="twitter:card" content="summary">
+{{ portfolio.link_preview(looks) }}
+{% if looks %}{{ portfolio.stylesheet() }}{% endif %}
 {% endblock %}
 
 {% block header %}
-<header class="header hero">
+<header class="header hero{% if looks %} hero-with-strip{% endif %}">
   <div class="container">
     {{ brand.mark(business, "large") }}
     <h1>{{ brand.name(business) }}</h1>
@@ -27,6 +29,7 @@
     {% endif %}
   </div>
 </header>
+{% if looks %}{{ portfolio.strip(selection, looks) }}{% endif %}
 {% endblock %}
 
 {% block content %}

@@ -4,6 +4,8 @@ import { useState } from 'react'
 import { useBusiness } from '@/api/business'
 import type { Client } from '@/api/generated'
 import { Avatar, Banner, ChipTabs, IconButton, ScreenLayout } from '@/components'
+import { ClientPhotos } from '@/features/photos/ClientPhotos'
+import { useClientAvatar } from '@/features/photos/useClientAvatar'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
 import { ClientBoundary } from '../ClientBoundary'
@@ -15,7 +17,6 @@ import { DocumentsTab } from './DocumentsTab'
 import { HistoryTab } from './HistoryTab'
 import { NotesTab } from './NotesTab'
 import { OverviewTab } from './OverviewTab'
-import { PhotosTab } from './PhotosTab'
 import { parseProfileTab, PROFILE_TABS, type ProfileTab } from './profileTabs'
 import { SkinTab } from './SkinTab'
 
@@ -35,6 +36,7 @@ function ClientProfile({ client, initialTab }: Props) {
   const [tab, setTab] = useState(initialTab)
   const { country } = useBusiness()
   const refreshScreen = useRefreshScreen()
+  const avatarSource = useClientAvatar(client.id)
   const allergies = client.allergies.trim()
   const subtitleParts = [client.is_company && 'Company', describeContact(client, country)]
 
@@ -44,7 +46,9 @@ function ClientProfile({ client, initialTab }: Props) {
       navigationTitle="Client"
       title={client.name}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
-      titleLeading={<Avatar name={client.name} size={64} variant="inverse" hasRing />}
+      titleLeading={
+        <Avatar name={client.name} source={avatarSource} size={64} variant="inverse" hasRing />
+      }
       actions={
         <>
           <IconButton
@@ -65,7 +69,7 @@ function ClientProfile({ client, initialTab }: Props) {
       {tab === 'overview' && <OverviewTab client={client} onOpenTab={setTab} />}
       {tab === 'skin' && <SkinTab client={client} />}
       {tab === 'history' && <HistoryTab client={client} />}
-      {tab === 'photos' && <PhotosTab client={client} />}
+      {tab === 'photos' && <ClientPhotos client={client} />}
       {tab === 'documents' && <DocumentsTab client={client} />}
       {tab === 'notes' && <NotesTab client={client} />}
     </ScreenLayout>

@@ -5,6 +5,7 @@ import type { Booking } from '@/api/generated'
 import { ListItem, Text } from '@/components'
 import { BookingStatusBadge } from '@/features/bookings/BookingStatusBadge'
 import { describeWork, sumPrices } from '@/features/bookings/bookingText'
+import { BookingThumbnails } from '@/features/photos/BookingThumbnails'
 import { useFormatters } from '@/formatting/useFormatters'
 
 type Props = { booking: Booking }
@@ -31,7 +32,9 @@ export function HistoryRow({ booking }: Props) {
           </Text>
         </View>
       }
-      trailing={<BookingStatusBadge booking={booking} />}
+      trailing={
+        <BookingThumbnails booking={booking} fallback={<BookingStatusBadge booking={booking} />} />
+      }
       showChevron={false}
       onPress={() => router.push(`/bookings/${booking.id}`)}
     />
