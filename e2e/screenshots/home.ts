@@ -50,6 +50,9 @@ defineScenarios([
     path: '/',
     account: 'new',
     prepare: ({ client }) =>
-      createService({ client, body: { name: 'Event makeup', duration_min: 60, price_cents: 9000 } }),
+      createService({
+        client,
+        body: { name: 'Event makeup', duration_min: 60, price_cents: 9000 },
+      }),
   },
 ])

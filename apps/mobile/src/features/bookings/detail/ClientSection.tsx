@@ -1,14 +1,19 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 
+import { useBusiness } from '@/api/business'
 import type { Booking } from '@/api/generated'
 import { Avatar, IconButton, ListCard, ListItem, SectionHeader } from '@/components'
+import { formatPhone } from '@/formatting/phone'
 
 import { useClientContact } from '../useClientContact'
+import { ManageLinkRow } from './ManageLinkRow'
 
 type Props = { booking: Booking }
 
-export function ClientSection({ booking: { client } }: Props) {
+export function ClientSection({ booking }: Props) {
+  const { client } = booking
+  const { country } = useBusiness()
   const { call, message } = useClientContact(client)
 
   return (
@@ -18,7 +23,11 @@ export function ClientSection({ booking: { client } }: Props) {
         <ListItem
           leading={<Avatar name={client.name} />}
           title={client.name}
-          subtitle={client.phone || client.email || 'No contact details yet'}
+          subtitle={
+            client.phone
+              ? formatPhone(client.phone, country)
+              : (client.email ?? 'No contact details yet')
+          }
           accessibilityLabel={`Open ${client.name}’s profile`}
           onPress={() => router.push(`/clients/${client.id}`)}
           showChevron={!message}
@@ -43,6 +52,7 @@ export function ClientSection({ booking: { client } }: Props) {
             </View>
           }
         />
+        <ManageLinkRow booking={booking} />
       </ListCard>
     </>
   )

@@ -33,8 +33,8 @@ export function TimeFields({ draft }: Props) {
   function describeEnd(): string | undefined {
     if (durationMin === 0) return undefined
     const endDate = end.date === start.date ? '' : `, ending ${format.formatDate(end.date, 'long')}`
-    const source = hasOwnEnd ? '' : ' of services. Choose a time to set your own end'
-    return `${formatDuration(durationMin)}${source}${endDate}.`
+    const source = hasOwnEnd ? '' : '. Follows the services until you choose a time.'
+    return `${formatDuration(durationMin)}${endDate}${source}`
   }
 
   return (

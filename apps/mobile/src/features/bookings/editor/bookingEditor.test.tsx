@@ -51,7 +51,9 @@ async function pickTime(label: string, hour: number) {
   await pressButton(new RegExp(`^${label}, `))
   fireEvent(screen.getByTestId('date-time-picker'), 'change', new Date(2001, 0, 15, hour))
   await pressButton('Done')
-  await waitFor(() => expect(screen.queryByText('Done', { includeHiddenElements: true })).toBeNull())
+  await waitFor(() =>
+    expect(screen.queryByText('Done', { includeHiddenElements: true })).toBeNull(),
+  )
 }
 
 async function addService() {

@@ -2,10 +2,12 @@ import { FlashList } from '@shopify/flash-list'
 import { useDeferredValue, useMemo, useState } from 'react'
 
 import { BOOKING_RESOURCE, compareStartTimes } from '@/api/bookings'
+import { useBusiness } from '@/api/business'
 import { useClientsQuery } from '@/api/clients'
 import { listBookings, type Client } from '@/api/generated'
 import { Avatar, Icon, IconTile, ListItem, QueryBoundary, SearchField, Text } from '@/components'
 import { filterClients } from '@/features/clients/clientMatching'
+import { describeContact } from '@/features/clients/clientText'
 import { addDaysToDate, toEpochMs } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useInfiniteListQuery } from '@/offline/queries'
@@ -93,10 +95,12 @@ export function ClientOptions({ selectedId, onSelect, onCreate }: Props) {
 type OptionProps = { client: Client; isSelected: boolean; onSelect: (clientId: string) => void }
 
 function ClientOption({ client, isSelected, onSelect }: OptionProps) {
+  const { country } = useBusiness()
+
   return (
     <ListItem
       title={client.name}
-      subtitle={client.phone || client.email}
+      subtitle={describeContact(client, country)}
       leading={<Avatar name={client.name} />}
       trailing={isSelected && <Icon name="checkmark-circle" size={22} color="primary" />}
       showChevron={false}

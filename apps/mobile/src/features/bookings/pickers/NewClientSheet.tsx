@@ -1,8 +1,6 @@
 import { FormikProvider, useFormik } from 'formik'
-import { z } from 'zod'
 
-import { useBusiness } from '@/api/business'
-import { useClientEdits, useClientsQuery } from '@/api/clients'
+import { useClientEdits } from '@/api/clients'
 import {
   BottomSheet,
   Button,
@@ -10,32 +8,24 @@ import {
   FormTextField,
   useConfirmDiscard,
 } from '@/components'
+import { clientFormSchema } from '@/features/clients/editor/clientForm'
+import { useClientLimit } from '@/features/clients/useClientLimit'
 
-const FREE_CLIENT_LIMIT = 25
-
-const newClientSchema = z.object({
-  name: z.string().trim().min(1, 'Enter a name').max(200, 'Use 200 characters or fewer'),
-  phone: z.string().trim().max(50, 'Use 50 characters or fewer'),
-  email: z
-    .string()
-    .trim()
-    .pipe(z.union([z.literal(''), z.email()], 'Enter an email like name@example.com')),
-})
+const newClientSchema = clientFormSchema.pick({ name: true, phone: true, email: true })
 
 type Props = { initialName: string; onCreated: (clientId: string) => void; onClose: () => void }
 
 export function NewClientSheet(props: Props) {
-  const { plan } = useBusiness()
-  const clientCount = useClientsQuery().data?.length ?? 0
+  const { isReached, limit } = useClientLimit()
 
-  if (plan !== 'free' || clientCount < FREE_CLIENT_LIMIT) return <NewClientForm {...props} />
+  if (!isReached) return <NewClientForm {...props} />
   return (
     <BottomSheet
       visible
       onClose={props.onClose}
       icon="people-outline"
       title="Your client list is full"
-      message={`The free plan holds ${FREE_CLIENT_LIMIT} clients. Archive one you no longer see to make room.`}
+      message={`The free plan holds ${limit} active clients. Archive one you no longer see to make room.`}
       footer={<Button label="Choose an existing client" onPress={props.onClose} />}
     />
   )
@@ -47,10 +37,7 @@ function NewClientForm({ initialName, onCreated, onClose }: Props) {
   const formik = useFormik({
     initialValues: { name: initialName, phone: '', email: '' },
     validate: createValidator(newClientSchema),
-    onSubmit: (values) => {
-      const { name, phone, email } = newClientSchema.parse(values)
-      onCreated(createClient({ name, phone: phone || null, email: email || null }))
-    },
+    onSubmit: (values) => onCreated(createClient(newClientSchema.parse(values))),
   })
 
   async function requestClose() {
