@@ -15,6 +15,7 @@ import { BookingMenu } from './BookingMenu'
 import { ClientSection } from './ClientSection'
 import { ConflictSection } from './ConflictSection'
 import { NotesSection } from './NotesSection'
+import { PageSubmissionSection } from './PageSubmissionSection'
 import { PartySection } from './PartySection'
 import { ScheduleSection } from './ScheduleSection'
 import { ServicesSection } from './ServicesSection'
@@ -52,6 +53,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <ServicesSection booking={booking} />
       <BookingMoneySection booking={booking} />
       <PartySection booking={booking} />
+      <PageSubmissionSection booking={booking} />
       <NotesSection booking={booking} />
       <ClientSection booking={booking} />
       <ActivitySection booking={booking} />
