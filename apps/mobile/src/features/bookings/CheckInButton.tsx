@@ -6,7 +6,7 @@ import { useBookingTransitions } from './useBookingTransitions'
 
 type Props = { booking: Booking }
 
-/** Checks a confirmed booking in, and a checked-in booking out, then opens the camera. It fills its row. */
+/** Checks a booking in or out, then opens the camera. It fills its row. */
 export function CheckInButton({ booking }: Props) {
   const { checkIn, checkOut } = useBookingTransitions()
   const isCheckedIn = booking.status === 'checked_in'
@@ -21,7 +21,7 @@ export function CheckInButton({ booking }: Props) {
     <Button
       className="flex-1"
       label={isCheckedIn ? 'Check out' : 'Check in'}
-      icon={isCheckedIn ? 'checkmark-done-outline' : 'log-in-outline'}
+      icon="camera-outline"
       onPress={advanceBooking}
     />
   )

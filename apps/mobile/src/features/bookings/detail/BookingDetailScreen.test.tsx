@@ -116,6 +116,30 @@ test('a reopening that the server refuses opens the conflict sheet', async () =>
   await waitFor(() => expect(getStatus()).toBe('confirmed'))
 })
 
+test('the policies that the client accepted can be read', async () => {
+  await renderDetail(makeBooking({ client, source: 'page', accepted_policies: 'No refunds.' }))
+
+  fireEvent.press(screen.getByText('Policies'))
+
+  expect(await screen.findByText('No refunds.')).toBeOnTheScreen()
+})
+
+test('sharing a revoked booking link shares a new one', async () => {
+  const { api, adapters } = await renderDetail(makeBooking({ client }))
+  const url = 'http://api.test/manage/new-token'
+  api.setRoute('GET /bookings/:id/manage-link', () => ({ url: null }))
+  api.setRoute('POST /bookings/:id/manage-link/renew', () => ({ url }))
+
+  fireEvent.press(screen.getByText('Share booking link'))
+
+  await waitFor(() =>
+    expect(adapters.sharing.shareText).toHaveBeenCalledWith({
+      title: 'Your booking',
+      message: url,
+    }),
+  )
+})
+
 test('an unknown id shows that the booking is gone', async () => {
   await renderScreen(<BookingDetailScreen bookingId={createId()} />)
 

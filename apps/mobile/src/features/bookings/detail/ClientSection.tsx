@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { useBusiness } from '@/api/business'
 import type { Booking } from '@/api/generated'
 import { Avatar, IconButton, ListCard, ListItem, SectionHeader } from '@/components'
-import { formatPhone } from '@/formatting/phone'
+import { describeContact } from '@/features/clients/clientText'
 
 import { useClientContact } from '../useClientContact'
 import { ManageLinkRow } from './ManageLinkRow'
