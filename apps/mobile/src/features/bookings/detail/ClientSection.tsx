@@ -23,11 +23,7 @@ export function ClientSection({ booking }: Props) {
         <ListItem
           leading={<Avatar name={client.name} />}
           title={client.name}
-          subtitle={
-            client.phone
-              ? formatPhone(client.phone, country)
-              : (client.email ?? 'No contact details yet')
-          }
+          subtitle={describeContact(client, country) || 'No contact details yet'}
           accessibilityLabel={`Open ${client.name}’s profile`}
           onPress={() => router.push(`/clients/${client.id}`)}
           showChevron={!message}
