@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 
 from brushbook.availability.slots import Interval
 from brushbook.bookings.models import Booking
@@ -11,19 +11,24 @@ from brushbook.businesses.models import Business
 from brushbook.database.session import db
 from brushbook.errors import ConflictError
 
+# The expression of the GiST index.
+BUSY_RANGE = func.tstzrange(Booking.busy_start_at, Booking.busy_end_at)
+# Built once, because every slot request runs it.
+BUSY_INTERVALS_STATEMENT = select(Booking.id, Booking.busy_start_at, Booking.busy_end_at).where(
+    Booking.business_id == bindparam("business_id"),
+    Booking.status.in_(BLOCKING_STATUSES),
+    BUSY_RANGE.bool_op("&&")(func.tstzrange(bindparam("start"), bindparam("end"))),
+)
+
 
 def build_overlap_filter(interval: Interval) -> ColumnElement[bool]:
-    """Match bookings whose busy interval overlaps `interval`, using the GiST index."""
-    busy_range = func.tstzrange(Booking.busy_start_at, Booking.busy_end_at)
-    return busy_range.bool_op("&&")(func.tstzrange(interval.start, interval.end))
+    """Match bookings whose busy interval overlaps `interval`."""
+    return BUSY_RANGE.bool_op("&&")(func.tstzrange(interval.start, interval.end))
 
 
 def list_busy_intervals(business: Business, interval: Interval, ignored_booking_id: UUID | None) -> list[Interval]:
-    rows = db.session.execute(
-        select(Booking.id, Booking.busy_start_at, Booking.busy_end_at).where(
-            Booking.business_id == business.id, Booking.status.in_(BLOCKING_STATUSES), build_overlap_filter(interval)
-        )
-    )
+    parameters = {"business_id": business.id, "start": interval.start, "end": interval.end}
+    rows = db.session.execute(BUSY_INTERVALS_STATEMENT, parameters)
     return [Interval(start, end) for booking_id, start, end in rows if booking_id != ignored_booking_id]
 
 

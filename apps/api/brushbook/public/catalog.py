@@ -4,13 +4,21 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from brushbook.availability.slots import SlotRequest
 from brushbook.businesses.models import Business
 from brushbook.database.session import db
 from brushbook.errors import NotFoundError
 from brushbook.services.models import Service
+
+# Built once, because every visitor's request runs them.
+PUBLISHED_BUSINESS_STATEMENT = select(Business).where(Business.slug == bindparam("slug"), Business.published)
+VISIBLE_SERVICES_STATEMENT = (
+    select(Service)
+    .where(Service.business_id == bindparam("business_id"), Service.visible)
+    .order_by(Service.sort, Service.created_at)
+)
 
 
 @dataclass(frozen=True)
@@ -20,18 +28,14 @@ class Policy:
 
 
 def get_published_business(slug: str) -> Business:
-    business = db.session.scalar(select(Business).where(Business.slug == slug.lower(), Business.published))
+    business = db.session.scalar(PUBLISHED_BUSINESS_STATEMENT, {"slug": slug.lower()})
     if business is None:
         raise NotFoundError(f"slug={slug!r} is not a published page")
     return business
 
 
 def list_visible_services(business: Business) -> Sequence[Service]:
-    return db.session.scalars(
-        select(Service)
-        .where(Service.business_id == business.id, Service.visible)
-        .order_by(Service.sort, Service.created_at)
-    ).all()
+    return db.session.scalars(VISIBLE_SERVICES_STATEMENT, {"business_id": business.id}).all()
 
 
 def get_visible_services(business: Business, service_ids: Sequence[UUID]) -> list[Service]:

@@ -29,7 +29,7 @@ def get_public_business(slug: str) -> Values:
 
 
 @blueprint.get("/<slug>/slots")
-@blueprint.arguments(schemas.SlotQuerySchema, location="query")
+@blueprint.arguments(schemas.SlotQuerySchema(), location="query")
 @blueprint.response(200, schemas.SlotListSchema)
 def list_public_slots(query: Values, slug: str) -> Values:
     business = catalog.get_published_business(slug)

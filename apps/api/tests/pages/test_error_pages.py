@@ -1,5 +1,10 @@
 import re
 
+import pytest
+from sqlalchemy.exc import OperationalError
+
+from brushbook.public import catalog
+
 BROWSER_HEADERS = {"Accept": "text/html,*/*;q=0.8"}
 
 
@@ -15,3 +20,18 @@ def test_static_file_is_cached_under_its_content_hash(visitor):
     response = visitor.get(re.search(r"/static/base\.css\?v=\w+", page.text).group())
 
     assert "immutable" in response.headers["Cache-Control"]
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_status"), [(RuntimeError(), 500), (OperationalError(None, None, OSError()), 503)]
+)
+def test_server_failure_is_a_page(visitor, monkeypatch, error, expected_status):
+    def raise_error(_slug):
+        raise error
+
+    monkeypatch.setattr(catalog, "get_published_business", raise_error)
+
+    response = visitor.get("/book/maren")
+
+    assert (response.status_code, response.mimetype) == (expected_status, "text/html")
+    assert "style-src 'self' 'sha256-" in response.headers["Content-Security-Policy"]

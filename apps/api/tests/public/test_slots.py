@@ -63,7 +63,7 @@ def test_query_count_of_a_month_is_bounded(page, record_queries):
     with record_queries() as statements:
         page.get_slots(end_date="2027-07-12")
 
-    assert len(statements) <= 6
+    assert len(statements) <= 4
 
 
 def test_public_business_lists_only_visible_services(page):
@@ -82,3 +82,17 @@ def test_unpublished_business_returns_404(page):
     responses = [page.visitor.get(page.api_path), page.get_slots(), page.book()]
 
     assert [response.status_code for response in responses] == [404, 404, 404]
+
+
+def test_part_day_block_removes_only_its_hours(page):
+    page.artist.create("/blocked-dates", {"date": "2027-06-12", "start_min": 540, "end_min": 645})
+
+    assert page.get_slots().json["slots"] == [make_instant("10:45")]
+
+
+def test_extra_hours_open_only_their_date(page):
+    page.artist.create("/extra-hours", {"date": "2027-06-14", "start_min": 600, "end_min": 675})
+
+    slots = page.get_slots(start_date="2027-06-13", end_date="2027-06-18").json["slots"]
+
+    assert slots == [make_instant("10:00", "2027-06-14")]
