@@ -5,14 +5,7 @@ import { useMutationQueue } from '@/offline/useMutationQueue'
 import { useOnlineAction } from '@/offline/useOnlineAction'
 
 import { hasErrorCode } from './ApiError'
-import {
-  createBusiness,
-  getBusiness,
-  updateBusiness,
-  type Business,
-  type BusinessCreate,
-  type BusinessUpdate,
-} from './generated'
+import { getBusiness, updateBusiness, type Business, type BusinessUpdate } from './generated'
 
 export const BusinessContext = createContext<Business | null>(null)
 
@@ -55,14 +48,6 @@ export function useBusinessEdits() {
       })
     },
   }
-}
-
-/** Needs a connection, since the server decides whether the slug is free. */
-export function useCreateBusiness() {
-  return useOnlineAction({
-    run: async (body: BusinessCreate) => (await createBusiness({ body })).data,
-    invalidates: ['businesses'],
-  })
 }
 
 export function useSetPublished() {

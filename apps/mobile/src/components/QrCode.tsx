@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { useMemo, type Ref } from 'react'
 import { View } from 'react-native'
 import Svg, { Path, Rect } from 'react-native-svg'
 import { encode } from 'uqr'
@@ -7,9 +7,9 @@ import { colors } from '@/theme'
 
 const QUIET_ZONE_MODULES = 4
 
-type Props = { value: string; label: string; size?: number }
+type Props = { value: string; label: string; size?: number; svgRef?: Ref<Svg> }
 
-export function QrCode({ value, label, size = 240 }: Props) {
+export function QrCode({ value, label, size = 240, svgRef }: Props) {
   const { moduleCount, path } = useMemo(() => {
     const { data } = encode(value, { ecc: 'M', border: QUIET_ZONE_MODULES })
     const squares = data.flatMap((row, y) =>
@@ -25,7 +25,7 @@ export function QrCode({ value, label, size = 240 }: Props) {
       aria-label={label}
       className="self-center overflow-hidden rounded-lg"
     >
-      <Svg width={size} height={size} viewBox={`0 0 ${moduleCount} ${moduleCount}`}>
+      <Svg ref={svgRef} width={size} height={size} viewBox={`0 0 ${moduleCount} ${moduleCount}`}>
         <Rect width={moduleCount} height={moduleCount} fill={colors.surface} />
         <Path d={path} fill={colors.text} />
       </Svg>

@@ -69,7 +69,11 @@ export class SessionManager implements Credentials {
     })
     const account = { id: data.id, email: data.email }
     const session = { account, tokens: { access_token, refresh_token } }
-    await this.store.getState().accountData?.close()
+    // A mailed link can arrive while this phone is signed in, to the same account or to another.
+    if (this.store.getState().accountData) {
+      if (this.session?.account.id === account.id) return this.saveSession(session)
+      await this.signOut()
+    }
     const accountData = await this.openAccount(account)
     await writeSession(this.adapters.secureStorage, session)
     this.store.setState({ session, accountData })

@@ -36,7 +36,7 @@ const RECORD_TYPES: Record<string, RecordType> = {
     getEditPath: (id) => `/bookings/${id}/edit`,
     createSchema: zBookingCreate,
   },
-  businesses: { icon: 'storefront-outline', getEditPath: () => '/studio' },
+  businesses: { icon: 'storefront-outline', getEditPath: () => '/business-profile' },
   clients: {
     icon: 'person-outline',
     getEditPath: (id) => `/clients/${id}/edit`,

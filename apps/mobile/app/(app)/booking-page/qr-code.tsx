@@ -1,0 +1,1 @@
+export { PageQrCodeScreen as default } from '@/features/bookingPage/PageQrCodeScreen'

@@ -1,0 +1,1 @@
+export { BrandStepScreen as default } from '@/features/setup/BrandStepScreen'

@@ -1,0 +1,1 @@
+export { BusinessStepScreen as default } from '@/features/setup/BusinessStepScreen'

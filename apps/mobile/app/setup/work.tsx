@@ -1,0 +1,1 @@
+export { WorkStepScreen as default } from '@/features/setup/WorkStepScreen'

@@ -1,0 +1,5 @@
+declare module '*.jpg' {
+  /** Metro resolves an imported image to its asset id. */
+  const assetId: number
+  export default assetId
+}
