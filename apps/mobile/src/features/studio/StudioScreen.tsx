@@ -42,6 +42,12 @@ export function StudioScreen() {
       <ListCard>
         <ServicesRow />
         <AvailabilityRow />
+        <StudioRow
+          icon="images-outline"
+          title="Portfolio"
+          subtitle="Looks and before-and-after pairs"
+          href="/portfolio"
+        />
       </ListCard>
 
       <SectionHeader title="Your business" />
