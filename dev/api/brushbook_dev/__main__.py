@@ -4,7 +4,7 @@ import os
 import signal
 import sys
 from argparse import ArgumentParser, Namespace
-from contextlib import ExitStack
+from contextlib import ExitStack, redirect_stdout
 from datetime import time
 from threading import Thread
 
@@ -15,6 +15,7 @@ from brushbook.businesses.models import Business
 from brushbook.config import Config
 from brushbook.database.session import db
 from brushbook.live.server import attach_socket_server
+from brushbook.notifications.outbox import send_due_mail
 from brushbook_dev import databases, environment
 from brushbook_dev.accounts import DEV_PASSWORD
 from brushbook_dev.app import create_dev_app
@@ -47,8 +48,12 @@ def prepare_database(config: Config, *, with_demo: bool) -> None:
     with create_dev_app(config).app_context():
         upgrade()
         if with_demo:
-            print_demo_details(get_or_create_demo_business(), config)
+            business = get_or_create_demo_business()
             db.session.commit()
+            # The demo's mail goes to the mailbox only; printed, it would scroll the login out of view.
+            with redirect_stdout(None):
+                send_due_mail()
+            print_demo_details(business, config)
         # The worker is forked next and must not inherit open connections.
         db.session.close()
         db.engine.dispose()
