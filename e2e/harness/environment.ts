@@ -1,15 +1,14 @@
 // globalSetup.ts sets these variables, and Playwright passes them to its worker processes.
 
-function readVariable(name: string): string {
-  const value = process.env[name]
+function requireValue(name: string, value: string | undefined): string {
   if (!value) throw new Error(`${name} is not set: the global setup has not run`)
   return value
 }
 
 export function getApiUrl(): string {
-  return readVariable('E2E_API_URL')
+  return requireValue('E2E_API_URL', process.env.E2E_API_URL)
 }
 
 export function getPreviewUrl(): string {
-  return readVariable('E2E_PREVIEW_URL')
+  return requireValue('E2E_PREVIEW_URL', process.env.E2E_PREVIEW_URL)
 }
