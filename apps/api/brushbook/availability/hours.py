@@ -3,7 +3,7 @@
 from datetime import date
 from typing import NamedTuple
 
-from sqlalchemy import Date, bindparam, false, func, null, select, true, union_all
+from sqlalchemy import Date, Executable, bindparam, false, func, null, select, true, union_all
 
 from brushbook.availability.models import AvailabilityWindow, BlockedDate, ExtraHours
 from brushbook.availability.slots import (
@@ -22,7 +22,7 @@ START_DATE, END_DATE = bindparam("start_date", type_=Date), bindparam("end_date"
 
 # One statement, built once: building and running three took a third of a slot request's time.
 # Its columns are (is_blocked, weekday, first_date, last_date, start_min, end_min); a null weekday is every weekday.
-HOURS_STATEMENT = union_all(
+HOURS_STATEMENT: Executable = union_all(
     select(
         false(),
         AvailabilityWindow.weekday,

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
+from typing import Any
 from urllib.parse import urlencode
 
 from flask import request, url_for
@@ -73,7 +74,7 @@ def read_empty_selection(slug: str) -> Selection:
 def read_selection(slug: str) -> Selection:
     empty = read_empty_selection(slug)
     try:
-        service_ids = ServiceIds().deserialize(request.values.getlist("service_id"))
+        service_ids: list[Any] = ServiceIds().deserialize(request.values.getlist("service_id"))
         return Selection(empty.business, empty.preview_token, catalog.get_visible_services(empty.business, service_ids))
     except ValidationError as error:
         raise InvalidSelectionError(empty, "Choose at least one service to continue.") from error
