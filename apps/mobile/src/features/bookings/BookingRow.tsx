@@ -8,24 +8,28 @@ import { useFormatters } from '@/formatting/useFormatters'
 import { BookingStatusBadge } from './BookingStatusBadge'
 import { describeWork } from './bookingText'
 
-type Props = { booking: Booking; showDate?: boolean }
+type Props = { booking: Booking; showDate?: boolean; hasConflict?: boolean }
 
-export function BookingRow({ booking, showDate = false }: Props) {
+export function BookingRow({ booking, showDate = false, hasConflict = false }: Props) {
   const format = useFormatters()
   const { client, start_at, end_at, status } = booking
   const timeText = showDate
     ? `${format.formatDate(start_at, 'weekdayShort')} ${format.formatDateTime(start_at)}`
     : format.formatTimeRange(start_at, end_at)
+  const hasAllergy = client.allergies.trim() !== ''
+  // Beside a badge, one line is too narrow for both the time and the work.
+  const separator = hasAllergy || hasConflict || status !== 'confirmed' ? '\n' : ' · '
 
   return (
     <ListItem
       title={client.name}
-      subtitle={`${timeText} · ${describeWork(booking)}`}
+      subtitle={`${timeText}${separator}${describeWork(booking)}`}
       leading={<Avatar name={client.name} />}
       trailing={
         <View className="items-end gap-1">
           {status !== 'confirmed' && <BookingStatusBadge booking={booking} />}
-          {client.allergies.trim() !== '' && <Badge tone="danger" icon="warning" label="Allergy" />}
+          {hasConflict && <Badge tone="danger" icon="alert-circle" label="Overlap" />}
+          {hasAllergy && <Badge tone="danger" icon="warning" label="Allergy" />}
         </View>
       }
       showChevron={false}

@@ -64,6 +64,12 @@ test('the next job can be checked in', async () => {
   expect(api.get('bookings', job.id).status).toBe('checked_in')
 })
 
+test('a booking that overlaps the next job is flagged', async () => {
+  await renderHome(makeCurrentJob(), makeCurrentJob())
+
+  expect(await screen.findByText('Overlap')).toBeOnTheScreen()
+})
+
 test('a request can be confirmed', async () => {
   const request = makeBooking({ client, status: 'requested' })
   const { api, waitForSync } = await renderHome(request)

@@ -1,3 +1,4 @@
+import { findConflicts } from '@/api/bookingRules'
 import { ListCard, SectionHeader } from '@/components'
 import { BookingRow } from '@/features/bookings/BookingRow'
 
@@ -5,7 +6,8 @@ import { useAgendaQuery } from './useAgendaQuery'
 
 export function TodaySection() {
   const agenda = useAgendaQuery().data
-  const bookings = agenda?.todayBookings.filter((booking) => booking !== agenda.nextJob) ?? []
+  const todayBookings = agenda?.todayBookings ?? []
+  const bookings = todayBookings.filter((booking) => booking !== agenda?.nextJob)
   if (bookings.length === 0) return null
 
   return (
@@ -16,7 +18,11 @@ export function TodaySection() {
       />
       <ListCard>
         {bookings.map((booking) => (
-          <BookingRow key={booking.id} booking={booking} />
+          <BookingRow
+            key={booking.id}
+            booking={booking}
+            hasConflict={findConflicts(booking, todayBookings).length > 0}
+          />
         ))}
       </ListCard>
     </>

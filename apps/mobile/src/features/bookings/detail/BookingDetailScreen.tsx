@@ -49,12 +49,12 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <ConflictSection booking={booking} />
       <AllergyAlert allergies={booking.client.allergies} />
       <ScheduleSection booking={booking} />
+      <NotesSection booking={booking} />
       <BookingPhotosSection booking={booking} />
       <ServicesSection booking={booking} />
       <BookingMoneySection booking={booking} />
       <PartySection booking={booking} />
       <PageSubmissionSection booking={booking} />
-      <NotesSection booking={booking} />
       <ClientSection booking={booking} />
       <ActivitySection booking={booking} />
     </ScreenLayout>

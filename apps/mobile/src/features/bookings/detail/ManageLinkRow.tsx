@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native'
 import { useAdapters } from '@/adapters'
 import { getErrorMessage } from '@/api/errorMessages'
 import { getManageLink, renewManageLink, revokeManageLink, type Booking } from '@/api/generated'
-import { IconButton, ListItem, useConfirm, useToast } from '@/components'
+import { Button, ListItem, useConfirm, useToast } from '@/components'
 import { useIsOnline } from '@/offline/useIsOnline'
 import { useOnlineAction, type ActionHeaders } from '@/offline/useOnlineAction'
 import { colors } from '@/theme'
@@ -53,14 +53,17 @@ export function ManageLinkRow({ booking }: Props) {
     <ListItem
       icon="share-outline"
       title="Share booking link"
-      subtitle={isOnline ? 'Their own page for this booking' : 'Needs a connection'}
+      subtitle={isOnline ? 'Their page for this booking' : 'Needs a connection'}
       trailing={isPending && <ActivityIndicator color={colors.primary} />}
       disabled={!isOnline || isPending}
       onPress={() => void shareLink().catch(showError)}
       actions={
-        <IconButton
-          icon="unlink-outline"
-          label="Turn off booking link"
+        <Button
+          variant="ghost"
+          size="small"
+          className="-mr-3"
+          label="Turn off"
+          accessibilityLabel="Turn off booking link"
           disabled={!isOnline || isPending}
           onPress={() => void confirmRevocation().catch(showError)}
         />

@@ -34,7 +34,7 @@ export function ItemSheet({ item, onSave, onClose }: Props) {
       visible
       onClose={() => void requestClose()}
       title={item.name || 'One-off service'}
-      message="For this booking only. Your service menu stays as it is."
+      message="This applies to this booking only."
       footer={<Button label="Done" onPress={() => void formik.submitForm()} />}
     >
       <FormikProvider value={formik}>

@@ -26,7 +26,7 @@ export function ServiceFields({ draft: { kind, items } }: Props) {
       </Card>
       {items.length > 1 && (
         <Text variant="small" color="textSecondary" className="text-right">
-          {items.length} services · {formatDuration(durationMin)} ·{' '}
+          In all: {items.length} services · {formatDuration(durationMin)} ·{' '}
           <Text weight="semibold" color="text">
             {format.formatMoney(sumPrices(items))}
           </Text>
