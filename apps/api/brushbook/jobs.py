@@ -4,6 +4,7 @@ from collections.abc import Callable
 from datetime import timedelta
 
 from brushbook.accounts.cleanup import delete_expired_credentials
+from brushbook.forms.mail import mail_signed_copies
 from brushbook.media.cleanup import delete_orphaned_files, delete_orphaned_media
 from brushbook.notifications.outbox import send_due_mail
 from brushbook.sync.idempotency import delete_expired_responses
@@ -13,5 +14,6 @@ JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
     delete_expired_responses: timedelta(hours=1),
     delete_orphaned_files: timedelta(hours=6),
     delete_orphaned_media: timedelta(hours=1),
+    mail_signed_copies: timedelta(seconds=2),
     send_due_mail: timedelta(seconds=1),
 }

@@ -7,6 +7,7 @@ from brushbook.clients.models import Client
 from brushbook.clients.operations import archive_client
 from brushbook.clients.references import find_cascaded_ids
 from brushbook.database.session import db
+from brushbook.forms.models import SentDocument
 from brushbook.live.changes import record_change
 from brushbook.media.photos import delete_client_photos
 from brushbook.payments.models import RECEIVED_STATUSES, Payment
@@ -39,4 +40,5 @@ def delete_client(business: Business, client: Client) -> None:
 
 def _has_retained_records(client: Client) -> bool:
     has_payment = exists().where(Payment.client_id == client.id, Payment.status.in_(RECEIVED_STATUSES))
-    return db.session.scalars(select(has_payment)).one()
+    has_contract = exists().where(SentDocument.client_id == client.id, SentDocument.signed_at.is_not(None))
+    return db.session.scalars(select(has_payment | has_contract)).one()

@@ -1,12 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column, validates
+from sqlalchemy import ForeignKey, Index, column, func, select, table
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, validates
 
 from brushbook.clients.normalization import normalize_text
 from brushbook.database.base import BusinessRecord
 from brushbook.search.columns import build_search_column, build_search_index
+
+# The columns of `forms.models.SentDocument` that are read here. That module imports this one.
+_sent_documents = table("sent_documents", column("client_id"), column("allergy_answer"), column("reviewed_at"))
 
 
 class Client(BusinessRecord):
@@ -44,6 +47,20 @@ class Client(BusinessRecord):
     search_text: Mapped[str] = build_search_column(
         "name", "email", "regexp_replace(phone, '[^0-9]', '', 'g')", "address", "billing_contact", "billing_email"
     )
+
+    @declared_attr
+    @classmethod
+    def unreviewed_allergies(cls) -> Mapped[str]:
+        """The allergy answers of the intake forms that the artist has not reviewed yet."""
+        forms = _sent_documents.c
+        statement = select(func.coalesce(func.string_agg(forms.allergy_answer.distinct(), "\n"), "")).where(
+            forms.client_id == cls.id, forms.reviewed_at.is_(None), forms.allergy_answer.is_not(None)
+        )
+        return column_property(statement.correlate_except(_sent_documents).scalar_subquery(), expire_on_flush=False)
+
+    @property
+    def allergy_alert(self) -> str:
+        return "\n".join(dict.fromkeys(filter(None, (self.allergies, self.unreviewed_allergies))))
 
     @validates("name")
     def _set_normalized_name(self, _key: str, name: str) -> str:

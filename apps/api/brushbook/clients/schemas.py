@@ -30,6 +30,7 @@ class ClientCreateSchema(CreateSchema, ClientUpdateSchema):
 
 
 class ClientSchema(RecordSchema, ClientUpdateSchema):
+    unreviewed_allergies = fields.String()
     archived_at = Instant(allow_none=True)
     possible_duplicate_of_id = fields.UUID(allow_none=True)
     is_duplicate_dismissed = fields.Boolean()
@@ -42,7 +43,7 @@ class ClientSummarySchema(ResponseSchema):
     name = fields.String()
     email = fields.String(allow_none=True)
     phone = fields.String(allow_none=True)
-    allergies = fields.String()
+    allergies = fields.String(attribute="allergy_alert", metadata={"description": "Includes unreviewed answers."})
 
 
 class ClientQuerySchema(PageQuerySchema):

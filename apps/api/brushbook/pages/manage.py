@@ -11,6 +11,7 @@ from brushbook.bookings.descriptions import describe_location, describe_services
 from brushbook.bookings.models import Booking, BookingKind
 from brushbook.errors import NotFoundError
 from brushbook.pages.blueprint import PageBlueprint
+from brushbook.pages.paperwork import render_paperwork_page
 from brushbook.pages.time_picker import (
     NO_TIME_MESSAGE,
     SLOT_TAKEN_MESSAGE,
@@ -36,7 +37,10 @@ def render_booking_page(token: str) -> ResponseReturnValue | None:
 
 
 # Each kind of token that opens at /manage/<token> has a renderer, which returns None for any other token.
-MANAGE_PAGE_RENDERERS: tuple[Callable[[str], ResponseReturnValue | None], ...] = (render_booking_page,)
+MANAGE_PAGE_RENDERERS: tuple[Callable[[str], ResponseReturnValue | None], ...] = (
+    render_booking_page,
+    render_paperwork_page,
+)
 
 
 @blueprint.get("/<token>")

@@ -57,11 +57,15 @@ def accept_quote(token: str) -> RedirectResponse:
 @blueprint.post("/<token>/decline")
 @limit_by_address_and_token
 def decline_quote(token: str) -> RedirectResponse:
+    return _answer_and_redirect(token, DocumentStatus.DECLINED, read_decline_reason())
+
+
+def read_decline_reason() -> str:
     try:
         form = DeclineFormSchema().load({"reason": request.form.get("reason", "").replace("\r\n", "\n")})
     except ValidationError as error:
         raise InvalidFieldError("reason", f"Must be text of at most {MAX_REASON_LENGTH} characters.") from error
-    return _answer_and_redirect(token, DocumentStatus.DECLINED, form["reason"].strip())
+    return str(form["reason"]).strip()
 
 
 def _answer_and_redirect(token: str, answer: DocumentStatus, reason: str) -> RedirectResponse:

@@ -2,7 +2,7 @@ from flask import Flask, Response, request
 from werkzeug.exceptions import NotFound
 
 from brushbook.formatting import JINJA_FILTERS
-from brushbook.pages import app_links, assets, manage, pay, portfolio
+from brushbook.pages import app_links, assets, manage, paperwork, pay, portfolio, sign
 from brushbook.pages.blueprint import set_page_headers
 from brushbook.pages.book import routes as book_routes
 from brushbook.pages.error_pages import render_error_page
@@ -12,7 +12,9 @@ PAGE_BLUEPRINTS = (
     assets.blueprint,
     book_routes.blueprint,
     manage.blueprint,
+    paperwork.blueprint,
     pay.blueprint,
+    sign.blueprint,
     portfolio.blueprint,
 )
 

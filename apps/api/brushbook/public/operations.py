@@ -13,6 +13,8 @@ from brushbook.bookings.statuses import BookingStatus
 from brushbook.businesses.models import Business
 from brushbook.database.records import lock_business
 from brushbook.errors import ConflictError
+from brushbook.forms.completion import store_booking_forms
+from brushbook.forms.templates import list_required_forms
 from brushbook.payments.amounts import calculate_deposit
 from brushbook.public.catalog import build_policy_text, build_slot_request, get_visible_services
 from brushbook.public.client_matching import find_or_create_client
@@ -67,7 +69,9 @@ def _create_page_booking(business: Business, values: Values) -> Booking:
         # `is_slot_open` has already excluded every overlap, under the business lock.
         "allow_conflict": True,
     }
-    return create_booking(business, booking_values, Edit(), Actor.CLIENT)
+    booking = create_booking(business, booking_values, Edit(), Actor.CLIENT)
+    store_booking_forms(booking, list_required_forms(services), values.get("intake_answers", {}))
+    return booking
 
 
 def _build_result(booking: Booking) -> Values:

@@ -1,6 +1,7 @@
 from flask import request
 
 from brushbook.availability.open_slots import find_open_slots
+from brushbook.forms.templates import list_required_forms
 from brushbook.portfolio.gallery import list_public_items
 from brushbook.public import catalog, operations, schemas
 from brushbook.public.next_slots import find_next_slots
@@ -22,6 +23,7 @@ def get_public_business(slug: str) -> Values:
     return {
         "business": business,
         "services": services,
+        "intake_forms": list_required_forms(services),
         "policies": catalog.list_policies(business),
         "portfolio": list_public_items(business),
         "next_slots": [slot.astimezone(business.zone) for slot in slots[:NEXT_SLOT_COUNT]],

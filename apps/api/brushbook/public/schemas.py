@@ -5,6 +5,7 @@ from typing import Any
 from marshmallow import Schema, ValidationError, fields, validate, validates_schema
 
 from brushbook.bookings.statuses import BookingStatus
+from brushbook.forms.answers import FieldType
 from brushbook.portfolio.schemas import PublicPortfolioItemSchema
 from brushbook.services.models import DepositType, PriceType
 from brushbook.sync.children import MAX_CHILD_COUNT
@@ -33,6 +34,22 @@ class PublicServiceSchema(ResponseSchema):
     )
     deposit_type = Choice(DepositType)
     deposit_value = fields.Integer()
+    intake_form_id = fields.UUID(allow_none=True)
+
+
+class PublicFormFieldSchema(ResponseSchema):
+    id = fields.String()
+    label = fields.String()
+    type = fields.String(validate=validate.OneOf([field_type.value for field_type in FieldType]))
+    required = fields.Boolean()
+    options = fields.List(fields.String())
+    multiple = fields.Boolean()
+
+
+class PublicFormSchema(ResponseSchema):
+    id = fields.UUID()
+    title = fields.String()
+    form_fields = fields.List(fields.Nested(PublicFormFieldSchema), data_key="fields", attribute="fields")
 
 
 class PublicPolicySchema(ResponseSchema):
@@ -49,6 +66,7 @@ class PublicBusinessSchema(ResponseSchema):
     currency = fields.String(attribute="business.currency")
     timezone = fields.String(attribute="business.timezone")
     services = fields.List(fields.Nested(PublicServiceSchema))
+    intake_forms = fields.List(fields.Nested(PublicFormSchema))
     policies = fields.List(fields.Nested(PublicPolicySchema))
     portfolio = fields.List(fields.Nested(PublicPortfolioItemSchema))
     next_slots = fields.List(Instant(), metadata={"description": "The first open slots of the first service."})
@@ -81,6 +99,11 @@ class PublicBookingCreateSchema(Schema):
     start_at = Instant(required=True)
     client = fields.Nested(PublicContactSchema, required=True)
     message = Text(MAX_MESSAGE_LENGTH, load_default="")
+    intake_answers = fields.Dict(
+        keys=fields.String(),
+        values=fields.Dict(),
+        metadata={"description": "By the intake_form_id of each service, then by field id."},
+    )
     policies_accepted = fields.Boolean(required=True, validate=validate.Equal(True))
 
 

@@ -10,6 +10,7 @@ from brushbook.bookings.models import Booking, PartyMember
 from brushbook.clients.models import Client
 from brushbook.documents.models import Document
 from brushbook.documents.statuses import DocumentType
+from brushbook.forms.models import SentDocument, TemplateType
 from brushbook.search.results import ResultType
 
 
@@ -18,7 +19,7 @@ class Source:
     """Rows of `model`, found by `search_text` or by their client. `title` or `detail` may be `Client.name`."""
 
     result_type: ResultType
-    model: type[Booking | Document]
+    model: type[Booking | Document | SentDocument]
     search_text: SQLColumnExpression[str]
     title: SQLColumnExpression[Any]
     detail: SQLColumnExpression[Any]
@@ -66,5 +67,15 @@ SOURCES = (
         detail=Client.name,
         dated_at=Document.created_at,
         condition=Document.type == DocumentType.QUOTE,
+    ),
+    Source(
+        ResultType.CONTRACT,
+        SentDocument,
+        search_text=SentDocument.search_text,
+        title=SentDocument.title,
+        detail=Client.name,
+        dated_at=SentDocument.created_at,
+        status=SentDocument.status,
+        condition=SentDocument.type == TemplateType.CONTRACT,
     ),
 )

@@ -1,6 +1,7 @@
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from brushbook.database.base import BusinessRecord, Cents
@@ -31,5 +32,7 @@ class Service(BusinessRecord):
     deposit_type: Mapped[DepositType] = mapped_column(default=DepositType.NONE)
     # A percentage for `percent`, minor units for `fixed`, otherwise unused.
     deposit_value: Mapped[Cents] = mapped_column(default=0)
+    # The form that a visitor fills in when booking this service on the page.
+    intake_form_id: Mapped[UUID | None] = mapped_column(ForeignKey("templates.id", ondelete="SET NULL"), index=True)
     visible: Mapped[bool] = mapped_column(default=True)
     sort: Mapped[int] = mapped_column(default=0)

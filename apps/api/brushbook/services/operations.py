@@ -5,6 +5,8 @@ from brushbook.database.pagination import Page, paginate
 from brushbook.database.records import add_record
 from brushbook.database.session import db
 from brushbook.errors import InvalidFieldError
+from brushbook.forms.models import TemplateType
+from brushbook.forms.templates import get_template_of_type
 from brushbook.services.models import DepositType, PriceType, Service
 from brushbook.sync.edits import Edit, Values, apply_changes
 
@@ -16,6 +18,7 @@ def list_services(business: Business, query: Values) -> Page[Service]:
 
 
 def create_service(business: Business, values: Values) -> Service:
+    _validate_intake_form(business, values)
     next_sort = db.session.scalar(select(func.max(Service.sort) + 1).where(Service.business_id == business.id))
     service = Service(**{"sort": next_sort or 0, **values})
     _validate_pricing(service)
@@ -23,6 +26,7 @@ def create_service(business: Business, values: Values) -> Service:
 
 
 def update_service(service: Service, changes: Values, edit: Edit) -> Service:
+    _validate_intake_form(db.session.get_one(Business, service.business_id), changes)
     apply_changes(service, changes, edit)
     _validate_pricing(service)
     return service
@@ -30,6 +34,11 @@ def update_service(service: Service, changes: Values, edit: Edit) -> Service:
 
 def delete_service(service: Service) -> None:
     db.session.delete(service)
+
+
+def _validate_intake_form(business: Business, values: Values) -> None:
+    if values.get("intake_form_id"):
+        get_template_of_type(business, values["intake_form_id"], TemplateType.INTAKE, "intake_form_id")
 
 
 def _validate_pricing(service: Service) -> None:

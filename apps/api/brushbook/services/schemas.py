@@ -16,6 +16,7 @@ class ServiceUpdateSchema(Schema):
     price_cents = Cents(allow_none=True)
     deposit_type = Choice(DepositType)
     deposit_value = Cents()
+    intake_form_id = fields.UUID(allow_none=True)
     visible = fields.Boolean()
     sort = Sort()
 

@@ -273,34 +273,26 @@ def upgrade() -> None:
     op.create_index(op.f("ix_outbound_mail_business_id"), "outbound_mail", ["business_id"], unique=False)
     op.create_index(op.f("ix_outbound_mail_send_at"), "outbound_mail", ["send_at"], unique=False)
     op.create_table(
-        "services",
+        "templates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column("duration_min", sa.Integer(), nullable=False),
-        sa.Column("buffer_min", sa.Integer(), nullable=False),
         sa.Column(
-            "price_type", sa.Enum("fixed", "quote", name="pricetype", native_enum=False, length=40), nullable=False
+            "type", sa.Enum("contract", "intake", name="templatetype", native_enum=False, length=40), nullable=False
         ),
-        sa.Column("price_cents", sa.BigInteger(), nullable=True),
-        sa.Column(
-            "deposit_type",
-            sa.Enum("none", "percent", "fixed", "full", name="deposittype", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("deposit_value", sa.BigInteger(), nullable=False),
-        sa.Column("visible", sa.Boolean(), nullable=False),
-        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
-            ["business_id"], ["businesses.id"], name=op.f("fk_services_business_id"), ondelete="CASCADE"
+            ["business_id"], ["businesses.id"], name=op.f("fk_templates_business_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_templates")),
     )
-    op.create_index(op.f("ix_services_business_id_sort"), "services", ["business_id", "sort"], unique=False)
+    op.create_index(
+        op.f("ix_templates_business_id_created_at_id"), "templates", ["business_id", "created_at", "id"], unique=False
+    )
     op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -537,6 +529,40 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_mail_attachments_mail_id"), "mail_attachments", ["mail_id"], unique=False)
     op.create_table(
+        "services",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("buffer_min", sa.Integer(), nullable=False),
+        sa.Column(
+            "price_type", sa.Enum("fixed", "quote", name="pricetype", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("price_cents", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "deposit_type",
+            sa.Enum("none", "percent", "fixed", "full", name="deposittype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("deposit_value", sa.BigInteger(), nullable=False),
+        sa.Column("intake_form_id", sa.Uuid(), nullable=True),
+        sa.Column("visible", sa.Boolean(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_services_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["intake_form_id"], ["templates.id"], name=op.f("fk_services_intake_form_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
+    )
+    op.create_index(op.f("ix_services_business_id_sort"), "services", ["business_id", "sort"], unique=False)
+    op.create_index(op.f("ix_services_intake_form_id"), "services", ["intake_form_id"], unique=False)
+    op.create_table(
         "document_bookings",
         sa.Column("document_id", sa.Uuid(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
@@ -703,6 +729,100 @@ def upgrade() -> None:
     op.create_index(op.f("ix_photos_client_id_taken_at"), "photos", ["client_id", "taken_at"], unique=False)
     op.create_index(op.f("ix_photos_media_id"), "photos", ["media_id"], unique=False)
     op.create_table(
+        "sent_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type", sa.Enum("contract", "intake", name="templatetype", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("sent", "viewed", "signed", "submitted", name="sentdocumentstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("public_token", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("client_name", sa.Text(), nullable=False),
+        sa.Column("business_name", sa.Text(), nullable=False),
+        sa.Column("rendered_body", sa.Text(), nullable=False),
+        sa.Column("body_sha256", sa.Text(), nullable=False),
+        sa.Column("sections", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sent_to", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("viewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("signature_name", sa.Text(), nullable=True),
+        sa.Column("consent_text", sa.Text(), nullable=True),
+        sa.Column("signer_ip", sa.Text(), nullable=True),
+        sa.Column("signer_user_agent", sa.Text(), nullable=True),
+        sa.Column("copy_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("allergy_answer", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_text(' ' || coalesce(title, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_sent_documents_booking_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_sent_documents_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_sent_documents_client_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["templates.id"], name=op.f("fk_sent_documents_template_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sent_documents")),
+        sa.UniqueConstraint("public_token", name=op.f("uq_sent_documents_public_token")),
+    )
+    op.create_index(
+        "ix_sent_documents_allergy_alert",
+        "sent_documents",
+        ["client_id"],
+        unique=False,
+        postgresql_where=sa.text("reviewed_at IS NULL AND allergy_answer IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_sent_documents_booking_id"), "sent_documents", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_sent_documents_business_id_created_at_id"),
+        "sent_documents",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sent_documents_client_id_created_at"), "sent_documents", ["client_id", "created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sent_documents_copy_due_at"),
+        "sent_documents",
+        ["copy_due_at"],
+        unique=False,
+        postgresql_where=sa.text("copy_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_sent_documents_search_text",
+        "sent_documents",
+        ["business_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
+    op.create_index(op.f("ix_sent_documents_template_id"), "sent_documents", ["template_id"], unique=False)
+    op.create_table(
         "booking_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -736,6 +856,49 @@ def upgrade() -> None:
     op.create_index(op.f("ix_booking_items_booking_id"), "booking_items", ["booking_id"], unique=False)
     op.create_index(op.f("ix_booking_items_party_member_id"), "booking_items", ["party_member_id"], unique=False)
     op.create_index(op.f("ix_booking_items_service_id"), "booking_items", ["service_id"], unique=False)
+    op.create_table(
+        "paperwork_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("public_token", sa.Text(), nullable=True),
+        sa.Column("quote_id", sa.Uuid(), nullable=True),
+        sa.Column("contract_id", sa.Uuid(), nullable=True),
+        sa.Column("form_id", sa.Uuid(), nullable=True),
+        sa.Column("includes_deposit", sa.Boolean(), nullable=False),
+        sa.Column("sent_to", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("viewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_paperwork_links_booking_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_paperwork_links_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_paperwork_links_client_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["contract_id"], ["sent_documents.id"], name=op.f("fk_paperwork_links_contract_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["form_id"], ["sent_documents.id"], name=op.f("fk_paperwork_links_form_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["quote_id"], ["documents.id"], name=op.f("fk_paperwork_links_quote_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_paperwork_links")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_paperwork_links_booking_id")),
+        sa.UniqueConstraint("public_token", name=op.f("uq_paperwork_links_public_token")),
+    )
+    op.create_index(op.f("ix_paperwork_links_client_id"), "paperwork_links", ["client_id"], unique=False)
+    op.create_index(op.f("ix_paperwork_links_contract_id"), "paperwork_links", ["contract_id"], unique=False)
+    op.create_index(op.f("ix_paperwork_links_form_id"), "paperwork_links", ["form_id"], unique=False)
+    op.create_index(op.f("ix_paperwork_links_quote_id"), "paperwork_links", ["quote_id"], unique=False)
     op.create_table(
         "portfolio_items",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -776,10 +939,37 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_portfolio_items_pair_photo_id"), table_name="portfolio_items")
     op.drop_index(op.f("ix_portfolio_items_business_id_sort"), table_name="portfolio_items")
     op.drop_table("portfolio_items")
+    op.drop_index(op.f("ix_paperwork_links_quote_id"), table_name="paperwork_links")
+    op.drop_index(op.f("ix_paperwork_links_form_id"), table_name="paperwork_links")
+    op.drop_index(op.f("ix_paperwork_links_contract_id"), table_name="paperwork_links")
+    op.drop_index(op.f("ix_paperwork_links_client_id"), table_name="paperwork_links")
+    op.drop_table("paperwork_links")
     op.drop_index(op.f("ix_booking_items_service_id"), table_name="booking_items")
     op.drop_index(op.f("ix_booking_items_party_member_id"), table_name="booking_items")
     op.drop_index(op.f("ix_booking_items_booking_id"), table_name="booking_items")
     op.drop_table("booking_items")
+    op.drop_index(op.f("ix_sent_documents_template_id"), table_name="sent_documents")
+    op.drop_index(
+        "ix_sent_documents_search_text",
+        table_name="sent_documents",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
+    op.drop_index(
+        op.f("ix_sent_documents_copy_due_at"),
+        table_name="sent_documents",
+        postgresql_where=sa.text("copy_due_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_sent_documents_client_id_created_at"), table_name="sent_documents")
+    op.drop_index(op.f("ix_sent_documents_business_id_created_at_id"), table_name="sent_documents")
+    op.drop_index(op.f("ix_sent_documents_booking_id"), table_name="sent_documents")
+    op.drop_index(
+        "ix_sent_documents_allergy_alert",
+        table_name="sent_documents",
+        postgresql_where=sa.text("reviewed_at IS NULL AND allergy_answer IS NOT NULL"),
+    )
+    op.drop_table("sent_documents")
     op.drop_index(op.f("ix_photos_media_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_client_id_taken_at"), table_name="photos")
     op.drop_index(op.f("ix_photos_business_id_taken_at_id"), table_name="photos")
@@ -804,6 +994,9 @@ def downgrade() -> None:
     op.drop_table("line_items")
     op.drop_index(op.f("ix_document_bookings_booking_id"), table_name="document_bookings")
     op.drop_table("document_bookings")
+    op.drop_index(op.f("ix_services_intake_form_id"), table_name="services")
+    op.drop_index(op.f("ix_services_business_id_sort"), table_name="services")
+    op.drop_table("services")
     op.drop_index(op.f("ix_mail_attachments_mail_id"), table_name="mail_attachments")
     op.drop_table("mail_attachments")
     op.drop_index(
@@ -837,8 +1030,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bookings_business_id_status_start_at"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_business_id_start_at_id"), table_name="bookings")
     op.drop_table("bookings")
-    op.drop_index(op.f("ix_services_business_id_sort"), table_name="services")
-    op.drop_table("services")
+    op.drop_index(op.f("ix_templates_business_id_created_at_id"), table_name="templates")
+    op.drop_table("templates")
     op.drop_index(op.f("ix_outbound_mail_send_at"), table_name="outbound_mail")
     op.drop_index(op.f("ix_outbound_mail_business_id"), table_name="outbound_mail")
     op.drop_table("outbound_mail")

@@ -1,6 +1,7 @@
 """What test_isolation.py needs to call every route with valid input."""
 
 from tests.support.documents import create_document, record_payment
+from tests.support.forms import create_contract_template, create_form_template, send_paperwork, send_template
 from tests.support.media import create_photo, create_portfolio_item, upload_image
 
 # Path parameter or request field: creates a record for the artist and returns it.
@@ -8,18 +9,25 @@ RECORD_FACTORIES = {
     "blocked_date_id": lambda artist: artist.create("/blocked-dates", {"date": "2027-06-12"}),
     "booking_id": lambda artist: artist.create_booking(allow_conflict=True),
     "client_id": lambda artist: artist.create_client(),
+    "contract_template_id": create_contract_template,
     "document_id": create_document,
     "duplicate_id": lambda artist: artist.create_client(),
     "extra_hours_id": lambda artist: artist.create(
         "/extra-hours", {"date": "2027-06-13", "start_min": 0, "end_min": 60}
     ),
+    "form_template_id": create_form_template,
+    "intake_form_id": create_form_template,
     "logo_media_id": lambda artist: {"id": upload_image(artist)["media_id"]},
     "media_id": lambda artist: {"id": upload_image(artist)["media_id"]},
     "pair_photo_id": create_photo,
+    "paperwork_link_id": lambda artist: send_paperwork(artist, artist.create_booking(allow_conflict=True)),
     "payment_id": lambda artist: record_payment(artist, create_document(artist), 100),
     "photo_id": create_photo,
     "portfolio_item_id": create_portfolio_item,
+    "quote_id": lambda artist: create_document(artist, type="quote"),
+    "sent_document_id": lambda artist: send_template(artist, create_contract_template(artist)),
     "service_id": lambda artist: artist.create_service(),
+    "template_id": create_contract_template,
     "window_id": lambda artist: artist.create_window(),
 }
 

@@ -35,12 +35,18 @@ export function buildClient(values: ClientCreate): Client {
     billing_contact: '',
     billing_email: null,
     billing_address: '',
+    unreviewed_allergies: '',
     archived_at: null,
     possible_duplicate_of_id: null,
     is_duplicate_dismissed: false,
     ...omitUndefined(values),
     ...createRecordFields(values.id),
   }
+}
+
+/** What the allergy alert shows. A client embedded in another record has this as `allergies`. */
+export function getAllergyAlert({ allergies, unreviewed_allergies }: Client): string {
+  return [...new Set([allergies.trim(), unreviewed_allergies])].filter(Boolean).join('\n')
 }
 
 function compareNames(left: Client, right: Client): number {

@@ -19,6 +19,7 @@ export function buildService(values: ServiceCreate): Service {
     price_cents: null,
     deposit_type: 'none',
     deposit_value: 0,
+    intake_form_id: null,
     visible: true,
     // The server puts a service without `sort` last.
     sort: Number.MAX_SAFE_INTEGER,

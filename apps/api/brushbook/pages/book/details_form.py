@@ -7,6 +7,7 @@ from flask import request
 from marshmallow import ValidationError
 
 from brushbook.businesses.models import Business
+from brushbook.pages.book.intake_forms import read_intake_forms
 from brushbook.pages.book.selection import Selection
 from brushbook.public.catalog import build_policy_text
 from brushbook.public.schemas import MAX_MESSAGE_LENGTH, PublicBookingCreateSchema
@@ -49,6 +50,7 @@ def load_booking_values(selection: Selection, start_at: datetime, details: dict[
         "client": {"name": details["name"], "email": details["email"], "phone": details["phone"]},
         # A browser submits each line break as two characters and counts it as one.
         "message": details["message"].replace("\r\n", "\n"),
+        "intake_answers": {str(form.template.id): form.answers for form in read_intake_forms(selection)},
         "policies_accepted": details["accepted_policy_hash"] == calculate_policy_hash(selection.business),
     }
     try:

@@ -5,6 +5,7 @@ from flask import abort, redirect
 from flask.typing import ResponseReturnValue
 
 from brushbook.availability.open_slots import is_slot_open
+from brushbook.forms.answers import InvalidAnswersError
 from brushbook.pages.blueprint import PageBlueprint
 from brushbook.pages.book.details_form import InvalidDetailsError, load_booking_values, read_details
 from brushbook.pages.book.selection import InvalidSelectionError, Selection, read_empty_selection, read_selection
@@ -55,7 +56,7 @@ def submit_booking(slug: str) -> ResponseReturnValue:
     try:
         values = load_booking_values(selection, start_at, details)
         result = book_slot(selection.business, values, details["idempotency_key"])
-    except InvalidDetailsError as error:
+    except (InvalidDetailsError, InvalidAnswersError) as error:
         return render_details_step(selection, start_at, error.field_errors), 422
     except IdempotencyKeyReusedError:
         return render_details_step(selection, start_at, error=ALREADY_SENT_MESSAGE), 422

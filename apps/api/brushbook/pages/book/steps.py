@@ -6,6 +6,7 @@ from flask import render_template, request
 
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.pages.book.details_form import calculate_policy_hash, read_details
+from brushbook.pages.book.intake_forms import list_typed_answers, read_intake_forms
 from brushbook.pages.book.selection import Selection
 from brushbook.pages.time_picker import build_time_picker
 from brushbook.portfolio.gallery import list_public_items
@@ -40,7 +41,7 @@ def render_time_step(selection: Selection, requested_date: date | None, error: s
         selection=selection,
         picker=build_time_picker(selection.business, selection.slot_request, requested_date),
         form_method="post" if typed_fields else "get",
-        hidden_fields=[*selection.list_fields(), *typed_fields],
+        hidden_fields=[*selection.list_fields(), *typed_fields, *list_typed_answers()],
         error=error,
     )
 
@@ -55,6 +56,7 @@ def render_details_step(
         selection=selection,
         start_at=start_at.astimezone(business.zone),
         details=read_details(),
+        intake_forms=read_intake_forms(selection),
         max_message_length=MAX_MESSAGE_LENGTH,
         policies=catalog.list_policies(business),
         policy_hash=calculate_policy_hash(business),

@@ -1,10 +1,13 @@
 {% extends "book/step.html" %}
+{% import "sign/parts.html" as forms %}
 {% set step_number = 3 %}
 {% set back_url = selection.build_url("book.show_times", date=start_at.date().isoformat()) %}
 {% set submit_label = "Request booking" if is_request else "Confirm booking" %}
 {% set submit_disabled = "" if selection.preview_token else none %}
 
 {% block title %}Your details{% endblock %}
+
+{% block head %}{{ super() }}{% if intake_forms %}{{ forms.stylesheet() }}{% endif %}{% endblock %}
 
 {% block content %}
 {{ ui.page_title("Your details", "You’ll get an answer by email." if is_request else "You’ll get your confirmation by email.") }}
@@ -26,6 +29,11 @@
     {{ ui.field("email", "Email", details.email, field_errors.get("email"), type="email", required=true, autocomplete="email", maxlength=254) }}
     {{ ui.field("phone", "Phone", details.phone, field_errors.get("phone"), type="tel", optional=true, autocomplete="tel", maxlength=200) }}
     {{ ui.field("message", "Message", details.message, field_errors.get("message"), type="textarea", optional=true, maxlength=max_message_length, placeholder="The occasion, or the look you have in mind") }}
+    {% for form in intake_forms %}
+    <h2 dir="auto">{{ form.template.title }}</h2>
+    {{ forms.form_fields(form.template.fields, form.answers, field_errors, form.prefix) }}
+    {% if loop.last %}{{ forms.privacy_note(business) }}{% endif %}
+    {% endfor %}
     <div class="card list">
       {% call parts.disclosure("Read the policies") %}{{ parts.policy_list(policies) }}{% endcall %}
     </div>
