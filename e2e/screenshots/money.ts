@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 
 import { getDocument } from '@/api/generated'
 
-import { defineScenarios, type Artist } from '../harness'
+import { defineScenarios, goOffline, type Artist } from '../harness'
 
 function toDocumentPath(key: string, suffix = '') {
   return (artist: Artist) => `/documents/${artist.getDemoId('documents', key)}${suffix}`
@@ -21,33 +21,65 @@ function pressButtons(...names: (string | RegExp)[]) {
   }
 }
 
+function waitForText(text: string) {
+  return (page: Page) => page.getByText(text).last().waitFor()
+}
+
 const invoicePath = toDocumentPath('wedding')
 const editorPath = toDocumentPath('wedding', '/edit')
 
 defineScenarios([
-  { name: 'invoices', path: '/money' },
-  { name: 'unpaid', path: '/money?filter=unpaid' },
-  { name: 'quotes', path: '/money?section=quotes' },
-  { name: 'no-match', path: '/money?filter=void' },
-  { name: 'empty-offline', path: '/money?section=quotes', account: 'new', state: 'offline' },
+  { name: 'invoices', steps: waitForText('INV-0043'), path: '/money' },
+  { name: 'unpaid', steps: waitForText('Due later'), path: '/money?filter=unpaid' },
+  { name: 'quotes', steps: waitForText('Odile Marsh'), path: '/money?section=quotes' },
+  { name: 'no-match', steps: waitForText('No void invoices'), path: '/money?filter=void' },
+  {
+    name: 'empty',
+    path: '/money?section=quotes',
+    account: 'new',
+    steps: waitForText('No quotes yet'),
+  },
+  {
+    name: 'offline',
+    path: invoicePath,
+    steps: async (page) => {
+      await waitForText('Payments')(page)
+      await goOffline(page)
+    },
+  },
   { name: 'loading', path: '/money', state: 'loading' },
   { name: 'error', path: '/money', state: 'error' },
-  { name: 'invoice', path: invoicePath, fullPage: true },
-  { name: 'invoice-paid', path: toDocumentPath('dana-trial') },
-  { name: 'quote', path: toDocumentPath('open-quote') },
+  { name: 'invoice', steps: waitForText('Payments'), path: invoicePath, fullPage: true },
+  { name: 'invoice-paid', steps: waitForText('Payments'), path: toDocumentPath('dana-trial') },
+  { name: 'quote', steps: waitForText('Kit fee'), path: toDocumentPath('open-quote') },
   { name: 'menu', path: toDocumentPath('open-quote'), steps: pressButtons('More actions') },
   { name: 'send', path: invoicePath, steps: pressButtons('Send link') },
   { name: 'record-payment', path: invoicePath, steps: pressButtons('Record payment') },
   { name: 'payment', path: invoicePath, steps: pressButtons(/Transfer/) },
   { name: 'refund', path: invoicePath, steps: pressButtons(/Transfer/, 'Record a refund') },
-  { name: 'preview', path: toDocumentPath('draft', '/preview') },
-  { name: 'editor', path: editorPath, fullPage: true },
+  {
+    name: 'preview',
+    path: toDocumentPath('draft', '/preview'),
+    steps: (page) => page.frameLocator('iframe').getByText('Balance due').waitFor(),
+  },
+  { name: 'editor', steps: waitForText('Line items'), path: editorPath, fullPage: true },
   { name: 'line-item', path: editorPath, steps: pressButtons(/Party makeup 5/) },
   { name: 'add-line', path: editorPath, steps: pressButtons('Add line item') },
   {
     name: 'editor-errors',
     path: (artist) => `/documents/new?client_id=${artist.getDemoId('clients', 'Lena Fischer')}`,
     steps: pressButtons('Save draft'),
+  },
+  { name: 'home', path: '/', steps: (page) => page.getByText('INV-0041').scrollIntoViewIfNeeded() },
+  {
+    name: 'booking',
+    path: (artist) => `/bookings/${artist.getDemoId('bookings', 'wedding')}`,
+    steps: (page) => page.getByRole('button', { name: 'New invoice' }).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'client',
+    path: (artist) => `/clients/${artist.getDemoId('clients', 'Dana Reyes')}?tab=documents`,
+    steps: waitForText('INV-0042'),
   },
   { name: 'settings', path: '/invoice-settings', fullPage: true },
   { name: 'page-invoice', surface: 'public', path: toPagePath('wedding'), fullPage: true },

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.documents import create_document, create_sent_document, record_payment, run_action
+from tests.support.artist import make_instant
+from tests.support.documents import create_document, create_sent_document, link_to_booking, record_payment, run_action
 
 
 @pytest.fixture
@@ -52,6 +53,17 @@ def test_unpaid_summary_sums_the_balances(artist):
 @pytest.mark.usefixtures("documents")
 def test_client_figures_count_money_received_and_owed(artist, client_id):
     assert artist.get(f"/clients/{client_id}/figures").json == {"spend_cents": 15500, "balance_cents": 26000}
+
+
+def test_booking_range_lists_the_documents_of_its_bookings(artist):
+    in_range, later = (
+        artist.create_booking(start_at=make_instant("10:00", day)) for day in ("2027-06-12", "2027-06-13")
+    )
+    expected_id = create_document(artist, **link_to_booking(in_range))["id"]
+    create_document(artist, **link_to_booking(later))
+    query = {"bookings_start_at": make_instant("00:00"), "bookings_end_at": make_instant("00:00", "2027-06-13")}
+
+    assert [item["id"] for item in artist.get("/documents", query_string=query).json["items"]] == [expected_id]
 
 
 @pytest.mark.usefixtures("documents")

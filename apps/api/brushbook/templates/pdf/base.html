@@ -11,6 +11,7 @@
   </style>
 </head>
 <body>
+  <div class="footer-text" data-text="{{ self.title() }}"></div>
   <div class="masthead">
     <table>
       <tr>

@@ -14,7 +14,7 @@
     .totals { width: 58%; margin: 10pt 0 0 42%; break-inside: avoid; }
     .totals td { padding: 2.5pt 0; }
     .totals .total td { padding-top: 6pt; border-top: 0.5pt solid #e9e2d8; font-weight: 600; }
-    .headline { margin: 6pt -10pt 0; padding: 6pt 10pt; border-radius: 8pt; background: #f7eedb; }
+    .headline { margin-top: 6pt; padding: 6pt 10pt; border-radius: 8pt; background: #f7eedb; }
     .headline td { vertical-align: middle; }
     .headline .serif { font-size: 16pt; }
 {% endblock %}
@@ -46,7 +46,7 @@
   <tbody>
     {% for line in view.lines %}
     <tr>
-      <td>{{ line.description }}</td>
+      <td style="padding-right: 8pt">{{ line.description }}</td>
       <td class="number">{{ line.qty }}</td>
       <td class="number">{{ line.unit_price }}</td>
       <td class="number">{{ line.amount }}</td>

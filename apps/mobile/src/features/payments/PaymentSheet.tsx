@@ -15,7 +15,7 @@ function listFacts(payment: Payment, format: Formatters): [string, string][] {
   const formatNonZero = (cents: number | null) => (cents ? format.formatMoney(cents) : null)
   const facts: [string, string | null][] = [
     ['From', payment.client_name],
-    ['Date', format.formatDate(payment.paid_at)],
+    ['Date', format.formatDate(payment.paid_at, 'full')],
     ['Paid by', METHODS[payment.method].label],
     ['Reference', payment.provider_ref],
     ['Invoice', payment.document_number ?? 'Goes on the next invoice'],

@@ -11,7 +11,7 @@ import { DocumentRow } from '../DocumentRow'
 import { describeNetDays } from '../documentText'
 
 function listFacts(document: Document, format: Formatters): [string, string][] {
-  const formatDate = (date: string | null) => date && format.formatDate(date)
+  const formatDate = (date: string | null) => date && format.formatDate(date, 'full')
   const formatInstant = (instant: string | null) => instant && format.formatDateTime(instant)
   const facts: [string, string | null][] = [
     ['Issued', formatDate(document.issue_date)],

@@ -35,8 +35,9 @@ test('a payment of 50.00 on 198.00 leaves a part-paid balance of 148.00', async 
 })
 
 test('sending and payments are disabled offline', async () => {
-  const { setOnline } = await renderDetail(makeDocument(client))
+  const { setOnline, waitForSync } = await renderDetail(makeDocument(client))
   await screen.findByText('Event makeup')
+  await waitForSync()
 
   await setOnline(false)
 
