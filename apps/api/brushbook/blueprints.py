@@ -5,6 +5,7 @@ from brushbook.businesses import routes as business_routes
 from brushbook.clients import routes as client_routes
 from brushbook.clients.importing import routes as client_import_routes
 from brushbook.documents import routes as document_routes
+from brushbook.exports import routes as export_routes
 from brushbook.forms import routes as form_routes
 from brushbook.media import routes as media_routes
 from brushbook.payments import routes as payment_routes
@@ -24,6 +25,7 @@ API_BLUEPRINTS = (
     client_import_routes.blueprint,
     client_routes.blueprint,
     document_routes.blueprint,
+    export_routes.blueprint,
     form_routes.blueprint,
     health.blueprint,
     media_routes.logo_blueprint,

@@ -42,6 +42,8 @@ class Config:
     smtp: SmtpConfig
     rate_limit_enabled: bool
     trusted_proxy_count: int
+    privacy_url: str | None
+    terms_url: str | None
     bcrypt_rounds: int = 12
 
     @property
@@ -66,6 +68,8 @@ def load_config(environ: Mapping[str, str]) -> Config:
         smtp=_load_smtp_config(environ),
         rate_limit_enabled=environ.get("RATELIMIT_ENABLED", "true").lower() not in ("false", "0"),
         trusted_proxy_count=int(environ.get("TRUSTED_PROXY_COUNT", "0")),
+        privacy_url=environ.get("PRIVACY_URL") or None,
+        terms_url=environ.get("TERMS_URL") or None,
     )
 
 

@@ -4,13 +4,17 @@ from collections.abc import Callable
 from datetime import timedelta
 
 from brushbook.accounts.cleanup import delete_expired_credentials
+from brushbook.exports.builder import build_pending_export
+from brushbook.exports.operations import delete_expired_exports
 from brushbook.forms.mail import mail_signed_copies
 from brushbook.media.cleanup import delete_orphaned_files, delete_orphaned_media
 from brushbook.notifications.outbox import send_due_mail
 from brushbook.sync.idempotency import delete_expired_responses
 
 JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
+    build_pending_export: timedelta(seconds=2),
     delete_expired_credentials: timedelta(hours=1),
+    delete_expired_exports: timedelta(hours=1),
     delete_expired_responses: timedelta(hours=1),
     delete_orphaned_files: timedelta(hours=6),
     delete_orphaned_media: timedelta(hours=1),

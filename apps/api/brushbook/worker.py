@@ -19,6 +19,8 @@ def create_celery(app: Flask) -> Celery:
         beat_scheduler="celery.beat:Scheduler",
         worker_enable_remote_control=False,
         worker_prefetch_multiplier=1,
+        # An export can occupy one process for minutes, and mail needs another.
+        worker_concurrency=2,
     )
     for job, interval in JOB_INTERVALS.items():
         task = celery.task(name=job.__name__, shared=False)(_wrap_in_transaction(app, job))

@@ -11,7 +11,7 @@ from brushbook.config import Config
 from brushbook.worker import create_celery
 from brushbook_dev.app import create_dev_app
 
-WORKER_ARGUMENTS = ["--quiet", "worker", "--beat", "--pool=solo", "--without-heartbeat", "--loglevel=WARNING"]
+WORKER_ARGUMENTS = ["--quiet", "worker", "--beat", "--without-heartbeat", "--loglevel=WARNING"]
 
 
 @contextmanager

@@ -33,6 +33,9 @@ class CodePurpose(StrEnum):
     SIGN_UP = "sign_up"
     SIGN_IN = "sign_in"
     RESET_PASSWORD = "reset_password"
+    CHANGE_EMAIL = "change_email"
+    DELETE_IN_APP = "delete_in_app"
+    DELETE_ON_WEB = "delete_on_web"
 
 
 class LoginCode(Record):
@@ -43,6 +46,7 @@ class LoginCode(Record):
     code_hash: Mapped[str] = mapped_column(unique=True)
     # A sign-up code activates the password that was submitted with it, not a later one.
     password_hash: Mapped[str | None]
+    new_email: Mapped[str | None]
     expires_at: Mapped[datetime]
 
     user: Mapped[User] = relationship()

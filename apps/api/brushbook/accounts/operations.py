@@ -3,7 +3,7 @@
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from brushbook.accounts.codes import consume_code, send_code
+from brushbook.accounts.codes import consume_code, revoke_codes, send_code
 from brushbook.accounts.models import CodePurpose, User
 from brushbook.accounts.passwords import check_password, hash_password
 from brushbook.accounts.sessions import TokenPair, create_session, revoke_all_sessions
@@ -35,9 +35,13 @@ def resend_verification(email: str) -> None:
 
 
 def sign_in(email: str, password: str) -> TokenPair:
+    return create_session(authenticate_user(email, password))
+
+
+def authenticate_user(email: str, password: str) -> User:
     user = find_user(email)
     if check_password(password, user.password_hash if user else None) and user is not None:
-        return create_session(user)
+        return user
     if check_password(password, user.unverified_password_hash if user else None):
         raise ForbiddenError("email_unverified", "The email address has not been verified")
     raise UnauthorizedError("invalid_credentials", "email or password is wrong")
@@ -65,6 +69,7 @@ def send_password_reset(email: str) -> None:
 def reset_password(code: str, password: str) -> TokenPair:
     user = consume_code(code, (CodePurpose.RESET_PASSWORD,)).user
     _verify_user(user, hash_password(password))
+    revoke_codes(user)
     revoke_all_sessions(user)
     return create_session(user)
 

@@ -35,6 +35,23 @@ class RefreshTokenRequestSchema(Schema):
     refresh_token = Line(max_length=2000, required=True)
 
 
+class PasswordChangeRequestSchema(NewPasswordSchema):
+    current_password = Text(MAX_PASSWORD_LENGTH, required=True)
+
+
+class EmailChangeRequestSchema(EmailRequestSchema):
+    """`password` is required if the account has one."""
+
+    password = Text(MAX_PASSWORD_LENGTH)
+
+
+class AccountDeletionRequestSchema(Schema):
+    """Either the current `password` or the `code` of a mailed deletion link."""
+
+    password = Text(MAX_PASSWORD_LENGTH)
+    code = Line()
+
+
 class MailReceiptSchema(ResponseSchema):
     email = fields.String()
 
@@ -47,3 +64,10 @@ class TokenPairSchema(ResponseSchema):
 class AccountSchema(ResponseSchema):
     id = fields.UUID()
     email = fields.String()
+    has_password = fields.Boolean()
+    other_session_count = fields.Integer()
+
+
+class LegalLinksSchema(ResponseSchema):
+    privacy_url = fields.String(allow_none=True)
+    terms_url = fields.String(allow_none=True)

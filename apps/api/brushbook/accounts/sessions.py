@@ -6,7 +6,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, func, select
 
 from brushbook.accounts.models import AuthSession, User
 from brushbook.businesses.models import Business
@@ -62,6 +62,14 @@ def revoke_all_sessions(user: User) -> None:
     db.session.execute(delete(AuthSession).where(AuthSession.user_id == user.id))
 
 
+def revoke_other_sessions(identity: Identity) -> None:
+    db.session.execute(delete(AuthSession).where(_build_other_sessions_filter(identity)))
+
+
+def count_other_sessions(identity: Identity) -> int:
+    return db.session.scalars(select(func.count()).where(_build_other_sessions_filter(identity))).one()
+
+
 def authenticate_access_token(access_token: str) -> Identity:
     claims = _decode_claims(access_token, "access")
     session_id = UUID(claims["session_id"])
@@ -69,6 +77,10 @@ def authenticate_access_token(access_token: str) -> Identity:
     if row is None:
         raise UnauthorizedError("token_revoked", "The session of the access token has ended")
     return Identity(session_id, claims["exp"], row.User, row.Business)
+
+
+def _build_other_sessions_filter(identity: Identity) -> ColumnElement[bool]:
+    return (AuthSession.user_id == identity.user.id) & (AuthSession.id != identity.session_id)
 
 
 def _issue_tokens(session: AuthSession) -> TokenPair:

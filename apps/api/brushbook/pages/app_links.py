@@ -21,6 +21,16 @@ def show_password_reset_link() -> str:
     return _render_code_page("reset-password", "Choose a new password", "Open Brushbook to set your new password.")
 
 
+@blueprint.get("/confirm-email")
+def show_email_change_link() -> str:
+    return _render_code_page("confirm-email", "Confirm your new email", "Open Brushbook to finish the change.")
+
+
+@blueprint.get("/delete-account")
+def show_deletion_link() -> str:
+    return _render_code_page("delete-account", "Continue in the app", "Open Brushbook to delete your account.")
+
+
 @blueprint.get("/bookings/<uuid:booking_id>")
 def show_booking_link(booking_id: UUID) -> str:
     return render_template(

@@ -2,7 +2,7 @@ from flask import Flask, Response, request
 from werkzeug.exceptions import NotFound
 
 from brushbook.formatting import JINJA_FILTERS
-from brushbook.pages import app_links, assets, manage, paperwork, pay, portfolio, sign
+from brushbook.pages import app_links, assets, delete_account, manage, paperwork, pay, portfolio, sign
 from brushbook.pages.blueprint import set_page_headers
 from brushbook.pages.book import routes as book_routes
 from brushbook.pages.error_pages import render_error_page
@@ -11,6 +11,7 @@ PAGE_BLUEPRINTS = (
     app_links.blueprint,
     assets.blueprint,
     book_routes.blueprint,
+    delete_account.blueprint,
     manage.blueprint,
     paperwork.blueprint,
     pay.blueprint,

@@ -74,11 +74,22 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
             "purpose",
-            sa.Enum("sign_up", "sign_in", "reset_password", name="codepurpose", native_enum=False, length=40),
+            sa.Enum(
+                "sign_up",
+                "sign_in",
+                "reset_password",
+                "change_email",
+                "delete_in_app",
+                "delete_on_web",
+                name="codepurpose",
+                native_enum=False,
+                length=40,
+            ),
             nullable=False,
         ),
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("new_email", sa.Text(), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_login_codes_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_login_codes")),
@@ -183,6 +194,28 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"gin_pending_list_limit": 64},
     )
+    op.create_table(
+        "exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "ready", "failed", name="exportstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("byte_count", sa.BigInteger(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_exports_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exports")),
+    )
+    op.create_index(op.f("ix_exports_business_id"), "exports", ["business_id"], unique=True)
+    op.create_index(op.f("ix_exports_status"), "exports", ["status"], unique=False)
     op.create_table(
         "extra_hours",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1042,6 +1075,9 @@ def downgrade() -> None:
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_extra_hours_business_id_date"), table_name="extra_hours")
     op.drop_table("extra_hours")
+    op.drop_index(op.f("ix_exports_status"), table_name="exports")
+    op.drop_index(op.f("ix_exports_business_id"), table_name="exports")
+    op.drop_table("exports")
     op.drop_index(
         "ix_clients_search_text",
         table_name="clients",

@@ -19,6 +19,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   document_empty: 'Add a line item first.',
   document_locked: 'This has been paid, accepted or voided, so it can’t be changed.',
   document_not_draft: 'This has already been sent. Void it and make a new one instead.',
+  email_taken: 'That email now belongs to another account.',
   email_unverified: 'Confirm your email first. We sent you a link.',
   file_missing: 'This file is no longer on this phone.',
   file_not_saved: 'This phone couldn’t store the file. Free up some space and try again.',
@@ -56,6 +57,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   unsupported_file: 'This file type isn’t supported. Use a JPEG, PNG, WebP or HEIC photo.',
   unsynced_edits: 'An earlier edit to this hasn’t been saved. Resolve it under Sync first.',
   validation_failed: 'Some details need correcting.',
+  wrong_password: 'That isn’t your current password.',
 }
 
 export function getMessageForCode(code: string): string {

@@ -34,12 +34,11 @@ export function MailedLinkPrompt({ email, goal, path, resendState, onResend }: P
         <Text role="heading" variant="title1" className="mt-3 text-center">
           Check your mail
         </Text>
+        <Text weight="semibold" className="text-center">
+          {email}
+        </Text>
         <Text color="textSecondary" className="text-center">
-          We sent a link to{' '}
-          <Text weight="semibold" color="text">
-            {email}
-          </Text>
-          . Open it on this phone to {goal}. It works for 15 minutes.
+          We sent you a link. Open it on this phone within 15 minutes to {goal}.
         </Text>
       </View>
       <Card>

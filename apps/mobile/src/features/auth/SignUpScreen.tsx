@@ -7,6 +7,7 @@ import { z } from 'zod'
 
 import { signUp, type SignUpRequest } from '@/api/generated'
 import { Button, createValidator } from '@/components'
+import { LegalLinks } from '@/features/account/LegalLinks'
 
 import { AuthLayout } from './AuthLayout'
 import { EmailField, emailSchema, NewPasswordField, newPasswordSchema } from './credentialFields'
@@ -53,6 +54,7 @@ export function SignUpScreen() {
           label="Sign in"
           onPress={() => router.dismissTo('/sign-in')}
         />
+        <LegalLinks />
       </AuthLayout>
     </FormikProvider>
   )

@@ -3,6 +3,7 @@ import { z } from 'zod'
 import type { Business } from '@/api/generated'
 import { zBusiness } from '@/api/generated/zod.gen'
 import { emailSchema } from '@/features/auth/credentialFields'
+import { toBasisPoints, toPercent } from '@/features/documents/documentText'
 import { foldText } from '@/formatting/textMatching'
 
 export const MAX_SLUG_LENGTH = 60
@@ -49,7 +50,7 @@ export function toBusinessFormValues(business: Business): BusinessFormValues {
     country: business.country,
     currency: business.currency,
     timezone: business.timezone,
-    tax_percent: Math.round(business.tax_rate_bp * 10) / 1000,
+    tax_percent: toPercent(business.tax_rate_bp),
   }
 }
 
@@ -59,8 +60,7 @@ export function toBusinessBody(values: BusinessFormValues) {
     ...fields,
     contact_email: contact_email.trim() || null,
     phone: phone || null,
-    // A percentage has up to three decimals, which is one decimal of a basis point.
-    tax_rate_bp: Math.round((tax_percent ?? 0) * 1000) / 10,
+    tax_rate_bp: toBasisPoints(tax_percent ?? 0),
   }
 }
 

@@ -7,10 +7,6 @@ const mailExistingUser: Handler = ({ body }, { accounts }) => {
 }
 
 export const authRoutes: Routes = {
-  'GET /account': ({ headers }, { accounts }) => {
-    const { id, email } = accounts.authenticate(headers.authorization)
-    return { id, email }
-  },
   'POST /auth/signup': (request, api) => {
     const email = String(request.body.email).toLowerCase()
     if (!api.accounts.findUser(email)) {

@@ -1,4 +1,5 @@
 import type { Routes } from '../routing'
+import { accountRoutes } from './account'
 import { authRoutes } from './auth'
 import { availabilityRoutes } from './availability'
 import { bookingRoutes } from './bookings'
@@ -10,6 +11,7 @@ import { searchRoutes } from './search'
 import { serviceRoutes } from './services'
 
 export const routes: Routes = {
+  ...accountRoutes,
   ...authRoutes,
   ...availabilityRoutes,
   ...bookingRoutes,

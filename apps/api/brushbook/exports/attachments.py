@@ -1,0 +1,61 @@
+"""The PDFs and uploaded files of an export."""
+
+import re
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import select
+
+from brushbook.businesses.models import Business
+from brushbook.clients.models import Client
+from brushbook.database.session import db
+from brushbook.documents.models import Document
+from brushbook.documents.pdf import render_document_pdf
+from brushbook.media.files import open_media_file
+from brushbook.media.models import Media, Photo, Rendition
+
+MAX_SEGMENT_LENGTH = 60
+
+
+@dataclass(frozen=True)
+class Attachment:
+    path: str
+    read_content: Callable[[], bytes]
+
+
+def list_attachments(business: Business) -> list[Attachment]:
+    return [*_list_document_pdfs(business), *_list_uploads(business)]
+
+
+def _list_document_pdfs(business: Business) -> Iterator[Attachment]:
+    statement = select(Document.id, Document.type, Document.number).where(Document.business_id == business.id)
+    for document_id, document_type, number in db.session.execute(statement):
+        yield Attachment(f"{document_type}s/{number}.pdf", partial(_render_document, document_id))
+
+
+def _render_document(document_id: UUID) -> bytes:
+    return render_document_pdf(db.session.get_one(Document, document_id))
+
+
+def _list_uploads(business: Business) -> Iterator[Attachment]:
+    statement = select(Photo.media_id, Client.name).join(Client, Client.id == Photo.client_id)
+    rows = db.session.execute(statement.where(Photo.business_id == business.id))
+    client_name_by_media_id = {row.media_id: row.name for row in rows}
+
+    for media in db.session.scalars(select(Media).where(Media.business_id == business.id)):
+        if media.is_uploaded:
+            client_name = client_name_by_media_id.get(media.id)
+            directory = f"photos/{_build_path_segment(client_name)}" if client_name else "files"
+            yield Attachment(f"{directory}/{media.id}.{media.extension}", partial(_read_original, media))
+
+
+def _read_original(media: Media) -> bytes:
+    with open_media_file(media, Rendition.ORIGINAL) as content:
+        return content.read()
+
+
+def _build_path_segment(text: str) -> str:
+    """Keep only the characters that every file system accepts, so that `text` cannot add or leave a directory."""
+    return re.sub(r"[^\w-]+", " ", text)[:MAX_SEGMENT_LENGTH].strip() or "Unnamed"
