@@ -18,6 +18,7 @@ class Client(BusinessRecord):
         Index(None, "business_id", "normalized_name", "id"),
         Index(None, "business_id", "email"),
         build_search_index("clients"),
+        build_search_index("clients", "name_search_text"),
     )
 
     name: Mapped[str]
@@ -44,6 +45,7 @@ class Client(BusinessRecord):
     )
     # Set when the artist rules out a suggested duplicate.
     is_duplicate_dismissed: Mapped[bool] = mapped_column(default=False)
+    name_search_text: Mapped[str] = build_search_column("name")
     search_text: Mapped[str] = build_search_column(
         "name", "email", "regexp_replace(phone, '[^0-9]', '', 'g')", "address", "billing_contact", "billing_email"
     )

@@ -13,12 +13,14 @@ def build_search_column(*sql_expressions: str) -> MappedColumn[str]:
     return mapped_column(Computed(f"fold_text({joined})", persisted=True), deferred=True, sort_order=2)
 
 
-def build_search_index(table_name: str, scope_columns: tuple[str, ...] = ("business_id",)) -> Index:
+def build_search_index(
+    table_name: str, column_name: str = "search_text", scope_columns: tuple[str, ...] = ("business_id",)
+) -> Index:
     return Index(
-        f"ix_{table_name}_search_text",
+        f"ix_{table_name}_{column_name}",
         *scope_columns,
-        "search_text",
+        column_name,
         postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_ops={column_name: "gin_trgm_ops"},
         postgresql_with={"gin_pending_list_limit": PENDING_LIST_LIMIT_KB},
     )

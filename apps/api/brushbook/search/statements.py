@@ -33,7 +33,7 @@ AnyUnion = CompoundSelect[*tuple[Any, ...]]
 @cache
 def build_client_statement(term_count: int) -> AnyUnion:
     """Parameters: `business_id`, `phone`, and `word_start_<index>` and `substring_<index>` for each term."""
-    word_start_match = _match_terms(Client.search_text, "word_start", term_count)
+    word_start_match = _match_terms(Client.name_search_text, "word_start", term_count)
     substring_match = _match_terms(Client.search_text, "substring", term_count)
     phone_match = Client.search_text.like(bindparam("phone", type_=Text))
     return union_all(

@@ -158,6 +158,12 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
+            "name_search_text",
+            sa.Text(),
+            sa.Computed("fold_text(' ' || coalesce(name, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
             "search_text",
             sa.Text(),
             sa.Computed(
@@ -183,6 +189,15 @@ def upgrade() -> None:
         "clients",
         ["business_id", "normalized_name", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_clients_name_search_text",
+        "clients",
+        ["business_id", "name_search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"name_search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
     )
     op.create_index(op.f("ix_clients_possible_duplicate_of_id"), "clients", ["possible_duplicate_of_id"], unique=False)
     op.create_index(
@@ -1086,6 +1101,13 @@ def downgrade() -> None:
         postgresql_with={"gin_pending_list_limit": 64},
     )
     op.drop_index(op.f("ix_clients_possible_duplicate_of_id"), table_name="clients")
+    op.drop_index(
+        "ix_clients_name_search_text",
+        table_name="clients",
+        postgresql_using="gin",
+        postgresql_ops={"name_search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
     op.drop_index(op.f("ix_clients_business_id_normalized_name_id"), table_name="clients")
     op.drop_index(op.f("ix_clients_business_id_email"), table_name="clients")
     op.drop_table("clients")

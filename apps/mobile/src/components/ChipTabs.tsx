@@ -15,14 +15,17 @@ type Props<Value extends OptionValue> = {
   onChange: (value: Value) => void
 }
 
+function scrollToChip(scrollView: ScrollView | null, offset: number) {
+  scrollView?.scrollTo({ x: Math.max(0, offset - SCROLL_INSET) })
+}
+
 /** Scrolls horizontally, across the screen's gutters. */
 export function ChipTabs<Value extends OptionValue>({ options, value, onChange }: Props<Value>) {
   const scrollViewRef = useRef<ScrollView>(null)
   const chipOffsets = useRef(new Map<Value, number>())
 
   useEffect(() => {
-    const offset = chipOffsets.current.get(value) ?? 0
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_INSET) })
+    scrollToChip(scrollViewRef.current, chipOffsets.current.get(value) ?? 0)
   }, [value])
 
   return (
@@ -39,9 +42,10 @@ export function ChipTabs<Value extends OptionValue>({ options, value, onChange }
           <View
             key={option.value}
             className="py-1"
-            onLayout={({ nativeEvent }) =>
-              chipOffsets.current.set(option.value, nativeEvent.layout.x)
-            }
+            onLayout={({ nativeEvent: { layout } }) => {
+              chipOffsets.current.set(option.value, layout.x)
+              if (option.value === value) scrollToChip(scrollViewRef.current, layout.x)
+            }}
           >
             <Chip
               role="tab"

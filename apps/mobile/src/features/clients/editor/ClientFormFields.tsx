@@ -64,7 +64,7 @@ function ContactFields() {
         <FormSwitch
           name="is_company"
           label="This client is a company"
-          subtitle="A production, agency or brand that you invoice"
+          subtitle="A production, agency or brand"
         />
       </ListCard>
       {(values.is_company || hasBillingError !== undefined) && <BillingFields />}

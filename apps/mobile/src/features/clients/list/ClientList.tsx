@@ -73,7 +73,7 @@ function EmptyClientList({ query, isArchive }: { query: string; isArchive: boole
     <EmptyState
       motif="clients"
       title="Start your client book"
-      message="Keep allergies, products, photos and paperwork together for everyone you work with."
+      message="Keep allergies, products, photos and paperwork together, client by client."
       action={{ label: 'Add a client', icon: 'add', onPress: () => router.push('/clients/new') }}
     >
       <Button

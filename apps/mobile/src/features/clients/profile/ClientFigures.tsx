@@ -1,42 +1,46 @@
 import { Pressable, View } from 'react-native'
 
 import type { Client } from '@/api/generated'
-import { Card, Divider, Icon, Metric, Text } from '@/components'
+import { Card, Icon, Metric, Text } from '@/components'
 import { ClientMoneyFigures } from '@/features/documents/ClientMoneyFigures'
 
 import { describeSkin } from '../clientText'
+import type { ProfileTab } from './profileTabs'
 import { useClientHistoryQuery } from './useClientHistoryQuery'
 
 const UNKNOWN_VALUE = '–'
 
-type Props = { client: Client; onOpenSkin: () => void }
+type Props = { client: Client; onOpenTab: (tab: ProfileTab) => void }
 
-export function ClientFigures({ client, onOpenSkin }: Props) {
+export function ClientFigures({ client, onOpenTab }: Props) {
   const historyQuery = useClientHistoryQuery(client.id)
   const history = historyQuery.isComplete ? historyQuery.data : undefined
 
   return (
     <Card padded={false} className="px-4">
       <View className="flex-row py-3">
-        <Metric label="Visits" value={String(history?.visitCount ?? UNKNOWN_VALUE)} />
-        <Divider vertical />
-        <Metric
-          label="No-shows"
-          value={String(history?.noShowCount ?? UNKNOWN_VALUE)}
-          color={history?.noShowCount ? 'danger' : 'text'}
-        />
+        <Metric wide label="Visits" value={String(history?.visitCount ?? UNKNOWN_VALUE)} />
         <ClientMoneyFigures clientId={client.id} />
       </View>
       {!client.is_company && (
         <SummaryLink
           label="Skin"
           text={describeSkin(client) || 'Not recorded yet'}
-          onPress={onOpenSkin}
+          onPress={() => onOpenTab('skin')}
         />
       )}
       {client.products_used.length > 0 && (
-        <SummaryLink label="Products" text={client.products_used.join(', ')} onPress={onOpenSkin} />
+        <SummaryLink
+          label="Products"
+          text={client.products_used.join(' · ')}
+          onPress={() => onOpenTab('skin')}
+        />
       )}
+      <SummaryLink
+        label="No-shows"
+        text={history?.noShowCount === 0 ? 'None' : String(history?.noShowCount ?? UNKNOWN_VALUE)}
+        onPress={() => onOpenTab('history')}
+      />
     </Card>
   )
 }

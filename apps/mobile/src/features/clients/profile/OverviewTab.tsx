@@ -17,7 +17,7 @@ export function OverviewTab({ client, onOpenTab }: Props) {
   return (
     <>
       <DuplicateBanner client={client} />
-      <ClientFigures client={client} onOpenSkin={() => onOpenTab('skin')} />
+      <ClientFigures client={client} onOpenTab={onOpenTab} />
       <BookingSection title="Next booking" bookings={upcoming.slice(0, 1)} />
       <BookingSection
         title="History"
