@@ -10,6 +10,7 @@ from brushbook.forms import routes as form_routes
 from brushbook.media import routes as media_routes
 from brushbook.payments import routes as payment_routes
 from brushbook.portfolio import routes as portfolio_routes
+from brushbook.projects import routes as project_routes
 from brushbook.public import link_routes as page_link_routes
 from brushbook.public import routes as public_routes
 from brushbook.search import routes as search_routes
@@ -35,6 +36,7 @@ API_BLUEPRINTS = (
     payment_routes.blueprint,
     portfolio_routes.image_blueprint,
     portfolio_routes.item_blueprint,
+    project_routes.blueprint,
     public_routes.blueprint,
     search_routes.blueprint,
     service_routes.blueprint,

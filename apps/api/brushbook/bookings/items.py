@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from brushbook.bookings.models import Booking, BookingItem, PartyMember
 from brushbook.businesses.models import Business
+from brushbook.clients.models import Client
 from brushbook.database.records import get_record_or_404
 from brushbook.errors import NotFoundError
 from brushbook.services.models import PriceType, Service
@@ -24,6 +25,9 @@ def copy_service_values(service: Service) -> Values:
 def merge_members_and_items(
     business: Business, booking: Booking, member_changes: Sequence[Values], item_changes: Sequence[Values], edit: Edit
 ) -> None:
+    for change in member_changes:
+        if change.get("client_id"):
+            get_record_or_404(Client, business, change["client_id"])
     previous_member_ids = {member.id for member in booking.party_members}
     merge_children(booking.party_members, member_changes, edit, _build_member)
     merge_children(booking.items, [_add_service_values(business, item) for item in item_changes], edit, _build_item)

@@ -37,6 +37,16 @@ class PartyMember(ChildRecord):
 
     booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id", ondelete="CASCADE"), index=True)
     name: Mapped[str]
+    role: Mapped[str] = mapped_column(default="")
+    email: Mapped[str | None]
+    phone: Mapped[str | None]
+    # Private.
+    allergies: Mapped[str] = mapped_column(default="")
+    # The member's own client record, if they have one.
+    client_id: Mapped[UUID | None] = mapped_column(ForeignKey("clients.id", ondelete="SET NULL"), index=True)
+    # Minutes after midnight, for a member who must be ready before the others.
+    ready_by_min: Mapped[int | None]
+    finished_at: Mapped[datetime | None]
     search_text: Mapped[str] = build_search_column("name")
 
 
@@ -73,6 +83,9 @@ class Booking(BusinessRecord):
     )
 
     client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id", ondelete="CASCADE"))
+    project_id: Mapped[UUID | None] = mapped_column(ForeignKey("projects.id", ondelete="SET NULL"), index=True)
+    # The event's name within its project, such as "Bridal trial".
+    title: Mapped[str] = mapped_column(default="")
     kind: Mapped[BookingKind] = mapped_column(default=BookingKind.SINGLE)
     source: Mapped[BookingSource] = mapped_column(default=BookingSource.APP)
     location_type: Mapped[LocationType] = mapped_column(default=LocationType.STUDIO)

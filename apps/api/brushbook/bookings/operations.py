@@ -16,6 +16,7 @@ from brushbook.clients.models import Client
 from brushbook.database.pagination import Page, paginate
 from brushbook.database.records import add_record, check_id_is_unused, get_record_or_404
 from brushbook.database.session import db
+from brushbook.projects.models import Project
 from brushbook.sync.edits import Edit, Values, apply_changes
 from brushbook.tokens import generate_token
 
@@ -32,6 +33,8 @@ def list_bookings(business: Business, query: Values) -> Page[Booking]:
         statement = statement.where(Booking.status.in_(query["status"]))
     if "client_id" in query:
         statement = statement.where(Booking.client_id == get_record_or_404(Client, business, query["client_id"]).id)
+    if "project_id" in query:
+        statement = statement.where(Booking.project_id == get_record_or_404(Project, business, query["project_id"]).id)
     if "start_at" in query and "end_at" in query:
         statement = statement.where(build_overlap_filter(Interval(query["start_at"], query["end_at"])))
     elif "start_at" in query:
@@ -96,5 +99,7 @@ def _get_column_values(values: Values, start_at: datetime) -> Values:
 
 def _apply_relations(business: Business, booking: Booking, values: Values, edit: Edit) -> None:
     booking.client = get_record_or_404(Client, business, booking.client_id)
+    if values.get("project_id"):
+        get_record_or_404(Project, business, values["project_id"])
     merge_members_and_items(business, booking, values.get("party_members", []), values.get("items", []), edit)
     update_schedule(booking)

@@ -6,7 +6,7 @@ from brushbook.bookings.models import BookingKind, BookingSource, LocationType
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.clients.schemas import ClientSummarySchema
 from brushbook.services.schemas import MINUTES_PER_DAY
-from brushbook.web.fields import Cents, Choice, Instant, Integer, Line, Name, Text
+from brushbook.web.fields import Cents, Choice, Email, Instant, Integer, Line, Name, Text
 from brushbook.web.schemas import (
     ChildChanges,
     ChildChangeSchema,
@@ -22,6 +22,13 @@ INITIAL_STATUSES = (BookingStatus.REQUESTED, BookingStatus.CONFIRMED)
 
 class PartyMemberFieldsSchema(Schema):
     name = Name()
+    role = Line()
+    email = Email(allow_none=True)
+    phone = Line(40, allow_none=True)
+    allergies = Text()
+    client_id = fields.UUID(allow_none=True)
+    ready_by_min = Integer(0, MINUTES_PER_DAY - 1, allow_none=True)
+    finished_at = Instant(allow_none=True)
 
 
 class PartyMemberChangeSchema(ChildChangeSchema, PartyMemberFieldsSchema):
@@ -52,6 +59,8 @@ class BookingItemSchema(ChildSchema, BookingItemFieldsSchema):
 
 class BookingFieldsSchema(Schema):
     client_id = fields.UUID()
+    project_id = fields.UUID(allow_none=True)
+    title = Line()
     kind = Choice(BookingKind)
     start_at = Instant()
     location_type = Choice(LocationType)
@@ -105,6 +114,7 @@ class BookingQuerySchema(PageQuerySchema):
 
     status = fields.List(Choice(BookingStatus))
     client_id = fields.UUID()
+    project_id = fields.UUID()
     start_at = Instant()
     end_at = Instant()
     order = fields.String(validate=validate.OneOf(["asc", "desc"]), load_default="asc")

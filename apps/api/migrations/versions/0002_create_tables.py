@@ -342,112 +342,6 @@ def upgrade() -> None:
         op.f("ix_templates_business_id_created_at_id"), "templates", ["business_id", "created_at", "id"], unique=False
     )
     op.create_table(
-        "bookings",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("business_id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum("single", "party", "production", name="bookingkind", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("source", sa.Enum("app", "page", name="bookingsource", native_enum=False, length=40), nullable=False),
-        sa.Column(
-            "location_type",
-            sa.Enum("studio", "mobile", "on_set", name="locationtype", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("address", sa.Text(), nullable=False),
-        sa.Column("notes", sa.Text(), nullable=False),
-        sa.Column("deposit_cents", sa.BigInteger(), nullable=False),
-        sa.Column("manage_token", sa.Text(), nullable=True),
-        sa.Column("submitted_name", sa.Text(), nullable=False),
-        sa.Column("submitted_email", sa.Text(), nullable=False),
-        sa.Column("submitted_phone", sa.Text(), nullable=False),
-        sa.Column("client_message", sa.Text(), nullable=False),
-        sa.Column("accepted_policies", sa.Text(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "requested",
-                "confirmed",
-                "checked_in",
-                "completed",
-                "cancelled",
-                "no_show",
-                name="bookingstatus",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "previous_status",
-            sa.Enum(
-                "requested",
-                "confirmed",
-                "checked_in",
-                "completed",
-                "cancelled",
-                "no_show",
-                name="bookingstatus",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=True,
-        ),
-        sa.Column("hold_rank", sa.Integer(), nullable=True),
-        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("checked_out_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("custom_duration_min", sa.Integer(), nullable=True),
-        sa.Column("travel_before_min", sa.Integer(), nullable=False),
-        sa.Column("travel_after_min", sa.Integer(), nullable=False),
-        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("buffer_min", sa.Integer(), nullable=False),
-        sa.Column("busy_start_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("busy_end_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("sequence", sa.Integer(), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column(
-            "search_text",
-            sa.Text(),
-            sa.Computed("fold_text(' ' || coalesce(address, ''))", persisted=True),
-            nullable=False,
-        ),
-        sa.ForeignKeyConstraint(
-            ["business_id"], ["businesses.id"], name=op.f("fk_bookings_business_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_bookings_client_id"), ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
-        sa.UniqueConstraint("manage_token", name=op.f("uq_bookings_manage_token")),
-    )
-    op.create_index(
-        op.f("ix_bookings_business_id_start_at_id"), "bookings", ["business_id", "start_at", "id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_bookings_business_id_status_start_at"), "bookings", ["business_id", "status", "start_at"], unique=False
-    )
-    op.create_index(
-        "ix_bookings_busy_range",
-        "bookings",
-        ["business_id", sa.literal_column("tstzrange(busy_start_at, busy_end_at)")],
-        unique=False,
-        postgresql_using="gist",
-    )
-    op.create_index(op.f("ix_bookings_client_id_start_at"), "bookings", ["client_id", "start_at"], unique=False)
-    op.create_index(
-        "ix_bookings_search_text",
-        "bookings",
-        ["business_id", "search_text"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-        postgresql_with={"gin_pending_list_limit": 64},
-    )
-    op.create_table(
         "documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -577,6 +471,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_mail_attachments_mail_id"), "mail_attachments", ["mail_id"], unique=False)
     op.create_table(
+        "projects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("payer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind", sa.Enum("wedding", "production", name="projectkind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_projects_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_projects_client_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["payer_id"], ["clients.id"], name=op.f("fk_projects_payer_id"), ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
+    )
+    op.create_index(
+        op.f("ix_projects_business_id_created_at_id"), "projects", ["business_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_projects_client_id"), "projects", ["client_id"], unique=False)
+    op.create_index(op.f("ix_projects_payer_id"), "projects", ["payer_id"], unique=False)
+    op.create_table(
         "services",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -611,19 +531,117 @@ def upgrade() -> None:
     op.create_index(op.f("ix_services_business_id_sort"), "services", ["business_id", "sort"], unique=False)
     op.create_index(op.f("ix_services_intake_form_id"), "services", ["intake_form_id"], unique=False)
     op.create_table(
-        "document_bookings",
-        sa.Column("document_id", sa.Uuid(), nullable=False),
-        sa.Column("booking_id", sa.Uuid(), nullable=False),
-        sa.Column("sort", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["booking_id"], ["bookings.id"], name=op.f("fk_document_bookings_booking_id"), ondelete="CASCADE"
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("single", "party", "production", name="bookingkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("source", sa.Enum("app", "page", name="bookingsource", native_enum=False, length=40), nullable=False),
+        sa.Column(
+            "location_type",
+            sa.Enum("studio", "mobile", "on_set", name="locationtype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("deposit_cents", sa.BigInteger(), nullable=False),
+        sa.Column("manage_token", sa.Text(), nullable=True),
+        sa.Column("submitted_name", sa.Text(), nullable=False),
+        sa.Column("submitted_email", sa.Text(), nullable=False),
+        sa.Column("submitted_phone", sa.Text(), nullable=False),
+        sa.Column("client_message", sa.Text(), nullable=False),
+        sa.Column("accepted_policies", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "confirmed",
+                "checked_in",
+                "completed",
+                "cancelled",
+                "no_show",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "previous_status",
+            sa.Enum(
+                "requested",
+                "confirmed",
+                "checked_in",
+                "completed",
+                "cancelled",
+                "no_show",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("hold_rank", sa.Integer(), nullable=True),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("custom_duration_min", sa.Integer(), nullable=True),
+        sa.Column("travel_before_min", sa.Integer(), nullable=False),
+        sa.Column("travel_after_min", sa.Integer(), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("buffer_min", sa.Integer(), nullable=False),
+        sa.Column("busy_start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("busy_end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_text(' ' || coalesce(address, ''))", persisted=True),
+            nullable=False,
         ),
         sa.ForeignKeyConstraint(
-            ["document_id"], ["documents.id"], name=op.f("fk_document_bookings_document_id"), ondelete="CASCADE"
+            ["business_id"], ["businesses.id"], name=op.f("fk_bookings_business_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("document_id", "booking_id", name=op.f("pk_document_bookings")),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_bookings_client_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_bookings_project_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+        sa.UniqueConstraint("manage_token", name=op.f("uq_bookings_manage_token")),
     )
-    op.create_index(op.f("ix_document_bookings_booking_id"), "document_bookings", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_business_id_start_at_id"), "bookings", ["business_id", "start_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bookings_business_id_status_start_at"), "bookings", ["business_id", "status", "start_at"], unique=False
+    )
+    op.create_index(
+        "ix_bookings_busy_range",
+        "bookings",
+        ["business_id", sa.literal_column("tstzrange(busy_start_at, busy_end_at)")],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_index(op.f("ix_bookings_client_id_start_at"), "bookings", ["client_id", "start_at"], unique=False)
+    op.create_index(op.f("ix_bookings_project_id"), "bookings", ["project_id"], unique=False)
+    op.create_index(
+        "ix_bookings_search_text",
+        "bookings",
+        ["business_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
     op.create_table(
         "line_items",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -642,11 +660,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_line_items_document_id"), "line_items", ["document_id"], unique=False)
     op.create_table(
+        "document_bookings",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_document_bookings_booking_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_document_bookings_document_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("document_id", "booking_id", name=op.f("pk_document_bookings")),
+    )
+    op.create_index(op.f("ix_document_bookings_booking_id"), "document_bookings", ["booking_id"], unique=False)
+    op.create_table(
         "party_members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("allergies", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("ready_by_min", sa.Integer(), nullable=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sort", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -659,9 +698,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["booking_id"], ["bookings.id"], name=op.f("fk_party_members_booking_id"), ondelete="CASCADE"
         ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_party_members_client_id"), ondelete="SET NULL"
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_party_members")),
     )
     op.create_index(op.f("ix_party_members_booking_id"), "party_members", ["booking_id"], unique=False)
+    op.create_index(op.f("ix_party_members_client_id"), "party_members", ["client_id"], unique=False)
     op.create_index(
         "ix_party_members_search_text",
         "party_members",
@@ -1036,15 +1079,33 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"gin_pending_list_limit": 64},
     )
+    op.drop_index(op.f("ix_party_members_client_id"), table_name="party_members")
     op.drop_index(op.f("ix_party_members_booking_id"), table_name="party_members")
     op.drop_table("party_members")
-    op.drop_index(op.f("ix_line_items_document_id"), table_name="line_items")
-    op.drop_table("line_items")
     op.drop_index(op.f("ix_document_bookings_booking_id"), table_name="document_bookings")
     op.drop_table("document_bookings")
+    op.drop_index(op.f("ix_line_items_document_id"), table_name="line_items")
+    op.drop_table("line_items")
+    op.drop_index(
+        "ix_bookings_search_text",
+        table_name="bookings",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
+    op.drop_index(op.f("ix_bookings_project_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_client_id_start_at"), table_name="bookings")
+    op.drop_index("ix_bookings_busy_range", table_name="bookings", postgresql_using="gist")
+    op.drop_index(op.f("ix_bookings_business_id_status_start_at"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_business_id_start_at_id"), table_name="bookings")
+    op.drop_table("bookings")
     op.drop_index(op.f("ix_services_intake_form_id"), table_name="services")
     op.drop_index(op.f("ix_services_business_id_sort"), table_name="services")
     op.drop_table("services")
+    op.drop_index(op.f("ix_projects_payer_id"), table_name="projects")
+    op.drop_index(op.f("ix_projects_client_id"), table_name="projects")
+    op.drop_index(op.f("ix_projects_business_id_created_at_id"), table_name="projects")
+    op.drop_table("projects")
     op.drop_index(op.f("ix_mail_attachments_mail_id"), table_name="mail_attachments")
     op.drop_table("mail_attachments")
     op.drop_index(
@@ -1066,18 +1127,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_documents_business_id_type_stored_status_created_at_id"), table_name="documents")
     op.drop_index(op.f("ix_documents_business_id_type_created_at_id"), table_name="documents")
     op.drop_table("documents")
-    op.drop_index(
-        "ix_bookings_search_text",
-        table_name="bookings",
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-        postgresql_with={"gin_pending_list_limit": 64},
-    )
-    op.drop_index(op.f("ix_bookings_client_id_start_at"), table_name="bookings")
-    op.drop_index("ix_bookings_busy_range", table_name="bookings", postgresql_using="gist")
-    op.drop_index(op.f("ix_bookings_business_id_status_start_at"), table_name="bookings")
-    op.drop_index(op.f("ix_bookings_business_id_start_at_id"), table_name="bookings")
-    op.drop_table("bookings")
     op.drop_index(op.f("ix_templates_business_id_created_at_id"), table_name="templates")
     op.drop_table("templates")
     op.drop_index(op.f("ix_outbound_mail_send_at"), table_name="outbound_mail")

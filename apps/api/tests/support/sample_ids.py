@@ -1,5 +1,6 @@
 """What test_isolation.py needs to call every route with valid input."""
 
+from tests.support.bridal import create_project
 from tests.support.documents import create_document, record_payment
 from tests.support.forms import create_contract_template, create_form_template, send_paperwork, send_template
 from tests.support.media import create_photo, create_portfolio_item, upload_image
@@ -21,11 +22,13 @@ RECORD_FACTORIES = {
     "media_id": lambda artist: {"id": upload_image(artist)["media_id"]},
     "pair_photo_id": create_photo,
     "paperwork_link_id": lambda artist: send_paperwork(artist, artist.create_booking(allow_conflict=True)),
+    "payer_id": lambda artist: artist.create_client(),
     "payment_id": lambda artist: record_payment(artist, create_document(artist), 100),
     "photo_id": create_photo,
     "portfolio_item_id": create_portfolio_item,
     "quote_id": lambda artist: create_document(artist, type="quote"),
     "sent_document_id": lambda artist: send_template(artist, create_contract_template(artist)),
+    "project_id": create_project,
     "service_id": lambda artist: artist.create_service(),
     "template_id": create_contract_template,
     "window_id": lambda artist: artist.create_window(),

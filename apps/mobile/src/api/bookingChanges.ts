@@ -33,7 +33,16 @@ const ITEM_DEFAULTS: Omit<BookingItem, 'id' | 'sort'> = {
   price_cents: null,
 }
 
-const PARTY_MEMBER_DEFAULTS: Omit<PartyMember, 'id' | 'sort'> = { name: '' }
+export const PARTY_MEMBER_DEFAULTS: Omit<PartyMember, 'id' | 'sort'> = {
+  name: '',
+  role: '',
+  email: null,
+  phone: null,
+  allergies: '',
+  client_id: null,
+  ready_by_min: null,
+  finished_at: null,
+}
 
 /** Gives each new child row its id, so that the device and the server agree on it. */
 export function assignChildIds<Values extends BookingUpdate>(values: Values): Values {
@@ -115,6 +124,8 @@ export function buildBooking(values: BookingCreate, related: RelatedRecords): Bo
     ...createRecordFields(values.id),
     client_id: values.client_id,
     client: UNKNOWN_CLIENT,
+    project_id: null,
+    title: '',
     kind: 'single',
     source: 'app',
     status: 'confirmed',

@@ -9,6 +9,7 @@ import { useDocumentsOfBookingsQuery, useDocumentsQuery } from './documents'
 import { useExtraHoursQuery } from './extraHours'
 import { useInvoiceSettingsQuery } from './invoiceSettings'
 import { useRecentPaymentsQuery } from './payments'
+import { useUpcomingProjectsQuery } from './projects'
 import { useServicesQuery } from './services'
 
 const PAST_DAY_COUNT = 7
@@ -44,5 +45,6 @@ export function Prefetcher(): null {
   useDocumentsQuery('invoice', 'unpaid')
   useRecentPaymentsQuery()
   useInvoiceSettingsQuery()
+  useUpcomingProjectsQuery()
   return null
 }

@@ -67,14 +67,17 @@ export function describeHeadcount(memberCount: number): string {
   return memberCount === 1 ? '1 person' : `${memberCount} people`
 }
 
-export function describeKind({ kind, party_members }: Booking): string {
+export function describeKind({ kind, title, party_members }: Booking): string {
+  if (title) return title
   const hasHeadcount = kind === 'party' && party_members.length > 1
   return hasHeadcount ? `${KIND_LABELS.party} of ${party_members.length}` : KIND_LABELS[kind]
 }
 
-/** The services of a single booking, or else its kind. */
+/** The booking's title, or else the services of a single booking, or else its kind. */
 export function describeWork(booking: Booking): string {
-  return booking.kind === 'single' ? describeItems(booking.items) : describeKind(booking)
+  return booking.kind === 'single' && !booking.title
+    ? describeItems(booking.items)
+    : describeKind(booking)
 }
 
 /** The first line of the address, or else the location type. */

@@ -7,6 +7,7 @@ import {
   zClientCreate,
   zDocumentCreate,
   zExtraHoursCreate,
+  zProjectCreate,
   zServiceCreate,
 } from '@/api/generated/zod.gen'
 import type { IconName } from '@/components'
@@ -56,6 +57,11 @@ const RECORD_TYPES: Record<string, RecordType> = {
   media: { icon: 'image-outline' },
   photos: { icon: 'camera-outline' },
   portfolio_items: { icon: 'images-outline', getEditPath: (id) => `/portfolio/${id}/edit` },
+  projects: {
+    icon: 'albums-outline',
+    getEditPath: (id) => `/projects/${id}/edit`,
+    createSchema: zProjectCreate,
+  },
   services: {
     icon: 'brush-outline',
     getEditPath: (id) => `/services/${id}`,

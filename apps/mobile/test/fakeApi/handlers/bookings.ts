@@ -56,6 +56,7 @@ function matchesQuery(booking: Booking, query: URLSearchParams): boolean {
   return (
     isOverlapping(interval, range) &&
     (!query.has('status') || query.getAll('status').includes(booking.status)) &&
+    (!query.has('project_id') || query.get('project_id') === booking.project_id) &&
     (!query.has('client_id') || query.get('client_id') === booking.client_id)
   )
 }

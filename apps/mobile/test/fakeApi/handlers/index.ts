@@ -7,6 +7,7 @@ import { businessRoutes } from './business'
 import { clientRoutes } from './clients'
 import { documentRoutes } from './documents'
 import { mediaRoutes } from './media'
+import { projectRoutes } from './projects'
 import { searchRoutes } from './search'
 import { serviceRoutes } from './services'
 
@@ -19,6 +20,7 @@ export const routes: Routes = {
   ...clientRoutes,
   ...documentRoutes,
   ...mediaRoutes,
+  ...projectRoutes,
   ...searchRoutes,
   ...serviceRoutes,
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
+import { PARTY_MEMBER_DEFAULTS } from '@/api/bookingChanges'
 import type { Booking } from '@/api/generated'
 import { createId } from '@/offline/ids'
 import { makeBooking, makeClient } from '@test/factories'

@@ -3,6 +3,7 @@ import type { Booking } from '@/api/generated'
 import { ScreenLayout } from '@/components'
 import { BookingMoneySection } from '@/features/documents/BookingMoneySection'
 import { BookingPhotosSection } from '@/features/photos/BookingPhotosSection'
+import { BookingProjectSection } from '@/features/projects/BookingProjectSection'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
 import { AllergyAlert } from '../AllergyAlert'
@@ -54,6 +55,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <ServicesSection booking={booking} />
       <BookingMoneySection booking={booking} />
       <PartySection booking={booking} />
+      <BookingProjectSection booking={booking} />
       <PageSubmissionSection booking={booking} />
       <ClientSection booking={booking} />
       <ActivitySection booking={booking} />

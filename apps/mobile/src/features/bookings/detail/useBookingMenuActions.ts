@@ -35,6 +35,11 @@ export function useBookingMenuActions(booking: Booking): SheetAction[] {
       icon: 'repeat-outline',
       onPress: () => router.push(`/bookings/new?client_id=${booking.client_id}`),
     },
+    {
+      label: booking.project_id ? 'Change project' : 'Add to a wedding or production',
+      icon: 'albums-outline',
+      onPress: () => router.push(`/bookings/${id}/project`),
+    },
     booking.previous_status !== null && {
       label: UNDO_LABELS[status],
       icon: 'arrow-undo-outline',

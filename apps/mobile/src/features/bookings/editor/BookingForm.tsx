@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik'
 
 import type { Booking } from '@/api/generated'
 import { Button, FormTextField, ScreenLayout } from '@/components'
+import { EventTitleField } from '@/features/projects/EventTitleField'
 
 import { ClientFields } from './ClientFields'
 import { KindField, StatusField } from './choiceFields'
@@ -29,6 +30,7 @@ export function BookingForm({ draft, isNew = false }: Props) {
     >
       <KindField />
       <ClientFields draft={draft} />
+      <EventTitleField />
       <ServiceFields draft={draft} />
       <TimeFields draft={draft} />
       <PartyFields />

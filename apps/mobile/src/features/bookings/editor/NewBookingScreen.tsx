@@ -23,15 +23,17 @@ import { useStartResolver } from './useStartResolver'
 // The parameters come from a URL, so an invalid one is ignored.
 const paramsSchema = z.object({
   client_id: z.guid().catch(''),
+  project_id: z.guid().nullable().catch(null),
+  title: z.string().max(200).catch(''),
   start_at: z.iso.datetime({ offset: true }).nullable().catch(null),
   date: z.iso.date().nullable().catch(null),
   kind: z.enum(['single', 'party', 'production']).catch('single'),
 })
 
 function getInitialValues(params: object, format: Formatters): BookingFormValues {
-  const { client_id, start_at, date, kind } = paramsSchema.parse(params)
+  const { start_at, date, ...fields } = paramsSchema.parse(params)
   const start = start_at ? format.toWallClock(start_at) : { date, minuteOfDay: null }
-  return { ...EMPTY_FORM_VALUES, client_id, kind, date: start.date, start_min: start.minuteOfDay }
+  return { ...EMPTY_FORM_VALUES, ...fields, date: start.date, start_min: start.minuteOfDay }
 }
 
 type Props = { params: object }

@@ -15,7 +15,7 @@ export type BookingFormValues = Pick<
   Booking,
   'kind' | 'status' | 'location_type' | 'address' | 'notes' | 'custom_duration_min'
 > &
-  Pick<Booking, 'travel_before_min' | 'travel_after_min'> & {
+  Pick<Booking, 'project_id' | 'title' | 'travel_before_min' | 'travel_after_min'> & {
     client_id: string
     /** While `date` or `start_min` is null, the form uses the suggested free time. */
     date: string | null
@@ -26,6 +26,8 @@ export type BookingFormValues = Pick<
 
 export const EMPTY_FORM_VALUES: BookingFormValues = {
   client_id: '',
+  project_id: null,
+  title: '',
   kind: 'single',
   status: 'confirmed',
   date: null,
@@ -57,6 +59,7 @@ export const itemSchema = z.object({
 
 const bookingSchema = z.object({
   client_id: z.string().min(1, 'Choose a client'),
+  title: z.string().max(200, 'Use 200 characters or fewer'),
   address: z.string().max(1000, 'Use 1,000 characters or fewer'),
   notes: z.string().max(20_000, 'Use 20,000 characters or fewer'),
   party_members: z.array(z.object({ name: createNameSchema('Enter a name') })),
@@ -110,6 +113,8 @@ export function toFormValues(booking: Booking, format: Formatters): BookingFormV
   const { date, minuteOfDay } = format.toWallClock(booking.start_at)
   return {
     client_id: booking.client_id,
+    project_id: booking.project_id,
+    title: booking.title,
     kind: booking.kind,
     status: booking.status,
     date,

@@ -1,0 +1,67 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+
+import type { Project } from '@/api/generated'
+import { useProjectBookingsQuery, useProjectEdits } from '@/api/projects'
+import { ActionSheet, IconButton, navigateBack, useConfirm, type SheetAction } from '@/components'
+
+type Props = { project: Project }
+
+export function ProjectMenu({ project }: Props) {
+  const [isOpen, setIsOpen] = useState(false)
+  const confirm = useConfirm()
+  const { deleteProject } = useProjectEdits()
+  const weddingDay = useProjectBookingsQuery(project.id).data?.findLast(
+    ({ kind, status }) => kind === 'party' && (status === 'requested' || status === 'confirmed'),
+  )
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: 'Delete this project?',
+      message: 'Its bookings, invoices and payments stay. They are no longer grouped.',
+      confirmLabel: 'Delete project',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    })
+    if (!isConfirmed) return
+    navigateBack()
+    deleteProject(project)
+  }
+
+  const actions: (SheetAction | undefined)[] = [
+    {
+      label: 'Edit project',
+      icon: 'create-outline',
+      onPress: () => router.push(`/projects/${project.id}/edit`),
+    },
+    weddingDay && {
+      label: 'Postpone',
+      subtitle: 'Payments and paperwork stay',
+      icon: 'calendar-outline',
+      onPress: () => router.push(`/bookings/${weddingDay.id}/reschedule`),
+    },
+    {
+      label: 'Delete project',
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => void confirmDeletion(),
+    },
+  ]
+
+  return (
+    <>
+      <IconButton
+        variant="inverse"
+        icon="ellipsis-horizontal"
+        label="More actions"
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={project.title}
+        actions={actions.filter((action) => action !== undefined)}
+      />
+    </>
+  )
+}

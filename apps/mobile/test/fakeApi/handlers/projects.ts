@@ -1,0 +1,13 @@
+import { zProjectCreate } from '@/api/generated/zod.gen'
+import { buildProject } from '@/api/projects'
+
+import { createCollectionRoutes } from '../collection'
+
+export const projectRoutes = createCollectionRoutes({
+  table: 'projects',
+  path: '/projects',
+  build: buildProject,
+  createSchema: zProjectCreate,
+  filter: (project, query) =>
+    !query.has('client_id') || query.get('client_id') === project.client_id,
+})
