@@ -81,6 +81,11 @@ defineScenarios([
     path: (artist) => `/clients/${artist.getDemoId('clients', 'Dana Reyes')}?tab=documents`,
     steps: waitForText('INV-0042'),
   },
+  {
+    name: 'client-figures',
+    path: (artist) => `/clients/${artist.getDemoId('clients', 'Dana Reyes')}`,
+    steps: waitForText('$511.00'),
+  },
   { name: 'settings', path: '/invoice-settings', fullPage: true },
   { name: 'page-invoice', surface: 'public', path: toPagePath('wedding'), fullPage: true },
   { name: 'page-quote', surface: 'public', path: toPagePath('open-quote'), fullPage: true },

@@ -52,7 +52,7 @@ export function useRecordPayment() {
 }
 
 export function useReversePayment(payment_id: string) {
-  return useOnlineAction<void>({
+  return useOnlineAction({
     run: (_variables, headers) => reversePayment({ path: { payment_id }, headers }),
     invalidates: AFFECTED_RESOURCES,
   })

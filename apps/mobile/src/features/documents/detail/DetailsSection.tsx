@@ -4,7 +4,7 @@ import { useBookingQuery } from '@/api/bookings'
 import { useDocumentQuery } from '@/api/documents'
 import type { Document } from '@/api/generated'
 import { Avatar, Card, ListCard, ListItem, SectionHeader, SummaryRow } from '@/components'
-import { BookingRow } from '@/features/bookings/BookingRow'
+import { describeWork } from '@/features/bookings/bookingText'
 import { useFormatters, type Formatters } from '@/formatting/useFormatters'
 
 import { DocumentRow } from '../DocumentRow'
@@ -64,12 +64,13 @@ export function DetailsSection({ document }: Props) {
 }
 
 function LinkedBookingRow({ bookingId }: { bookingId: string }) {
+  const format = useFormatters()
   const booking = useBookingQuery(bookingId).data
-  if (booking) return <BookingRow booking={booking} showDate />
   return (
     <ListItem
       icon="calendar-outline"
-      title="Booking"
+      title={booking ? describeWork(booking) : 'Booking'}
+      subtitle={booking && format.formatDateTime(booking.start_at)}
       onPress={() => router.push(`/bookings/${bookingId}`)}
     />
   )
