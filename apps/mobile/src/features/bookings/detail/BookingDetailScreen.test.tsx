@@ -35,7 +35,7 @@ test('the total adds the prices of the services', async () => {
 })
 
 test('a party member is listed with their own service', async () => {
-  const member = { id: createId(), name: 'Tess Moreau', sort: 0 }
+  const member = { ...PARTY_MEMBER_DEFAULTS, id: createId(), name: 'Tess Moreau', sort: 0 }
   const items = [{ name: 'Party makeup', party_member_id: member.id }]
 
   await renderDetail(makeBooking({ client, kind: 'party', party_members: [member], items }))
