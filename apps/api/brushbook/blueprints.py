@@ -2,9 +2,11 @@ from brushbook.accounts import routes as account_routes
 from brushbook.availability import routes as availability_routes
 from brushbook.bookings import routes as booking_routes
 from brushbook.businesses import routes as business_routes
+from brushbook.cancellations import routes as cancellation_routes
 from brushbook.clients import routes as client_routes
 from brushbook.clients.importing import routes as client_import_routes
 from brushbook.documents import routes as document_routes
+from brushbook.expenses import routes as expense_routes
 from brushbook.exports import routes as export_routes
 from brushbook.forms import routes as form_routes
 from brushbook.media import routes as media_routes
@@ -14,7 +16,9 @@ from brushbook.projects import routes as project_routes
 from brushbook.public import link_routes as page_link_routes
 from brushbook.public import routes as public_routes
 from brushbook.search import routes as search_routes
+from brushbook.series import routes as series_routes
 from brushbook.services import routes as service_routes
+from brushbook.travel import routes as travel_routes
 from brushbook.web import health
 
 API_BLUEPRINTS = (
@@ -23,9 +27,11 @@ API_BLUEPRINTS = (
     availability_routes.blueprint,
     booking_routes.blueprint,
     business_routes.blueprint,
+    cancellation_routes.blueprint,
     client_import_routes.blueprint,
     client_routes.blueprint,
     document_routes.blueprint,
+    expense_routes.blueprint,
     export_routes.blueprint,
     form_routes.blueprint,
     health.blueprint,
@@ -39,5 +45,7 @@ API_BLUEPRINTS = (
     project_routes.blueprint,
     public_routes.blueprint,
     search_routes.blueprint,
+    series_routes.blueprint,
     service_routes.blueprint,
+    travel_routes.blueprint,
 )

@@ -14,12 +14,14 @@ CALENDAR_MIMETYPE = "text/calendar"
 EVENT_STATUS_BY_STATUS = {BookingStatus.REQUESTED: "TENTATIVE", BookingStatus.CANCELLED: "CANCELLED"}
 
 
-def build_client_calendar_file(booking: Booking) -> bytes:
-    return _build_calendar_file(booking, f"{describe_services(booking)} with {booking.business.name}")
+def build_client_calendar_file(*bookings: Booking) -> bytes:
+    return _build_calendar_file(
+        [build_event(booking, f"{describe_services(booking)} with {booking.business.name}") for booking in bookings]
+    )
 
 
 def build_artist_calendar_file(booking: Booking) -> bytes:
-    return _build_calendar_file(booking, f"{booking.client.name}: {describe_services(booking)}")
+    return _build_calendar_file([build_event(booking, f"{booking.client.name}: {describe_services(booking)}")])
 
 
 def build_event(booking: Booking, summary: str) -> Event:
@@ -37,11 +39,12 @@ def build_event(booking: Booking, summary: str) -> Event:
     return event
 
 
-def _build_calendar_file(booking: Booking, summary: str) -> bytes:
+def _build_calendar_file(events: list[Event]) -> bytes:
     calendar = Calendar()
     calendar.add("prodid", "-//Brushbook//Bookings//EN")
     calendar.add("version", "2.0")
     calendar.add("method", "PUBLISH")
-    calendar.add_component(build_event(booking, summary))
+    for event in events:
+        calendar.add_component(event)
     content: bytes = calendar.to_ical()
     return content

@@ -27,8 +27,9 @@ def describe_location(booking: Booking) -> str:
 def get_visible_address(booking: Booking) -> str:
     if booking.location_type is LocationType.STUDIO:
         return booking.business.address if booking.status in ADDRESS_VISIBLE_STATUSES else ""
-    # The address of a page booking may come from the client's record, which its visitor must not see.
-    return booking.address if booking.source is BookingSource.APP else ""
+    # Any other address of a page booking may come from the client's record, which its visitor must not see.
+    is_known_to_client = booking.source is BookingSource.APP or booking.address == booking.submitted_address
+    return booking.address if is_known_to_client else ""
 
 
 def list_booking_details(booking: Booking) -> list[tuple[str, str]]:

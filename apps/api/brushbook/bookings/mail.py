@@ -33,12 +33,12 @@ def _send_mail(booking: Booking, event: BookingEvent, actor: Actor) -> None:
         return
     if booking.client.email:
         mail = build_client_mail(booking.business, booking.client.email, _build_client_content(booking, event))
-        _enqueue_with_calendar_file(mail, calendar_file.build_client_calendar_file(booking))
+        enqueue_with_calendar_file(mail, calendar_file.build_client_calendar_file(booking))
     # The artist gets no mail about a booking that they both entered and changed themselves.
     if actor is Actor.CLIENT or booking.source is BookingSource.PAGE:
         mail = build_artist_mail(booking.business, _build_artist_content(booking, event, actor))
         mail.reply_to = booking.client.email
-        _enqueue_with_calendar_file(mail, calendar_file.build_artist_calendar_file(booking))
+        enqueue_with_calendar_file(mail, calendar_file.build_artist_calendar_file(booking))
 
 
 def _build_client_content(booking: Booking, event: BookingEvent) -> MailContent:
@@ -49,12 +49,12 @@ def _build_client_content(booking: Booking, event: BookingEvent) -> MailContent:
         heading=text.heading,
         paragraphs=[text.message.format(business=booking.business.name)],
         details=list_booking_details(booking),
-        link=_build_client_link(booking),
+        link=build_client_link(booking),
         footnote=f"Open the attached file to {'update' if is_cancelled else 'add this to'} your calendar.",
     )
 
 
-def _build_client_link(booking: Booking) -> MailLink | None:
+def build_client_link(booking: Booking) -> MailLink | None:
     if booking.status is BookingStatus.CANCELLED:
         return MailLink("Book another time", booking.business.page_url) if booking.business.published else None
     return MailLink("View your booking", booking.manage_url) if booking.manage_url else None
@@ -77,7 +77,7 @@ def _build_subject(booking: Booking, heading: str) -> str:
     return f"{heading}: {format_datetime(booking.start_at, booking.business, 'weekday')}"
 
 
-def _enqueue_with_calendar_file(mail: OutboundMail, content: bytes) -> None:
+def enqueue_with_calendar_file(mail: OutboundMail, content: bytes) -> None:
     mail.attachments.append(
         MailAttachment(
             filename=calendar_file.CALENDAR_FILENAME, content_type=calendar_file.CALENDAR_MIMETYPE, content=content

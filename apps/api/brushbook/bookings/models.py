@@ -93,6 +93,12 @@ class Booking(BusinessRecord):
     notes: Mapped[str] = mapped_column(default="")
     # The deposit that the booked services asked for.
     deposit_cents: Mapped[Cents] = mapped_column(default=0)
+    series_id: Mapped[UUID | None] = mapped_column(ForeignKey("series.id", ondelete="SET NULL"), index=True)
+
+    travel_zone_id: Mapped[UUID | None] = mapped_column(ForeignKey("travel_zones.id", ondelete="SET NULL"), index=True)
+    travel_fee_cents: Mapped[Cents] = mapped_column(default=0)
+    # Parking and entry. Private, like `notes`.
+    access_notes: Mapped[str] = mapped_column(default="")
 
     # Null while the artist has revoked the client's link.
     manage_token: Mapped[str | None] = mapped_column(default=generate_token, unique=True)
@@ -100,6 +106,7 @@ class Booking(BusinessRecord):
     submitted_name: Mapped[str] = mapped_column(default="")
     submitted_email: Mapped[str] = mapped_column(default="")
     submitted_phone: Mapped[str] = mapped_column(default="")
+    submitted_address: Mapped[str] = mapped_column(default="")
     client_message: Mapped[str] = mapped_column(default="")
     accepted_policies: Mapped[str] = mapped_column(default="")
 
@@ -109,6 +116,9 @@ class Booking(BusinessRecord):
     hold_rank: Mapped[int | None]
     checked_in_at: Mapped[datetime | None]
     checked_out_at: Mapped[datetime | None]
+    cancelled_at: Mapped[datetime | None]
+    # Set when the artist charges nothing for a no-show or a late cancellation.
+    is_fee_waived: Mapped[bool] = mapped_column(default=False)
 
     start_at: Mapped[datetime]
     # Set when a party or production has its own end, which replaces the sum of the items' durations.

@@ -17,10 +17,12 @@ from brushbook.database.pagination import Page, paginate
 from brushbook.database.records import add_record, check_id_is_unused, get_record_or_404
 from brushbook.database.session import db
 from brushbook.projects.models import Project
+from brushbook.series.models import Series
 from brushbook.sync.edits import Edit, Values, apply_changes
 from brushbook.tokens import generate_token
+from brushbook.travel.operations import add_zone_values
 
-NON_COLUMN_NAMES = ("items", "party_members", "end_at", "allow_conflict")
+NON_COLUMN_NAMES = ("items", "party_members", "end_at", "allow_conflict", "notify_client")
 
 
 def list_bookings(business: Business, query: Values) -> Page[Booking]:
@@ -35,6 +37,8 @@ def list_bookings(business: Business, query: Values) -> Page[Booking]:
         statement = statement.where(Booking.client_id == get_record_or_404(Client, business, query["client_id"]).id)
     if "project_id" in query:
         statement = statement.where(Booking.project_id == get_record_or_404(Project, business, query["project_id"]).id)
+    if query.get("in_series"):
+        statement = statement.where(Booking.series_id.is_not(None))
     if "start_at" in query and "end_at" in query:
         statement = statement.where(build_overlap_filter(Interval(query["start_at"], query["end_at"])))
     elif "start_at" in query:
@@ -45,17 +49,20 @@ def list_bookings(business: Business, query: Values) -> Page[Booking]:
 
 
 def create_booking(business: Business, values: Values, edit: Edit, actor: Actor = Actor.ARTIST) -> Booking:
+    values = add_zone_values(business, values)
     booking = Booking(**_get_column_values(values, values["start_at"]))
     check_id_is_unused(Booking, business, booking.id)
     _apply_relations(business, booking, values, edit)
     add_record(business, booking)
     if not values.get("allow_conflict"):
         check_no_conflicts(booking)
-    notify_status_change(booking, None, actor)
+    if values.get("notify_client", True):
+        notify_status_change(booking, None, actor)
     return booking
 
 
 def update_booking(booking: Booking, changes: Values, edit: Edit, actor: Actor = Actor.ARTIST) -> Booking:
+    changes = add_zone_values(booking.business, changes)
     previous_client_id, previous_details = booking.client_id, _get_mailed_details(booking)
     previous_claim = (booking.busy_start_at, booking.busy_end_at, booking.hold_rank)
     with db.session.no_autoflush:
@@ -74,7 +81,7 @@ def update_booking(booking: Booking, changes: Values, edit: Edit, actor: Actor =
     if booking.client_id != previous_client_id:
         _replace_manage_link(booking)
         notify_status_change(booking, None, actor)
-    elif are_details_changed:
+    elif are_details_changed and changes.get("notify_client", True):
         notify_details_change(booking, actor)
     db.session.flush()
     return booking
@@ -87,7 +94,7 @@ def _get_mailed_details(booking: Booking) -> tuple[datetime, datetime, str]:
 def _replace_manage_link(booking: Booking) -> None:
     """The previous client loses access, and the new one does not see the previous one's details."""
     booking.manage_token = generate_token()
-    booking.submitted_name = booking.submitted_email = booking.submitted_phone = ""
+    booking.submitted_name = booking.submitted_email = booking.submitted_phone = booking.submitted_address = ""
 
 
 def _get_column_values(values: Values, start_at: datetime) -> Values:
@@ -101,5 +108,7 @@ def _apply_relations(business: Business, booking: Booking, values: Values, edit:
     booking.client = get_record_or_404(Client, business, booking.client_id)
     if values.get("project_id"):
         get_record_or_404(Project, business, values["project_id"])
+    if values.get("series_id"):
+        get_record_or_404(Series, business, values["series_id"])
     merge_members_and_items(business, booking, values.get("party_members", []), values.get("items", []), edit)
     update_schedule(booking)

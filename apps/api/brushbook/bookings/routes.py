@@ -46,9 +46,11 @@ def confirm_booking(booking_id: UUID) -> Booking:
 
 
 @blueprint.post("/<uuid:booking_id>/cancel")
+@blueprint.arguments(schemas.BookingNoticeSchema, required=False)
 @blueprint.response(200, schemas.BookingSchema)
-def cancel_booking(booking_id: UUID) -> Booking:
-    return change_status(get_booking_or_404(booking_id), BookingStatus.CANCELLED, get_current_edit())
+def cancel_booking(body: Values, booking_id: UUID) -> Booking:
+    booking, notify_client = get_booking_or_404(booking_id), body.get("notify_client", True)
+    return change_status(booking, BookingStatus.CANCELLED, get_current_edit(), notify_client=notify_client)
 
 
 @blueprint.post("/<uuid:booking_id>/check-in")

@@ -68,10 +68,21 @@ class BookingFieldsSchema(Schema):
     notes = Text()
     travel_before_min = Integer(0, MINUTES_PER_DAY)
     travel_after_min = Integer(0, MINUTES_PER_DAY)
+    travel_zone_id = fields.UUID(
+        allow_none=True, metadata={"description": "An omitted fee or travel time is copied from the zone."}
+    )
+    travel_fee_cents = Cents()
+    access_notes = Text()
+    series_id = fields.UUID(allow_none=True)
+    is_fee_waived = fields.Boolean()
     hold_rank = Integer(1, 3, allow_none=True)
 
 
-class BookingUpdateSchema(BookingFieldsSchema):
+class BookingNoticeSchema(Schema):
+    notify_client = fields.Boolean(metadata={"description": "False sends no mail. The default is true."})
+
+
+class BookingUpdateSchema(BookingFieldsSchema, BookingNoticeSchema):
     end_at = Instant(
         allow_none=True,
         metadata={"description": "For a party or production. Null restores the sum of the items' durations."},
@@ -98,6 +109,7 @@ class BookingSchema(RecordSchema, BookingFieldsSchema):
     previous_status = Choice(BookingStatus, allow_none=True)
     checked_in_at = Instant(allow_none=True)
     checked_out_at = Instant(allow_none=True)
+    cancelled_at = Instant(allow_none=True)
     end_at = Instant()
     custom_duration_min = fields.Integer(allow_none=True)
     buffer_min = fields.Integer()
@@ -115,6 +127,7 @@ class BookingQuerySchema(PageQuerySchema):
     status = fields.List(Choice(BookingStatus))
     client_id = fields.UUID()
     project_id = fields.UUID()
+    in_series = fields.Boolean(load_default=False)
     start_at = Instant()
     end_at = Instant()
     order = fields.String(validate=validate.OneOf(["asc", "desc"]), load_default="asc")

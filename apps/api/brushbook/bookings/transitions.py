@@ -7,8 +7,10 @@ from brushbook.errors import ConflictError
 from brushbook.sync.edits import Edit
 
 
-def change_status(booking: Booking, status: BookingStatus, edit: Edit, actor: Actor = Actor.ARTIST) -> Booking:
-    """Check-in and check-out are stamped with `edit.made_at`: the time of the tap, not of the sync."""
+def change_status(
+    booking: Booking, status: BookingStatus, edit: Edit, actor: Actor = Actor.ARTIST, *, notify_client: bool = True
+) -> Booking:
+    """Check-in, check-out and cancellation are stamped with `edit.made_at`: the time of the tap, not of the sync."""
     if not is_transition_allowed(booking.status, status):
         raise _build_transition_error(booking, f"status={booking.status} cannot become {status}")
     booking.previous_status, booking.status = booking.status, status
@@ -17,7 +19,10 @@ def change_status(booking: Booking, status: BookingStatus, edit: Edit, actor: Ac
         booking.checked_in_at = edit.made_at
     if status is BookingStatus.COMPLETED:
         booking.checked_out_at = edit.made_at
-    notify_status_change(booking, booking.previous_status, actor)
+    if status is BookingStatus.CANCELLED:
+        booking.cancelled_at = edit.made_at
+    if notify_client:
+        notify_status_change(booking, booking.previous_status, actor)
     return booking
 
 
@@ -32,6 +37,8 @@ def undo_status_change(booking: Booking, expected_status: BookingStatus, *, allo
         booking.checked_in_at = None
     if expected_status is BookingStatus.COMPLETED:
         booking.checked_out_at = None
+    if expected_status is BookingStatus.CANCELLED:
+        booking.cancelled_at = None
     if expected_status not in BLOCKING_STATUSES and not allow_conflict:
         check_no_conflicts(booking)
     notify_status_change(booking, expected_status, Actor.ARTIST)

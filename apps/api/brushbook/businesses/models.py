@@ -12,7 +12,7 @@ from brushbook.accounts.models import User
 from brushbook.businesses.branding import DEFAULT_BRAND_COLOR
 from brushbook.clock import get_now
 from brushbook.config import get_config
-from brushbook.database.base import EditableRecord
+from brushbook.database.base import Cents, EditableRecord
 from brushbook.media.models import Media
 
 
@@ -27,6 +27,11 @@ class WorkType(StrEnum):
     MOBILE = "mobile"
     EDITORIAL = "editorial"
     SPECIAL_EFFECTS = "special_effects"
+
+
+class DistanceUnit(StrEnum):
+    MILES = "mi"
+    KILOMETERS = "km"
 
 
 class Business(EditableRecord):
@@ -63,6 +68,12 @@ class Business(EditableRecord):
     slot_interval_min: Mapped[int] = mapped_column(default=15)
     change_cutoff_h: Mapped[int] = mapped_column(default=48)
     auto_confirm: Mapped[bool] = mapped_column(default=False)
+
+    distance_unit: Mapped[DistanceUnit] = mapped_column(default=DistanceUnit.MILES)
+    mileage_rate_cents: Mapped[Cents] = mapped_column(default=70)
+    rebook_interval_weeks: Mapped[int] = mapped_column(default=4)
+    late_cancellation_fee_percent: Mapped[int] = mapped_column(default=50)
+    no_show_fee_percent: Mapped[int] = mapped_column(default=100)
 
     owner: Mapped[User] = relationship()
     logo: Mapped[Media | None] = relationship(primaryjoin="foreign(Business.logo_media_id) == Media.id")

@@ -2,13 +2,16 @@ from sqlalchemy import exists, func, select
 
 from brushbook.accounts.models import User
 from brushbook.availability.models import AvailabilityWindow
-from brushbook.businesses.models import Business
+from brushbook.businesses.models import Business, DistanceUnit
 from brushbook.database.session import db
 from brushbook.documents.settings import check_currency_change
 from brushbook.errors import ConflictError, NotFoundError, UnprocessableError
 from brushbook.media.logos import update_logo
 from brushbook.services.models import Service
 from brushbook.sync.edits import Edit, Values, apply_changes
+
+COUNTRIES_USING_MILES = ("GB", "US")
+KILOMETER_DEFAULTS = {"distance_unit": DistanceUnit.KILOMETERS, "mileage_rate_cents": 45}
 
 
 def create_business(owner: User, values: Values) -> Business:
@@ -18,7 +21,8 @@ def create_business(owner: User, values: Values) -> Business:
     if "id" in values and db.session.get(Business, values["id"]) is not None:
         raise NotFoundError(f"Business id={values['id']} does not exist")
     _reserve_slug(owner, values["slug"])
-    business = Business(owner_id=owner.id, **values)
+    mileage_defaults = {} if values["country"] in COUNTRIES_USING_MILES else KILOMETER_DEFAULTS
+    business = Business(owner_id=owner.id, **{**mileage_defaults, **values})
     db.session.add(business)
     db.session.flush()
     update_logo(business, previous_media_id=None)

@@ -1,8 +1,8 @@
 from marshmallow import Schema, ValidationError, fields, validate
 
-from brushbook.businesses.models import Plan, WorkType
+from brushbook.businesses.models import DistanceUnit, Plan, WorkType
 from brushbook.businesses.regions import COUNTRY_CODES, TIMEZONE_NAMES, list_regions
-from brushbook.web.fields import BasisPoints, Choice, Email, Integer, Line, Name, Text
+from brushbook.web.fields import BasisPoints, Cents, Choice, Email, Integer, Line, Name, Text
 from brushbook.web.schemas import CreateSchema, RecordSchema, ResponseSchema
 
 HOURS_PER_YEAR = 8760
@@ -51,6 +51,11 @@ class BusinessFieldsSchema(Schema):
     slot_interval_min = Integer(5, 480)
     change_cutoff_h = Integer(0, HOURS_PER_YEAR)
     auto_confirm = fields.Boolean()
+    distance_unit = Choice(DistanceUnit)
+    mileage_rate_cents = Cents()
+    rebook_interval_weeks = Integer(1, 52)
+    late_cancellation_fee_percent = Integer(0, 100)
+    no_show_fee_percent = Integer(0, 100)
 
 
 class BusinessCreateSchema(CreateSchema, BusinessFieldsSchema):

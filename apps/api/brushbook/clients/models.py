@@ -26,6 +26,10 @@ class Client(BusinessRecord):
     email: Mapped[str | None]
     phone: Mapped[str | None]
     address: Mapped[str] = mapped_column(default="")
+    # Parking and entry at `address`. Private.
+    access_notes: Mapped[str] = mapped_column(default="")
+    is_deposit_exempt: Mapped[bool] = mapped_column(default=False)
+    is_booking_blocked: Mapped[bool] = mapped_column(default=False)
     preferences: Mapped[str] = mapped_column(default="")
     skin_type: Mapped[str] = mapped_column(default="")
     undertone: Mapped[str] = mapped_column(default="")

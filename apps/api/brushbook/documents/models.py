@@ -1,9 +1,10 @@
 from datetime import date, datetime
 from decimal import Decimal
+from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Numeric, String, UniqueConstraint, text
+from sqlalchemy import ForeignKey, Index, Numeric, Select, SQLColumnExpression, String, UniqueConstraint, select, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from brushbook.businesses.models import Business
@@ -33,6 +34,11 @@ class InvoiceSettings(BusinessRecord):
     last_quote_number: Mapped[int] = mapped_column(default=0)
 
 
+class LineSourceType(StrEnum):
+    EXPENSE = "expense"
+    CANCELLATION_FEE = "cancellation_fee"
+
+
 class LineItem(ChildRecord):
     __tablename__ = "line_items"
 
@@ -40,6 +46,9 @@ class LineItem(ChildRecord):
     description: Mapped[str]
     qty: Mapped[Decimal] = mapped_column(Numeric(10, 3), default=Decimal(1))
     unit_cents: Mapped[Cents]
+    # The record that this line bills; see `line_sources`.
+    source_type: Mapped[LineSourceType | None]
+    source_id: Mapped[UUID | None] = mapped_column(index=True)
 
     @property
     def amount_cents(self) -> int:
@@ -184,3 +193,15 @@ class Document(BusinessRecord):
         if self.is_draft or self.public_token is None:
             return None
         return f"{get_config().public_url}/pay/{self.public_token}"
+
+
+def select_source_invoice_id(
+    source_type: LineSourceType, source_id: UUID | SQLColumnExpression[UUID] | None
+) -> Select[UUID]:
+    """Select the invoice that bills a source. A draft does; a void invoice or a quote does not."""
+    return (
+        select(Document.id)
+        .join(Document.line_items)
+        .where(LineItem.source_type == source_type, LineItem.source_id == source_id)
+        .where(Document.type == DocumentType.INVOICE, Document.stored_status != DocumentStatus.VOID)
+    )

@@ -9,9 +9,11 @@ from brushbook.database.session import db
 from brushbook.documents import content
 from brushbook.documents.balances import take_unassigned_payments, update_balance
 from brushbook.documents.lifecycle import accept_quote, check_is_editable
+from brushbook.documents.line_sources import check_line_sources, list_unbilled_lines
 from brushbook.documents.models import Document
 from brushbook.documents.settings import assign_number, get_invoice_settings
 from brushbook.documents.statuses import DocumentStatus, DocumentType
+from brushbook.documents.totals import calculate_line_amount
 from brushbook.errors import ConflictError
 from brushbook.sync.edits import Edit, Values, apply_changes
 
@@ -27,6 +29,7 @@ COPIED_FIELD_NAMES = (
     "deposit_cents",
     "deposit_percent",
 )
+COPIED_LINE_FIELD_NAMES = ("description", "qty", "unit_cents", "source_type", "source_id")
 
 
 def create_document(business: Business, values: Values, edit: Edit) -> Document:
@@ -41,6 +44,7 @@ def create_document(business: Business, values: Values, edit: Edit) -> Document:
     document.client = get_record_or_404(Client, business, document.client_id)
     bookings = content.link_bookings(business, document, content.get_booking_ids(values) or [])
     content.merge_line_items(document, values.get("line_items", []), edit)
+    check_line_sources(business, document)
     content.update_totals(document)
     content.update_dates(document)
     if "deposit_cents" not in values and "deposit_percent" not in values:
@@ -63,6 +67,7 @@ def update_document(document: Document, changes: Values, edit: Edit) -> Document
         if booking_ids is not None:
             content.link_bookings(document.business, document, booking_ids)
         content.merge_line_items(document, changes.get("line_items", []), edit)
+        check_line_sources(document.business, document)
         content.update_totals(document)
         content.update_dates(document)
     if not document.is_draft:
@@ -109,10 +114,16 @@ def duplicate_document(document: Document, edit: Edit) -> Document:
 
 def _copy_content(document: Document) -> Values:
     line_items = [
-        {"description": line_item.description, "qty": line_item.qty, "unit_cents": line_item.unit_cents}
-        for line_item in document.line_items
+        {name: getattr(line_item, name) for name in COPIED_LINE_FIELD_NAMES}
+        for line_item in list_unbilled_lines(document.line_items)
     ]
-    return {"line_items": line_items, **{name: getattr(document, name) for name in COPIED_FIELD_NAMES}}
+    values = {"line_items": line_items, **{name: getattr(document, name) for name in COPIED_FIELD_NAMES}}
+    if len(line_items) < len(document.line_items):
+        # The fixed amounts were chosen for a larger subtotal, and may exceed this one.
+        subtotal_cents = sum(calculate_line_amount(line["qty"], line["unit_cents"]) for line in line_items)
+        values["discount_cents"] = min(document.discount_cents, subtotal_cents)
+        values["deposit_cents"] = min(document.deposit_cents, subtotal_cents - values["discount_cents"])
+    return values
 
 
 def _copy_job(document: Document, quote_id: UUID | None) -> Values:

@@ -5,6 +5,7 @@ from typing import Any
 from marshmallow import Schema, ValidationError, fields, validate
 
 from brushbook.clients.schemas import ClientSummarySchema
+from brushbook.documents.models import LineSourceType
 from brushbook.documents.statuses import DocumentStatus, DocumentType
 from brushbook.sync.children import MAX_CHILD_COUNT
 from brushbook.web.fields import BasisPoints, Cents, Choice, Date, Email, Instant, Integer, Line, Text
@@ -45,6 +46,8 @@ class LineItemFieldsSchema(Schema):
     description = Line(MAX_DESCRIPTION_LENGTH, min_length=1)
     qty = Quantity()
     unit_cents = Cents()
+    source_type = Choice(LineSourceType, allow_none=True)
+    source_id = fields.UUID(allow_none=True, metadata={"description": "The record that the line bills, only once."})
 
 
 class LineItemChangeSchema(ChildChangeSchema, LineItemFieldsSchema):

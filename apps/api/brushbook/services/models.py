@@ -19,6 +19,12 @@ class DepositType(StrEnum):
     FULL = "full"
 
 
+class OfferedAt(StrEnum):
+    STUDIO = "studio"
+    MOBILE = "mobile"
+    BOTH = "both"
+
+
 class Service(BusinessRecord):
     __tablename__ = "services"
     __table_args__ = (Index(None, "business_id", "sort"),)
@@ -34,5 +40,8 @@ class Service(BusinessRecord):
     deposit_value: Mapped[Cents] = mapped_column(default=0)
     # The form that a visitor fills in when booking this service on the page.
     intake_form_id: Mapped[UUID | None] = mapped_column(ForeignKey("templates.id", ondelete="SET NULL"), index=True)
+    offered_at: Mapped[OfferedAt] = mapped_column(default=OfferedAt.BOTH)
+    # A visitor can book an add-on only together with another service.
+    is_add_on: Mapped[bool] = mapped_column(default=False)
     visible: Mapped[bool] = mapped_column(default=True)
     sort: Mapped[int] = mapped_column(default=0)

@@ -1,6 +1,6 @@
 from marshmallow import Schema, fields
 
-from brushbook.services.models import DepositType, PriceType
+from brushbook.services.models import DepositType, OfferedAt, PriceType
 from brushbook.web.fields import Cents, Choice, Integer, Name, Sort, Text
 from brushbook.web.schemas import CreateSchema, PageSchema, RecordSchema
 
@@ -17,6 +17,8 @@ class ServiceUpdateSchema(Schema):
     deposit_type = Choice(DepositType)
     deposit_value = Cents()
     intake_form_id = fields.UUID(allow_none=True)
+    offered_at = Choice(OfferedAt)
+    is_add_on = fields.Boolean()
     visible = fields.Boolean()
     sort = Sort()
 

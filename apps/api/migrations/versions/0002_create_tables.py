@@ -60,6 +60,13 @@ def upgrade() -> None:
         sa.Column("slot_interval_min", sa.Integer(), nullable=False),
         sa.Column("change_cutoff_h", sa.Integer(), nullable=False),
         sa.Column("auto_confirm", sa.Boolean(), nullable=False),
+        sa.Column(
+            "distance_unit", sa.Enum("mi", "km", name="distanceunit", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("mileage_rate_cents", sa.BigInteger(), nullable=False),
+        sa.Column("rebook_interval_weeks", sa.Integer(), nullable=False),
+        sa.Column("late_cancellation_fee_percent", sa.Integer(), nullable=False),
+        sa.Column("no_show_fee_percent", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_businesses_owner_id"), ondelete="CASCADE"),
@@ -140,6 +147,9 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("access_notes", sa.Text(), nullable=False),
+        sa.Column("is_deposit_exempt", sa.Boolean(), nullable=False),
+        sa.Column("is_booking_blocked", sa.Boolean(), nullable=False),
         sa.Column("preferences", sa.Text(), nullable=False),
         sa.Column("skin_type", sa.Text(), nullable=False),
         sa.Column("undertone", sa.Text(), nullable=False),
@@ -342,6 +352,25 @@ def upgrade() -> None:
         op.f("ix_templates_business_id_created_at_id"), "templates", ["business_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "travel_zones",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("fee_cents", sa.BigInteger(), nullable=False),
+        sa.Column("travel_min", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_travel_zones_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_travel_zones")),
+    )
+    op.create_index(
+        op.f("ix_travel_zones_business_id_travel_min"), "travel_zones", ["business_id", "travel_min"], unique=False
+    )
+    op.create_table(
         "documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -497,6 +526,30 @@ def upgrade() -> None:
     op.create_index(op.f("ix_projects_client_id"), "projects", ["client_id"], unique=False)
     op.create_index(op.f("ix_projects_payer_id"), "projects", ["payer_id"], unique=False)
     op.create_table(
+        "series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "frequency",
+            sa.Enum("weekly", "monthly_by_date", "monthly_by_weekday", name="frequency", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("interval", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_series_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_series_client_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_series")),
+    )
+    op.create_index(
+        op.f("ix_series_business_id_created_at_id"), "series", ["business_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_series_client_id"), "series", ["client_id"], unique=False)
+    op.create_table(
         "services",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -516,6 +569,12 @@ def upgrade() -> None:
         ),
         sa.Column("deposit_value", sa.BigInteger(), nullable=False),
         sa.Column("intake_form_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "offered_at",
+            sa.Enum("studio", "mobile", "both", name="offeredat", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_add_on", sa.Boolean(), nullable=False),
         sa.Column("visible", sa.Boolean(), nullable=False),
         sa.Column("sort", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -552,10 +611,15 @@ def upgrade() -> None:
         sa.Column("address", sa.Text(), nullable=False),
         sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("deposit_cents", sa.BigInteger(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("travel_zone_id", sa.Uuid(), nullable=True),
+        sa.Column("travel_fee_cents", sa.BigInteger(), nullable=False),
+        sa.Column("access_notes", sa.Text(), nullable=False),
         sa.Column("manage_token", sa.Text(), nullable=True),
         sa.Column("submitted_name", sa.Text(), nullable=False),
         sa.Column("submitted_email", sa.Text(), nullable=False),
         sa.Column("submitted_phone", sa.Text(), nullable=False),
+        sa.Column("submitted_address", sa.Text(), nullable=False),
         sa.Column("client_message", sa.Text(), nullable=False),
         sa.Column("accepted_policies", sa.Text(), nullable=False),
         sa.Column(
@@ -591,6 +655,8 @@ def upgrade() -> None:
         sa.Column("hold_rank", sa.Integer(), nullable=True),
         sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("checked_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_fee_waived", sa.Boolean(), nullable=False),
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("custom_duration_min", sa.Integer(), nullable=True),
         sa.Column("travel_before_min", sa.Integer(), nullable=False),
@@ -614,6 +680,10 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_bookings_client_id"), ondelete="CASCADE"),
         sa.ForeignKeyConstraint(
             ["project_id"], ["projects.id"], name=op.f("fk_bookings_project_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["series_id"], ["series.id"], name=op.f("fk_bookings_series_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(
+            ["travel_zone_id"], ["travel_zones.id"], name=op.f("fk_bookings_travel_zone_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
         sa.UniqueConstraint("manage_token", name=op.f("uq_bookings_manage_token")),
@@ -642,6 +712,8 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"gin_pending_list_limit": 64},
     )
+    op.create_index(op.f("ix_bookings_series_id"), "bookings", ["series_id"], unique=False)
+    op.create_index(op.f("ix_bookings_travel_zone_id"), "bookings", ["travel_zone_id"], unique=False)
     op.create_table(
         "line_items",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -650,6 +722,12 @@ def upgrade() -> None:
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("qty", sa.Numeric(precision=10, scale=3), nullable=False),
         sa.Column("unit_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "source_type",
+            sa.Enum("expense", "cancellation_fee", name="linesourcetype", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
         sa.Column("sort", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -659,6 +737,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_line_items")),
     )
     op.create_index(op.f("ix_line_items_document_id"), "line_items", ["document_id"], unique=False)
+    op.create_index(op.f("ix_line_items_source_id"), "line_items", ["source_id"], unique=False)
     op.create_table(
         "document_bookings",
         sa.Column("document_id", sa.Uuid(), nullable=False),
@@ -673,6 +752,63 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("document_id", "booking_id", name=op.f("pk_document_bookings")),
     )
     op.create_index(op.f("ix_document_bookings_booking_id"), "document_bookings", ["booking_id"], unique=False)
+    op.create_table(
+        "expenses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("receipt_media_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "mileage",
+                "parking",
+                "travel",
+                "materials",
+                "prosthetic",
+                "other",
+                name="expensekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=10, scale=3), nullable=False),
+        sa.Column(
+            "distance_unit", sa.Enum("mi", "km", name="distanceunit", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("unit_cost_cents", sa.BigInteger(), nullable=False),
+        sa.Column("markup_percent", sa.Integer(), nullable=False),
+        sa.Column("is_billable", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_expenses_booking_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_expenses_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_expenses_project_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["receipt_media_id"], ["media.id"], name=op.f("fk_expenses_receipt_media_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expenses")),
+    )
+    op.create_index(op.f("ix_expenses_booking_id"), "expenses", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_expenses_business_id_date_created_at_id"),
+        "expenses",
+        ["business_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_expenses_project_id"), "expenses", ["project_id"], unique=False)
+    op.create_index(op.f("ix_expenses_receipt_media_id"), "expenses", ["receipt_media_id"], unique=False)
     op.create_table(
         "party_members",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1082,10 +1218,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_party_members_client_id"), table_name="party_members")
     op.drop_index(op.f("ix_party_members_booking_id"), table_name="party_members")
     op.drop_table("party_members")
+    op.drop_index(op.f("ix_expenses_receipt_media_id"), table_name="expenses")
+    op.drop_index(op.f("ix_expenses_project_id"), table_name="expenses")
+    op.drop_index(op.f("ix_expenses_business_id_date_created_at_id"), table_name="expenses")
+    op.drop_index(op.f("ix_expenses_booking_id"), table_name="expenses")
+    op.drop_table("expenses")
     op.drop_index(op.f("ix_document_bookings_booking_id"), table_name="document_bookings")
     op.drop_table("document_bookings")
+    op.drop_index(op.f("ix_line_items_source_id"), table_name="line_items")
     op.drop_index(op.f("ix_line_items_document_id"), table_name="line_items")
     op.drop_table("line_items")
+    op.drop_index(op.f("ix_bookings_travel_zone_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_series_id"), table_name="bookings")
     op.drop_index(
         "ix_bookings_search_text",
         table_name="bookings",
@@ -1102,6 +1246,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_services_intake_form_id"), table_name="services")
     op.drop_index(op.f("ix_services_business_id_sort"), table_name="services")
     op.drop_table("services")
+    op.drop_index(op.f("ix_series_client_id"), table_name="series")
+    op.drop_index(op.f("ix_series_business_id_created_at_id"), table_name="series")
+    op.drop_table("series")
     op.drop_index(op.f("ix_projects_payer_id"), table_name="projects")
     op.drop_index(op.f("ix_projects_client_id"), table_name="projects")
     op.drop_index(op.f("ix_projects_business_id_created_at_id"), table_name="projects")
@@ -1127,6 +1274,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_documents_business_id_type_stored_status_created_at_id"), table_name="documents")
     op.drop_index(op.f("ix_documents_business_id_type_created_at_id"), table_name="documents")
     op.drop_table("documents")
+    op.drop_index(op.f("ix_travel_zones_business_id_travel_min"), table_name="travel_zones")
+    op.drop_table("travel_zones")
     op.drop_index(op.f("ix_templates_business_id_created_at_id"), table_name="templates")
     op.drop_table("templates")
     op.drop_index(op.f("ix_outbound_mail_send_at"), table_name="outbound_mail")

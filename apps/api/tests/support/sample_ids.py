@@ -13,6 +13,7 @@ RECORD_FACTORIES = {
     "contract_template_id": create_contract_template,
     "document_id": create_document,
     "duplicate_id": lambda artist: artist.create_client(),
+    "expense_id": lambda artist: artist.create("/expenses", {"unit_cost_cents": 100}),
     "extra_hours_id": lambda artist: artist.create(
         "/extra-hours", {"date": "2027-06-13", "start_min": 0, "end_min": 60}
     ),
@@ -27,10 +28,13 @@ RECORD_FACTORIES = {
     "photo_id": create_photo,
     "portfolio_item_id": create_portfolio_item,
     "quote_id": lambda artist: create_document(artist, type="quote"),
+    "receipt_media_id": lambda artist: {"id": upload_image(artist)["media_id"]},
     "sent_document_id": lambda artist: send_template(artist, create_contract_template(artist)),
     "project_id": create_project,
+    "series_id": lambda artist: artist.create("/series", {"client_id": artist.create_client()["id"]}),
     "service_id": lambda artist: artist.create_service(),
     "template_id": create_contract_template,
+    "travel_zone_id": lambda artist: artist.create("/travel-zones", {"name": "Hudson"}),
     "window_id": lambda artist: artist.create_window(),
 }
 

@@ -96,7 +96,11 @@ function deriveSchedule(booking: Booking, endAt: BookingUpdate['end_at']) {
 
 /** The booking as it will be after `patch`, with the fields that the server derives. */
 export function applyBookingPatch(booking: Booking, patch: BookingUpdate, related: RelatedRecords) {
-  const { end_at, ...values } = assignChildIds({ ...patch, allow_conflict: undefined })
+  const { end_at, ...values } = assignChildIds({
+    ...patch,
+    allow_conflict: undefined,
+    notify_client: undefined,
+  })
   const itemChanges = (values.items ?? []).map((change) => addServiceValues(change, related))
   const memberChanges = values.party_members ?? []
   const patched = applyPatch(
@@ -140,6 +144,12 @@ export function buildBooking(values: BookingCreate, related: RelatedRecords): Bo
     buffer_min: 0,
     travel_before_min: 0,
     travel_after_min: 0,
+    travel_zone_id: null,
+    travel_fee_cents: 0,
+    access_notes: '',
+    series_id: null,
+    is_fee_waived: false,
+    cancelled_at: null,
     hold_rank: null,
     location_type: 'studio',
     address: '',

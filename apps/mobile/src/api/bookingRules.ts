@@ -46,6 +46,7 @@ export function getTransitionFields(booking: Booking, status: BookingStatus, now
     previous_status: booking.status,
     ...(status === 'checked_in' && { checked_in_at: now }),
     ...(status === 'completed' && { checked_out_at: now }),
+    ...(status === 'cancelled' && { cancelled_at: now }),
   } satisfies Partial<Booking>
 }
 
@@ -56,6 +57,7 @@ export function getUndoFields(booking: Booking) {
     previous_status: null,
     ...(booking.status === 'checked_in' && { checked_in_at: null }),
     ...(booking.status === 'completed' && { checked_out_at: null }),
+    ...(booking.status === 'cancelled' && { cancelled_at: null }),
   } satisfies Partial<Booking>
 }
 

@@ -72,6 +72,8 @@ export function buildDocument(body: DocumentCreate, context: DocumentContext): D
       description: line.description ?? '',
       qty: line.qty ?? '1',
       unit_cents: line.unit_cents ?? 0,
+      source_type: line.source_type ?? null,
+      source_id: line.source_id ?? null,
     })),
   })
 }

@@ -20,6 +20,8 @@ export function buildService(values: ServiceCreate): Service {
     deposit_type: 'none',
     deposit_value: 0,
     intake_form_id: null,
+    offered_at: 'both',
+    is_add_on: false,
     visible: true,
     // The server puts a service without `sort` last.
     sort: Number.MAX_SAFE_INTEGER,

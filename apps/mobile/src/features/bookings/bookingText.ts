@@ -41,6 +41,12 @@ export function groupItems(items: PricedItem[]): ItemGroup[] {
   }))
 }
 
+/** The services, then the travel fee if there is one. */
+export function listCharges({ items, travel_fee_cents }: Booking): PricedItem[] {
+  if (travel_fee_cents === 0) return items
+  return [...items, { name: 'Travel fee', price_cents: travel_fee_cents }]
+}
+
 export function sumPrices(items: PricedItem[]): number {
   return items.reduce((sum, item) => sum + (item.price_cents ?? 0), 0)
 }

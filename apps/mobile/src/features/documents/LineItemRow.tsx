@@ -4,7 +4,10 @@ import { ListItem } from '@/components'
 import { formatDecimal } from '@/formatting/money'
 import { useFormatters } from '@/formatting/useFormatters'
 
-type Props = { line: Omit<LineItem, 'sort'>; onPress?: () => void }
+type Props = {
+  line: Pick<LineItem, 'id' | 'description' | 'qty' | 'unit_cents'>
+  onPress?: () => void
+}
 
 export function LineItemRow({ line, onPress }: Props) {
   const format = useFormatters()

@@ -4,13 +4,13 @@ import type { Booking } from '@/api/generated'
 import { Card, Divider, SectionHeader, SummaryRow } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 
-import { groupItems, sumPrices } from '../bookingText'
+import { groupItems, listCharges, sumPrices } from '../bookingText'
 
 type Props = { booking: Booking }
 
 export function ServicesSection({ booking }: Props) {
   const format = useFormatters()
-  const groups = groupItems(booking.items)
+  const groups = groupItems(listCharges(booking))
   const pricedGroups = groups.filter(({ totalCents }) => totalCents !== null)
   if (groups.length === 0) return null
 
@@ -38,7 +38,7 @@ export function ServicesSection({ booking }: Props) {
             <SummaryRow
               variant="total"
               label={pricedGroups.length < groups.length ? 'Priced so far' : 'Total before tax'}
-              value={format.formatMoney(sumPrices(booking.items))}
+              value={format.formatMoney(sumPrices(listCharges(booking)))}
             />
           </>
         )}

@@ -1,7 +1,8 @@
 // Prefills a document's lines from a booking.
 import type { Booking, Document, LineItem } from '@/api/generated'
 
-export type Line = Pick<LineItem, 'description' | 'qty' | 'unit_cents'>
+export type Line = Pick<LineItem, 'description' | 'qty' | 'unit_cents'> &
+  Partial<Pick<LineItem, 'source_type' | 'source_id'>>
 
 function isSameCharge(left: Line, right: Line): boolean {
   return left.description === right.description && left.unit_cents === right.unit_cents
@@ -29,7 +30,12 @@ function listServiceLines(booking: Booking): Line[] {
     .map((line) => ({ ...line, qty: toQty(sumQuantities(lines, line)) }))
 }
 
-const LINE_SOURCES: ((booking: Booking) => Line[])[] = [listServiceLines]
+function listTravelLines({ travel_fee_cents }: Booking): Line[] {
+  if (travel_fee_cents === 0) return []
+  return [{ description: 'Travel fee', qty: '1', unit_cents: travel_fee_cents }]
+}
+
+const LINE_SOURCES: ((booking: Booking) => Line[])[] = [listServiceLines, listTravelLines]
 
 export function listBookingLines(booking: Booking): Line[] {
   return LINE_SOURCES.flatMap((listLines) => listLines(booking))
