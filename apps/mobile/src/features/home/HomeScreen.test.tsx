@@ -39,7 +39,7 @@ test('the checklist can be dismissed after the first booking', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Hide this list' }))
 
-  await waitFor(() => expect(screen.queryByText('Get set up')).toBeNull())
+  await waitFor(() => expect(screen.queryByText('Get set up')).not.toBeOnTheScreen())
 })
 
 test('an account whose only booking is months old has a day off, not a welcome', async () => {

@@ -52,7 +52,7 @@ async function pickTime(label: string, hour: number) {
   fireEvent(screen.getByTestId('date-time-picker'), 'change', new Date(2001, 0, 15, hour))
   await pressButton('Done')
   await waitFor(() =>
-    expect(screen.queryByText('Done', { includeHiddenElements: true })).toBeNull(),
+    expect(screen.queryByText('Done', { includeHiddenElements: true })).not.toBeOnTheScreen(),
   )
 }
 
@@ -89,7 +89,7 @@ describe('a new booking', () => {
     await pressButton('Client, Dana Reyes')
     await pressButton(/Imani Cole/)
 
-    await waitFor(() => expect(screen.queryByDisplayValue('48 Alder Row')).toBeNull())
+    await waitFor(() => expect(screen.queryByDisplayValue('48 Alder Row')).not.toBeOnTheScreen())
   })
 
   test('needs a service', async () => {
