@@ -115,6 +115,8 @@ function SheetPanel({
         </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
+          // A prop, because an animated view inlines its style and CSS has no 'box-none'.
+          pointerEvents="box-none"
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { paddingTop: insets.top + 16 }]}
         >
@@ -161,7 +163,7 @@ function SheetPanel({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     backgroundColor: colors.surface,

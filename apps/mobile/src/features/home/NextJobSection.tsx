@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 
 import { Card, CardSkeleton, EmptyState, ListSkeleton, QueryBoundary } from '@/components'
+import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
 import type { Agenda } from './agenda'
 import { NextJobCard } from './NextJobCard'
@@ -11,6 +12,7 @@ import { useSetupSteps, type SetupStep } from './useSetupSteps'
 export function NextJobSection() {
   const agendaQuery = useAgendaQuery()
   const { steps, isLoading } = useSetupSteps()
+  const refreshScreen = useRefreshScreen()
   const agenda = agendaQuery.data
 
   if (agenda?.nextJob) return <NextJobCard booking={agenda.nextJob} />
@@ -24,7 +26,7 @@ export function NextJobSection() {
   }
   return (
     <Card>
-      <QueryBoundary compact query={agendaQuery}>
+      <QueryBoundary compact query={{ ...agendaQuery, refetch: refreshScreen }}>
         {(loadedAgenda) => <NoJobState agenda={loadedAgenda} steps={steps} />}
       </QueryBoundary>
     </Card>
@@ -49,14 +51,7 @@ function NoJobState({ agenda, steps }: Props) {
     )
   }
   if (agenda.todayBookings.length > 0) {
-    return (
-      <EmptyState
-        compact
-        motif="done"
-        title="That’s a wrap"
-        message="No more jobs today. Time to wash the brushes."
-      />
-    )
+    return <EmptyState compact motif="done" title="That’s a wrap" message="No more jobs today." />
   }
   return (
     <EmptyState
