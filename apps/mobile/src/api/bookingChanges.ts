@@ -2,6 +2,7 @@ import { addMinutesToInstant, getMinutesBetween } from '@/formatting/time'
 import { createId } from '@/offline/ids'
 import { applyPatch } from '@/offline/patches'
 
+import { getAllergyAlert } from './clients'
 import type {
   Booking,
   BookingCreate,
@@ -114,10 +115,10 @@ export function applyBookingPatch(booking: Booking, patch: BookingUpdate, relate
   )
   patched.items = linkItemsToMembers(patched)
   if (patched.client_id !== patched.client.id) {
-    patched.client = related.findClient(patched.client_id) ?? {
-      ...UNKNOWN_CLIENT,
-      id: patched.client_id,
-    }
+    const client = related.findClient(patched.client_id)
+    patched.client = client
+      ? { ...client, allergies: getAllergyAlert(client) }
+      : { ...UNKNOWN_CLIENT, id: patched.client_id }
   }
   return { ...patched, ...deriveSchedule(patched, end_at) }
 }

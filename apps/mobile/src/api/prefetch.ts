@@ -10,7 +10,10 @@ import { useExtraHoursQuery } from './extraHours'
 import { useInvoiceSettingsQuery } from './invoiceSettings'
 import { useRecentPaymentsQuery } from './payments'
 import { useUpcomingProjectsQuery } from './projects'
+import { useUpcomingReadinessQuery } from './readiness'
+import { useUpcomingSentDocumentsQuery } from './sentDocuments'
 import { useServicesQuery } from './services'
+import { useStarterTemplatesQuery, useTemplatesQuery } from './templates'
 
 const PAST_DAY_COUNT = 7
 const UPCOMING_DAY_COUNT = 60
@@ -46,5 +49,9 @@ export function Prefetcher(): null {
   useRecentPaymentsQuery()
   useInvoiceSettingsQuery()
   useUpcomingProjectsQuery()
+  useTemplatesQuery()
+  useStarterTemplatesQuery()
+  useUpcomingSentDocumentsQuery()
+  useUpcomingReadinessQuery()
   return null
 }

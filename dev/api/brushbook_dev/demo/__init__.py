@@ -7,7 +7,7 @@ from sqlalchemy import select
 from brushbook.accounts.models import User
 from brushbook.businesses.models import Business
 from brushbook.database.session import db
-from brushbook_dev.demo import availability, bookings, business, clients, documents, photos, services
+from brushbook_dev.demo import availability, bookings, business, clients, documents, paperwork, photos, services
 from brushbook_dev.demo.context import Demo
 
 # In order: a step may use the records of the steps before it.
@@ -19,6 +19,7 @@ SEED_STEPS: tuple[Callable[[Demo], None], ...] = (
     bookings.seed_bookings,
     photos.seed_photos,
     documents.seed_documents,
+    paperwork.seed_paperwork,
 )
 
 

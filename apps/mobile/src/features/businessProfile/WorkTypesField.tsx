@@ -5,7 +5,7 @@ import { Chip, Field, useFormField, type Option } from '@/components'
 
 export type WorkType = Business['work_types'][number]
 
-const WORK_TYPE_OPTIONS: Option<WorkType>[] = [
+export const WORK_TYPE_OPTIONS: Option<WorkType>[] = [
   { value: 'bridal', label: 'Bridal', icon: 'heart-outline' },
   { value: 'freelance', label: 'Freelance', icon: 'sparkles-outline' },
   { value: 'mobile', label: 'Mobile', icon: 'car-outline' },

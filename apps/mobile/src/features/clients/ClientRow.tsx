@@ -1,4 +1,5 @@
 import { useBusiness } from '@/api/business'
+import { getAllergyAlert } from '@/api/clients'
 import type { Client } from '@/api/generated'
 import { Avatar, Badge, IconTile, ListItem } from '@/components'
 
@@ -21,7 +22,7 @@ export function ClientRow({ client, onPress, subtitle }: Props) {
         )
       }
       trailing={
-        client.allergies.trim() !== '' && <Badge tone="danger" icon="warning" label="Allergy" />
+        getAllergyAlert(client) !== '' && <Badge tone="danger" icon="warning" label="Allergy" />
       }
       onPress={onPress}
     />

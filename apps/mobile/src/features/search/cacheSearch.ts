@@ -1,11 +1,16 @@
-import type { Booking, Client, Document, SearchResult } from '@/api/generated'
+import type { Booking, Client, Document, SearchResult, SentDocument } from '@/api/generated'
 import { filterClients } from '@/features/clients/clientMatching'
 import { createTextMatcher, foldText } from '@/formatting/textMatching'
 
 /** As on the server. */
 export const MAX_RESULTS_PER_TYPE = 10
 
-export type CachedRecords = { clients: Client[]; bookings: Booking[]; documents: Document[] }
+export type CachedRecords = {
+  clients: Client[]
+  bookings: Booking[]
+  documents: Document[]
+  sentDocuments: SentDocument[]
+}
 
 /** A result with the text and the client by which it is found. */
 type Candidate = SearchResult & { clientId: string; text: string }
@@ -43,6 +48,12 @@ function describeDocument(document: Document): Candidate {
   }
 }
 
+function describeContract(contract: SentDocument): Candidate {
+  const { id, title, status, client_id, client_name, created_at } = contract
+  const result = { type: 'contract', id, title, status, dated_at: created_at } as const
+  return { ...result, detail: client_name, clientId: client_id, text: title }
+}
+
 /** The offline counterpart of `GET /search`, over the records that are on the device. */
 export function searchCachedRecords(records: CachedRecords, query: string): SearchResult[] {
   const clients = filterClients(records.clients, query).slice(0, MAX_RESULTS_PER_TYPE)
@@ -51,6 +62,7 @@ export function searchCachedRecords(records: CachedRecords, query: string): Sear
   const matches = [
     ...records.bookings.flatMap(listBookingCandidates),
     ...records.documents.map(describeDocument),
+    ...records.sentDocuments.filter(({ type }) => type === 'contract').map(describeContract),
   ]
     .filter(({ clientId, text }) => clientIds.has(clientId) || isMatch(foldText(text)))
     .sort((left, right) => Date.parse(right.dated_at ?? '') - Date.parse(left.dated_at ?? ''))

@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 
 import { useClientsQuery } from '@/api/clients'
-import type { Booking, Document, SearchResult } from '@/api/generated'
+import type { Booking, Document, SearchResult, SentDocument } from '@/api/generated'
 import { useSearchQuery } from '@/api/search'
 import { useAccountData } from '@/offline/AccountDataContext'
 import { listCachedSnapshots, listChanges, resolveRecords } from '@/offline/snapshots'
@@ -34,11 +34,12 @@ export function useSearchResults(query: string): SearchResults {
   const archivedClients = useClientsQuery({ archived: true }).data
   const bookings = useCachedRecords<Booking>('bookings')
   const documents = useCachedRecords<Document>('documents')
+  const sentDocuments = useCachedRecords<SentDocument>('sent_documents')
 
   if (query === '') return { results: [], isCacheOnly }
   if (!isCacheOnly && searchQuery.data) return { results: searchQuery.data, isCacheOnly }
 
   const clients = [...(activeClients ?? []), ...(archivedClients ?? [])]
-  const results = searchCachedRecords({ clients, bookings, documents }, query)
+  const results = searchCachedRecords({ clients, bookings, documents, sentDocuments }, query)
   return { results: isCacheOnly || results.length > 0 ? results : undefined, isCacheOnly }
 }

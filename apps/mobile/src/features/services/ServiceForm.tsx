@@ -9,6 +9,7 @@ import {
   useConfirm,
   useUnsavedChangesGuard,
 } from '@/components'
+import { IntakeFormField } from '@/features/templates/IntakeFormField'
 
 import { DescriptionSection, PageSection, TimeSection } from './basicSections'
 import { PriceSection } from './PriceSection'
@@ -69,6 +70,7 @@ export function ServiceForm({ title, service, onSave, onDelete }: Props) {
         <TimeSection />
         <PriceSection />
         <PageSection />
+        <IntakeFormField />
         {onDelete && (
           <Button
             variant="destructive"

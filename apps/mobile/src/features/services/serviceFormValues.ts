@@ -31,6 +31,7 @@ export const serviceFormSchema = z
     deposit_type: zService.shape.deposit_type,
     deposit_value: z.number().nullable(),
     visible: z.boolean(),
+    intake_form_id: z.string().nullable(),
   })
   .superRefine(({ price_type, price_cents, deposit_type, deposit_value }, context) => {
     if (price_type === 'quote') return
@@ -61,6 +62,7 @@ export function toServiceFormValues(service: Service): ServiceFormValues {
     deposit_type: service.deposit_type,
     deposit_value: service.deposit_value,
     visible: service.visible,
+    intake_form_id: service.intake_form_id,
   }
 }
 

@@ -59,6 +59,12 @@ export function StudioScreen() {
           href="/business-profile"
         />
         <StudioRow
+          icon="document-text-outline"
+          title="Contracts and forms"
+          subtitle="Templates to sign and fill in"
+          href="/templates"
+        />
+        <StudioRow
           icon="receipt-outline"
           title="Invoice settings"
           subtitle="How clients pay, terms and numbering"

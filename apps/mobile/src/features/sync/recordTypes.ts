@@ -9,6 +9,7 @@ import {
   zExtraHoursCreate,
   zProjectCreate,
   zServiceCreate,
+  zTemplateCreate,
 } from '@/api/generated/zod.gen'
 import type { IconName } from '@/components'
 
@@ -62,10 +63,16 @@ const RECORD_TYPES: Record<string, RecordType> = {
     getEditPath: (id) => `/projects/${id}/edit`,
     createSchema: zProjectCreate,
   },
+  sent_documents: { icon: 'clipboard-outline', getEditPath: (id) => `/sent-documents/${id}` },
   services: {
     icon: 'brush-outline',
     getEditPath: (id) => `/services/${id}`,
     createSchema: zServiceCreate,
+  },
+  templates: {
+    icon: 'document-text-outline',
+    getEditPath: (id) => `/templates/${id}`,
+    createSchema: zTemplateCreate,
   },
 }
 

@@ -8,6 +8,7 @@ import { clientRoutes } from './clients'
 import { documentRoutes } from './documents'
 import { mediaRoutes } from './media'
 import { projectRoutes } from './projects'
+import { paperworkRoutes } from './paperwork'
 import { searchRoutes } from './search'
 import { serviceRoutes } from './services'
 
@@ -21,6 +22,7 @@ export const routes: Routes = {
   ...documentRoutes,
   ...mediaRoutes,
   ...projectRoutes,
+  ...paperworkRoutes,
   ...searchRoutes,
   ...serviceRoutes,
 }

@@ -4,7 +4,12 @@ import type { Routes } from '../routing'
 
 export const searchRoutes: Routes = {
   'GET /search': ({ query }, api) => {
-    const records = { clients: api.list('clients'), bookings: api.list('bookings'), documents: [] }
+    const records = {
+      clients: api.list('clients'),
+      bookings: api.list('bookings'),
+      documents: [],
+      sentDocuments: [],
+    }
     return { items: searchCachedRecords(records, query.get('q') ?? ''), next_cursor: null }
   },
 }

@@ -2,6 +2,7 @@ import { useBookingQuery } from '@/api/bookings'
 import type { Booking } from '@/api/generated'
 import { ScreenLayout } from '@/components'
 import { BookingMoneySection } from '@/features/documents/BookingMoneySection'
+import { ReadinessSection } from '@/features/paperwork/readiness/ReadinessSection'
 import { BookingPhotosSection } from '@/features/photos/BookingPhotosSection'
 import { BookingProjectSection } from '@/features/projects/BookingProjectSection'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
@@ -53,6 +54,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <NotesSection booking={booking} />
       <BookingPhotosSection booking={booking} />
       <ServicesSection booking={booking} />
+      <ReadinessSection booking={booking} />
       <BookingMoneySection booking={booking} />
       <PartySection booking={booking} />
       <BookingProjectSection booking={booking} />

@@ -2,8 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 
 import { useBusiness } from '@/api/business'
+import { getAllergyAlert } from '@/api/clients'
 import type { Client } from '@/api/generated'
 import { Avatar, Banner, ChipTabs, IconButton, ScreenLayout } from '@/components'
+import { UnreviewedFormsAlert } from '@/features/paperwork/UnreviewedFormsAlert'
 import { ClientPhotos } from '@/features/photos/ClientPhotos'
 import { useClientAvatar } from '@/features/photos/useClientAvatar'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
@@ -37,7 +39,7 @@ function ClientProfile({ client, initialTab }: Props) {
   const { country } = useBusiness()
   const refreshScreen = useRefreshScreen()
   const avatarSource = useClientAvatar(client.id)
-  const allergies = client.allergies.trim()
+  const allergies = getAllergyAlert(client)
   const subtitleParts = [client.is_company && 'Company', describeContact(client, country)]
 
   return (
@@ -66,6 +68,7 @@ function ClientProfile({ client, initialTab }: Props) {
       <ChipTabs options={PROFILE_TABS} value={tab} onChange={setTab} />
       <ArchivedAlert client={client} />
       {allergies !== '' && <Banner tone="danger" title="Allergies" message={allergies} />}
+      <UnreviewedFormsAlert clientId={client.id} />
       {tab === 'overview' && <OverviewTab client={client} onOpenTab={setTab} />}
       {tab === 'skin' && <SkinTab client={client} />}
       {tab === 'history' && <HistoryTab client={client} />}

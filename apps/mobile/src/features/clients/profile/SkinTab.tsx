@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 
+import { getAllergyAlert } from '@/api/clients'
 import type { Client } from '@/api/generated'
 import { Card, IconTile, ListCard, ListItem, SectionHeader, Text } from '@/components'
 
@@ -24,7 +25,7 @@ function SkinSection({ client }: Props) {
       editorSection="skin"
       items={[
         // The profile shows recorded allergies in a banner above every tab.
-        { label: 'Allergies', value: client.allergies.trim() ? null : 'None recorded' },
+        { label: 'Allergies', value: getAllergyAlert(client) ? null : 'None recorded' },
         { label: 'Skin type', value: client.skin_type || 'Not recorded' },
         { label: 'Undertone', value: client.undertone },
         { label: 'Skin notes', value: client.skin_notes },

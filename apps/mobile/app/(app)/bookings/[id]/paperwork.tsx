@@ -1,0 +1,1 @@
+export { SendPaperworkScreen as default } from '@/features/paperwork/send/SendPaperworkScreen'

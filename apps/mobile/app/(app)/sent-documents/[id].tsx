@@ -1,0 +1,1 @@
+export { SentDocumentScreen as default } from '@/features/paperwork/detail/SentDocumentScreen'

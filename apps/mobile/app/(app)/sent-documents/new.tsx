@@ -1,0 +1,1 @@
+export { SendTemplateScreen as default } from '@/features/paperwork/send/SendTemplateScreen'

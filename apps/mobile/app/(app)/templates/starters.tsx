@@ -1,0 +1,1 @@
+export { StarterListScreen as default } from '@/features/templates/StarterListScreen'

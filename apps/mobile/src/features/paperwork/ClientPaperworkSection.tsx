@@ -1,0 +1,55 @@
+import { View } from 'react-native'
+
+import { useClientSentDocumentsQuery } from '@/api/sentDocuments'
+import {
+  Button,
+  Card,
+  ListCard,
+  ListSkeleton,
+  QueryBoundary,
+  SectionHeader,
+  Text,
+} from '@/components'
+
+import { openSendTemplate } from './sendActions'
+import { SentDocumentRow } from './SentDocumentRow'
+
+type Props = { clientId: string }
+
+export function ClientPaperworkSection({ clientId }: Props) {
+  const documentsQuery = useClientSentDocumentsQuery(clientId)
+  const buttonProps = { variant: 'tonal', size: 'small', className: 'flex-1' } as const
+
+  return (
+    <>
+      <SectionHeader title="Contracts and forms" />
+      <QueryBoundary compact query={documentsQuery} skeleton={<ListSkeleton rowCount={2} />}>
+        {(documents) =>
+          documents.length > 0 ? (
+            <ListCard>
+              {documents.map((document) => (
+                <SentDocumentRow key={document.id} document={document} />
+              ))}
+            </ListCard>
+          ) : (
+            <Card>
+              <Text color="textSecondary">Nothing sent to sign or fill in yet.</Text>
+            </Card>
+          )
+        }
+      </QueryBoundary>
+      <View className="flex-row gap-3">
+        <Button
+          {...buttonProps}
+          label="Send contract"
+          onPress={() => openSendTemplate('contract', clientId)}
+        />
+        <Button
+          {...buttonProps}
+          label="Send form"
+          onPress={() => openSendTemplate('intake', clientId)}
+        />
+      </View>
+    </>
+  )
+}
