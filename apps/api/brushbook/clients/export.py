@@ -19,6 +19,7 @@ HEADER_BY_FIELD = {
     ImportField.PREFERENCES: "Preferences",
     ImportField.PRODUCTS_USED: "Products used",
     ImportField.PRIVATE_NOTES: "Private notes",
+    ImportField.PHOTO_CONSENT: "Photo consent",
     ImportField.IS_COMPANY: "Is company",
     ImportField.BILLING_CONTACT: "Billing contact",
     ImportField.BILLING_EMAIL: "Billing email",

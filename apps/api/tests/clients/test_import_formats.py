@@ -30,6 +30,10 @@ def test_encoding_is_detected(artist, encoding):
     assert import_fields(artist, ZOE_CSV.encode(encoding), ZOE) == [ZOE]
 
 
+def test_short_utf8_file_is_not_read_as_windows_1252(artist):
+    assert import_fields(artist, "Name,Email\nRenée €5,a@b.co", ["name"]) == [{"name": "Renée €5"}]
+
+
 @pytest.mark.parametrize("delimiter", [";", "\t", "|"])
 def test_delimiter_is_detected(artist, delimiter):
     assert import_fields(artist, ZOE_CSV.replace(",", delimiter), ZOE) == [ZOE]

@@ -21,6 +21,7 @@ FULL_PROFILE = {
     "skin_notes": "Rosacea; avoid heat",
     "products_used": ["Satin foundation, Amber 34", 'Liner "Ink"'],
     "private_notes": "Gate code 4471",
+    "photo_consent": False,
     "is_company": True,
     "billing_contact": "Ruth Adeyemi",
     "billing_email": "accounts@northlight.example",

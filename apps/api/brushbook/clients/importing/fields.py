@@ -22,6 +22,7 @@ class ImportField(StrEnum):
     PREFERENCES = "preferences"
     PRODUCTS_USED = "products_used"
     PRIVATE_NOTES = "private_notes"
+    PHOTO_CONSENT = "photo_consent"
     COMPANY = "company"
     IS_COMPANY = "is_company"
     BILLING_CONTACT = "billing_contact"
@@ -55,6 +56,7 @@ HEADER_PATTERNS = {
     ImportField.PREFERENCES: r"(makeup)?preferences?",
     ImportField.PRODUCTS_USED: r"products?(used)?",
     ImportField.PRIVATE_NOTES: r"(private|internal|general)?(notes?|memo|comments?|remarks?)|notiz(en)?|notas?",
+    ImportField.PHOTO_CONSENT: r"(photo|portfolio)(consent|release)",
     ImportField.COMPANY: r"(company|organi[sz]ation|business)(name)?|firma|empresa|societe",
     ImportField.IS_COMPANY: r"iscompany",
     ImportField.BILLING_CONTACT: r"billing(contact|name)",

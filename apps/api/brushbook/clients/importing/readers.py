@@ -43,7 +43,9 @@ def _build_unreadable_error(reason: str) -> UnprocessableError:
 
 
 def _decode_text(content: bytes) -> str:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1)
+    # Nearly any bytes decode as Windows-1252, so it comes last whatever its score.
+    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
     if match is None or "\x00" in str(match):
         raise _build_unreadable_error("it is not UTF-8, UTF-16 or Windows-1252 text")
     return str(match)

@@ -62,9 +62,11 @@ def parse_row(row: Row, mapping: list[ImportField], country: str) -> ParsedRow:
     cells = _group_cells(row, mapping)
     personal_name = _build_personal_name(cells)
     company = " ".join(cells[ImportField.COMPANY])
+    consent_cells = cells[ImportField.PHOTO_CONSENT]
     values = {
         "name": personal_name or company,
         "is_company": _is_true(cells[ImportField.IS_COMPANY]) or not personal_name,
+        "photo_consent": _is_true(consent_cells) if consent_cells else None,
         "products_used": _split_products(cells[ImportField.PRODUCTS_USED]),
         **{name.value: "\n".join(cells[name]) for name in LINE_JOINED_FIELDS},
         **{name.value: ", ".join(cells[name]) for name in COMMA_JOINED_FIELDS},
