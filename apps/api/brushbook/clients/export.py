@@ -12,6 +12,7 @@ HEADER_BY_FIELD = {
     ImportField.EMAIL: "Email",
     ImportField.PHONE: "Phone",
     ImportField.ADDRESS: "Address",
+    ImportField.ACCESS_NOTES: "Access notes",
     ImportField.ALLERGIES: "Allergies",
     ImportField.SKIN_TYPE: "Skin type",
     ImportField.UNDERTONE: "Undertone",
@@ -24,6 +25,8 @@ HEADER_BY_FIELD = {
     ImportField.BILLING_CONTACT: "Billing contact",
     ImportField.BILLING_EMAIL: "Billing email",
     ImportField.BILLING_ADDRESS: "Billing address",
+    ImportField.IS_DEPOSIT_EXEMPT: "Deposit exempt",
+    ImportField.IS_BOOKING_BLOCKED: "Booking blocked",
     ImportField.IS_ARCHIVED: "Archived",
 }
 

@@ -13,7 +13,7 @@ from brushbook.live.changes import record_change
 from brushbook.portfolio.consent import unpublish_if_withdrawn
 from brushbook.sync.edits import Edit, Values, apply_changes
 
-JOINED_FIELD_NAMES = ("preferences", "allergies", "skin_notes", "private_notes")
+JOINED_FIELD_NAMES = ("access_notes", "preferences", "allergies", "skin_notes", "private_notes")
 
 
 def merge_clients(business: Business, client: Client, duplicate: Client) -> Client:
@@ -35,6 +35,9 @@ def merge_clients(business: Business, client: Client, duplicate: Client) -> Clie
     _move_references(business, client, duplicate)
     unpublish_if_withdrawn(client)
     db.session.delete(duplicate)
+    db.session.flush()
+    # Columns that are computed from linked records now include the moved ones.
+    db.session.refresh(client)
     return client
 
 

@@ -5,8 +5,9 @@ from hypothesis import given
 from hypothesis import strategies as st
 from sqlalchemy import select
 
-from brushbook.clients.export import write_clients_csv
+from brushbook.clients.export import HEADER_BY_FIELD, write_clients_csv
 from brushbook.clients.models import Client
+from brushbook.clients.schemas import ClientUpdateSchema
 from brushbook.database.session import db
 from brushbook.spreadsheets import escape_formula, unescape_formula
 from tests.support.clients import FULL_PROFILE, list_clients, upload_import
@@ -30,6 +31,10 @@ def test_export_imports_back_unchanged(app, artist, other_artist, profile):
     upload_import(other_artist, export_clients(app))
 
     assert list_clients(other_artist)[0].items() >= profile.items()
+
+
+def test_every_editable_field_has_a_column():
+    assert set(ClientUpdateSchema().fields) - set(HEADER_BY_FIELD) == set()
 
 
 def test_archived_client_imports_back_archived(app, artist, other_artist):

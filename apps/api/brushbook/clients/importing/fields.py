@@ -15,6 +15,7 @@ class ImportField(StrEnum):
     EMAIL = "email"
     PHONE = "phone"
     ADDRESS = "address"
+    ACCESS_NOTES = "access_notes"
     ALLERGIES = "allergies"
     SKIN_TYPE = "skin_type"
     UNDERTONE = "undertone"
@@ -28,6 +29,8 @@ class ImportField(StrEnum):
     BILLING_CONTACT = "billing_contact"
     BILLING_EMAIL = "billing_email"
     BILLING_ADDRESS = "billing_address"
+    IS_DEPOSIT_EXEMPT = "is_deposit_exempt"
+    IS_BOOKING_BLOCKED = "is_booking_blocked"
     IS_ARCHIVED = "is_archived"
 
 
@@ -49,6 +52,7 @@ HEADER_PATTERNS = {
         r"(home|street|mailing|postal)?address(line|formatted)?|adresse|direccion"
         r"|(home)?(street|city|town|state|province|county|zip(code)?|post(al)?code)"
     ),
+    ImportField.ACCESS_NOTES: r"(parking(and)?)?access(notes)?|parking(notes)?",
     ImportField.ALLERGIES: r"(known)?allerg(y|ies|ens|ien|ias)(notes|(and)?sensitivities)?|sensitivities",
     ImportField.SKIN_TYPE: r"skin(type)?",
     ImportField.UNDERTONE: r"(skin)?undertones?",
@@ -62,6 +66,8 @@ HEADER_PATTERNS = {
     ImportField.BILLING_CONTACT: r"billing(contact|name)",
     ImportField.BILLING_EMAIL: r"billingemail(address)?",
     ImportField.BILLING_ADDRESS: r"billingaddress",
+    ImportField.IS_DEPOSIT_EXEMPT: r"depositexempt",
+    ImportField.IS_BOOKING_BLOCKED: r"(booking)?blocked",
     ImportField.IS_ARCHIVED: r"(is)?archived",
 }
 HEADER_EXPRESSIONS = {

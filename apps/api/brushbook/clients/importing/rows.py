@@ -24,6 +24,7 @@ MULTIPLE_VALUE_SEPARATOR = ":::"
 MAX_NATIONAL_DIGIT_COUNT = 10
 TRUE_CELLS = {"yes", "y", "true", "1", "x"}
 LINE_JOINED_FIELDS = (
+    ImportField.ACCESS_NOTES,
     ImportField.ALLERGIES,
     ImportField.SKIN_NOTES,
     ImportField.PREFERENCES,
@@ -36,6 +37,7 @@ COMMA_JOINED_FIELDS = (
     ImportField.SKIN_TYPE,
     ImportField.UNDERTONE,
 )
+FLAG_FIELDS = (ImportField.IS_DEPOSIT_EXEMPT, ImportField.IS_BOOKING_BLOCKED)
 EMAIL_FIELD = Email()
 
 Cells = defaultdict[ImportField, list[str]]
@@ -68,6 +70,7 @@ def parse_row(row: Row, mapping: list[ImportField], country: str) -> ParsedRow:
         "is_company": _is_true(cells[ImportField.IS_COMPANY]) or not personal_name,
         "photo_consent": _is_true(consent_cells) if consent_cells else None,
         "products_used": _split_products(cells[ImportField.PRODUCTS_USED]),
+        **{name.value: _is_true(cells[name]) for name in FLAG_FIELDS},
         **{name.value: "\n".join(cells[name]) for name in LINE_JOINED_FIELDS},
         **{name.value: ", ".join(cells[name]) for name in COMMA_JOINED_FIELDS},
     }

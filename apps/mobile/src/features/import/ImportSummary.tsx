@@ -63,7 +63,7 @@ export function SampleClients({ report }: Props) {
             title={name}
             subtitle={[describeContact({ phone, email: null }, country), email]
               .filter(Boolean)
-              .join(' · ')}
+              .join('\n')}
             leading={<Avatar name={name} />}
             trailing={allergies !== '' && <Badge tone="danger" icon="warning" label="Allergy" />}
           />

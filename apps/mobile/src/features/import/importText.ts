@@ -14,6 +14,7 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   email: 'Email',
   phone: 'Phone',
   address: 'Address',
+  access_notes: 'Parking and access',
   allergies: 'Allergies',
   skin_type: 'Skin type',
   undertone: 'Undertone',
@@ -21,11 +22,14 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   preferences: 'Preferences',
   products_used: 'Products used',
   private_notes: 'Private notes',
+  photo_consent: 'Photo consent',
   company: 'Company name',
   is_company: 'Is a company',
   billing_contact: 'Billing contact',
   billing_email: 'Billing email',
   billing_address: 'Billing address',
+  is_deposit_exempt: 'Pays no deposit',
+  is_booking_blocked: 'Can’t book online',
   is_archived: 'Is archived',
 }
 

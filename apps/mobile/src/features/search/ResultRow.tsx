@@ -35,7 +35,7 @@ export function ResultRow({ result }: Props) {
   return (
     <ListItem
       title={result.title}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={subtitleParts.filter((part) => part && part !== result.title).join(' · ')}
       leading={isClient ? <Avatar name={result.title} /> : <IconTile icon={icon} />}
       trailing={badgeLabel ? <Badge label={badgeLabel} /> : undefined}
       onPress={() => {

@@ -19,9 +19,10 @@ function search(query: string) {
 }
 
 test('a result opens its record', async () => {
-  await renderSearch()
+  const { waitForSync } = await renderSearch()
 
   search('reyes')
+  await waitForSync()
   fireEvent.press(await screen.findByText('Dana Reyes'))
 
   expect(mockRouter.push).toHaveBeenCalledWith(`/clients/${dana.id}`)

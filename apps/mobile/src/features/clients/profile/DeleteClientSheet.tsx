@@ -19,7 +19,9 @@ import { useClientArchiving } from './useClientArchiving'
 type Props = { client: Client; visible: boolean; onClose: () => void }
 
 export function DeleteClientSheet({ client, visible, onClose }: Props) {
-  const { data: preview, isFetching } = useClientDeletionPreviewQuery(client.id, visible)
+  const { data, isFetching, isPaused, isError } = useClientDeletionPreviewQuery(client.id, visible)
+  // Counts from an earlier opening may be outdated.
+  const preview = isPaused || isError ? undefined : data
   const { deleteClient } = useClientEdits()
   const showToast = useToast()
 

@@ -9,6 +9,7 @@ const RECORD_LABELS: Record<string, [IconName, string, string]> = {
   portfolio_items: ['star-outline', 'portfolio item', 'portfolio items'],
   documents: ['receipt-outline', 'quote or invoice', 'quotes and invoices'],
   sent_documents: ['document-text-outline', 'contract or form', 'contracts and forms'],
+  projects: ['film-outline', 'project', 'projects'],
   looks: ['color-palette-outline', 'look', 'looks'],
   patch_tests: ['flask-outline', 'patch test', 'patch tests'],
 }
