@@ -17,7 +17,12 @@ async function takeCheckInPhotos(page: Page) {
 defineScenarios([
   { name: 'client-tab', path: getTabPath('Dana Reyes'), fullPage: true },
   { name: 'client-tab-empty', path: getTabPath('Lena Fischer') },
-  { name: 'client-tab-error', path: getTabPath('Dana Reyes'), state: 'error', statePaths: /photos/ },
+  {
+    name: 'client-tab-error',
+    path: getTabPath('Dana Reyes'),
+    state: 'error',
+    statePaths: /photos/,
+  },
   {
     name: 'consent',
     path: getTabPath('Dana Reyes'),

@@ -2,8 +2,10 @@ import type { Page } from '@playwright/test'
 
 import { type Artist, defineScenarios } from '../harness'
 
-const getItemPath = (caption: string, suffix = '') => (artist: Artist) =>
-  `/portfolio/${artist.getDemoId('portfolio_items', caption)}${suffix}`
+const getItemPath =
+  (caption: string, suffix = '') =>
+  (artist: Artist) =>
+    `/portfolio/${artist.getDemoId('portfolio_items', caption)}${suffix}`
 const getPagePath = (suffix: string) => (artist: Artist) => artist.business.page_url + suffix
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click()
 

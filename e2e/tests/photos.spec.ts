@@ -95,7 +95,10 @@ test('an upcoming client’s photos open offline unseen', async ({ demoArtist, o
 })
 
 test('a double tap zooms the photo', async ({ demoArtist, openApp }) => {
-  const app = await openApp(demoArtist, `/bookings/${demoArtist.getDemoId('bookings', 'dana-trial')}`)
+  const app = await openApp(
+    demoArtist,
+    `/bookings/${demoArtist.getDemoId('bookings', 'dana-trial')}`,
+  )
   await getButton(app, 'Check-out photo 1').click()
   const image = app.getByRole('img', { name: 'Check-out photo', exact: true }).last()
   await expect(image).toBeInViewport()

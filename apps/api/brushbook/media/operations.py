@@ -1,6 +1,7 @@
 import hashlib
 import os
 from collections.abc import Iterable
+from threading import Lock
 from typing import IO
 from uuid import UUID
 
@@ -19,6 +20,9 @@ from brushbook.media.models import PDF_TYPE, Media, Rendition
 MAX_FILE_BYTES = 40 * 1024 * 1024
 PDF_HEADER = b"%PDF-"
 PDF_TRAILER = b"%%EOF"
+
+# A decoded image takes hundreds of megabytes, so a process holds one at a time.
+_decoding_lock = Lock()
 
 
 class FileTooLargeError(ApiError):
@@ -45,6 +49,8 @@ def store_upload(business: Business, media_id: UUID, content: IO[bytes]) -> Medi
     save_media_files(media, processed.renditions)
     media.content_type, media.sha256 = processed.content_type, sha256
     media.width, media.height = processed.width, processed.height
+    if business.logo_media_id == media.id:
+        record_change(business.id, "businesses", business.id)
     return media
 
 
@@ -103,7 +109,8 @@ def _read_all(content: IO[bytes]) -> bytes:
 def _process_file(content: IO[bytes]) -> ProcessedFile:
     content.seek(0)
     if content.read(len(PDF_HEADER)) != PDF_HEADER:
-        return process_image(content)
+        with _decoding_lock:
+            return process_image(content)
     pdf = _read_all(content)
     if PDF_TRAILER not in pdf:
         raise UnprocessableError("corrupt_file", "file is a truncated PDF")

@@ -34,14 +34,14 @@ export function useMediaEdits() {
   const { queue, uploadQueue } = useAccountData()
   return {
     /** Cancels an upload and deletes the photos that would have shown it. */
-    deleteUpload(mediaId: string, label: string) {
+    deleteUpload(mediaId: string) {
       void uploadQueue.discard(mediaId)
       queue.enqueue({
         method: 'DELETE',
         path: `/media/${mediaId}`,
         resourceType: 'media',
         recordId: mediaId,
-        label: `Remove: ${label}`,
+        label: 'Remove a file',
       })
     },
   }

@@ -72,7 +72,7 @@ export function usePhotoEdits() {
       const record = buildPhoto({ ...values, client_id: clientId })
       // The server takes the client from the booking, which stays right after a merge.
       const body = { ...values, client_id: bookingId ? null : clientId, upload_pending: true }
-      edits.create({ body, record, label: `Add: ${label}` })
+      edits.create({ body, record, label })
       return record
     },
     setStage(photo: Photo, stage: PhotoStage) {

@@ -16,7 +16,7 @@ import { createRecordFields } from './records'
 /** `photo` is the finished look; `pairPhoto` is the photo from before. */
 export type ItemPhotos = { photo: Photo; pairPhoto?: Photo | null }
 
-const RESOURCE = { resourceType: 'portfolio_items', invalidatedBy: ['photos', 'clients'] }
+const RESOURCE = { resourceType: 'portfolio_items', invalidatedBy: ['photos', 'media', 'clients'] }
 
 function toPhotoIds({ photo, pairPhoto }: ItemPhotos) {
   return { photo_id: photo.id, pair_photo_id: pairPhoto?.id ?? null }

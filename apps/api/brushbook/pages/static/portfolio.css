@@ -147,14 +147,20 @@
   text-align: center;
 }
 .lightbox-stage {
-  display: grid;
+  position: relative;
   flex: 1;
-  place-items: center;
   min-height: 50vh;
   margin-inline: -20px;
+}
+/* Container units need a definite height, which a flex item does not have. */
+.lightbox-frame {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-items: center;
   container-type: size;
 }
-.lightbox-stage > img {
+.lightbox-frame > img {
   width: 100cqw;
   height: 100cqh;
   object-fit: contain;

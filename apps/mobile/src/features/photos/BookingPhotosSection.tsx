@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import type { Booking } from '@/api/generated'
-import { Card, ListCard, ListItem, SectionHeader } from '@/components'
+import { ListCard, ListItem, SectionHeader } from '@/components'
 
 import { openPhotoViewer } from './photoNavigation'
 import { PhotoSourceSheet } from './PhotoSourceSheet'
@@ -28,12 +28,7 @@ export function BookingPhotosSection({ booking }: Props) {
     <>
       <SectionHeader title="Photos" action={photos.length > 0 ? addAction : undefined} />
       {photos.length > 0 ? (
-        <Card>
-          <StagePhotos
-            photos={photos}
-            onPressPhoto={(photo) => openPhotoViewer(photo, booking.id)}
-          />
-        </Card>
+        <StagePhotos photos={photos} onPressPhoto={(photo) => openPhotoViewer(photo, booking.id)} />
       ) : (
         <ListCard>
           <ListItem

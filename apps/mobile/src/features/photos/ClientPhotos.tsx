@@ -3,7 +3,7 @@ import { Fragment, useState } from 'react'
 import { useClientBookingsQuery } from '@/api/bookings'
 import type { Client, Photo } from '@/api/generated'
 import { useClientPhotosQuery } from '@/api/photos'
-import { Button, Card, CardSkeleton, EmptyState, QueryBoundary, SectionHeader } from '@/components'
+import { Button, CardSkeleton, EmptyState, QueryBoundary, SectionHeader } from '@/components'
 import { describeWork } from '@/features/bookings/bookingText'
 import { PhotoConsentRow } from '@/features/portfolio/PhotoConsentRow'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -34,11 +34,9 @@ export function VisitPhotoList({ clientId, photos, onPressPhoto }: VisitListProp
           <Fragment key={visit.key}>
             <SectionHeader
               title={booking ? describeWork(booking) : 'Photos'}
-              detail={format.formatDate(booking?.start_at ?? visit.date, 'medium')}
+              detail={format.formatDate(booking?.start_at ?? visit.date, 'long')}
             />
-            <Card>
-              <StagePhotos photos={visit.photos} onPressPhoto={onPressPhoto} />
-            </Card>
+            <StagePhotos photos={visit.photos} onPressPhoto={onPressPhoto} />
           </Fragment>
         )
       })}
@@ -69,8 +67,6 @@ export function ClientPhotos({ client }: Props) {
 
   return (
     <>
-      <PhotoConsentRow client={client} />
-      {photosQuery.data?.length !== 0 && <Button variant="tonal" size="small" {...addButton} />}
       <QueryBoundary compact query={photosQuery} skeleton={<CardSkeleton />}>
         {(photos) =>
           photos.length === 0 ? (
@@ -86,6 +82,8 @@ export function ClientPhotos({ client }: Props) {
           )
         }
       </QueryBoundary>
+      {photosQuery.data?.length !== 0 && <Button variant="tonal" size="small" {...addButton} />}
+      <PhotoConsentRow client={client} />
       <PhotoSourceSheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

@@ -1,8 +1,10 @@
 import { Image } from 'expo-image'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useMediaUriQuery } from '@/api/media'
 import { Icon } from '@/components'
+import { useUploadState } from '@/offline/useUploadQueue'
 
 type Props = {
   mediaId: string
@@ -21,10 +23,14 @@ export function MediaImage({
 }: Props) {
   const thumbnailQuery = useMediaUriQuery(mediaId, 'thumbnail')
   const uri = useMediaUriQuery(mediaId, rendition).data ?? thumbnailQuery.data
+  const isOriginal = useUploadState(({ uploads }) =>
+    uploads.some((upload) => upload.mediaId === mediaId),
+  )
+  const [undecodableUri, setUndecodableUri] = useState<string>()
 
   return (
     <View className="pointer-events-none absolute inset-0 items-center justify-center">
-      {uri ? (
+      {uri && uri !== undecodableUri ? (
         <Image
           source={{ uri }}
           alt={label}
@@ -32,13 +38,18 @@ export function MediaImage({
           recyclingKey={mediaId}
           // The file is already on disk, where signing out erases it.
           cachePolicy="memory"
-          // Zooming needs every pixel of the large rendition.
-          allowDownscaling={rendition !== 'large'}
+          // Zooming needs every pixel of the large rendition, but an original exceeds the GPU's limit.
+          allowDownscaling={rendition !== 'large' || isOriginal}
+          onError={() => setUndecodableUri(uri)}
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        thumbnailQuery.isError && (
-          <Icon name="cloud-offline-outline" size={24} color="borderStrong" />
+        !thumbnailQuery.isPending && (
+          <Icon
+            name={uri ? 'document-outline' : 'cloud-offline-outline'}
+            size={24}
+            color="borderStrong"
+          />
         )
       )}
     </View>

@@ -1,35 +1,30 @@
-import { View } from 'react-native'
-
 import type { Photo } from '@/api/generated'
-import { Text } from '@/components'
 
 import { ImageGrid } from './ImageGrid'
+import { ImageLabel } from './ImageLabel'
 import { MediaThumbnail } from './MediaThumbnail'
-import { groupByStage, STAGE_LABELS } from './photoGroups'
+import { STAGE_LABELS, STAGES } from './photoGroups'
 
 type Props = { photos: Photo[]; onPressPhoto: (photo: Photo) => void }
 
-/** The photos of one visit, under a heading for each stage. */
+/** The photos of one visit in the order of their stages, each labelled with its stage. */
 export function StagePhotos({ photos, onPressPhoto }: Props) {
   return (
-    <View className="gap-4">
-      {groupByStage(photos).map((group) => (
-        <View key={group.stage} className="gap-2">
-          <Text variant="overline" color="textSecondary">
-            {STAGE_LABELS[group.stage]}
-          </Text>
-          <ImageGrid>
-            {group.photos.map((photo, index) => (
-              <MediaThumbnail
-                key={photo.id}
-                mediaId={photo.media_id}
-                label={`${STAGE_LABELS[group.stage]} photo ${index + 1}`}
-                onPress={() => onPressPhoto(photo)}
-              />
-            ))}
-          </ImageGrid>
-        </View>
-      ))}
-    </View>
+    <ImageGrid>
+      {STAGES.flatMap((stage) =>
+        photos
+          .filter((photo) => photo.stage === stage)
+          .map((photo, index) => (
+            <MediaThumbnail
+              key={photo.id}
+              mediaId={photo.media_id}
+              label={`${STAGE_LABELS[stage]} photo ${index + 1}`}
+              onPress={() => onPressPhoto(photo)}
+            >
+              <ImageLabel label={STAGE_LABELS[stage]} />
+            </MediaThumbnail>
+          )),
+      )}
+    </ImageGrid>
   )
 }

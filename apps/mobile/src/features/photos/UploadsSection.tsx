@@ -21,7 +21,7 @@ function UploadRow({ upload: { mediaId, label, refusalCode } }: Props) {
   function describeStatus(): string {
     if (refusalCode) return getMessageForCode(refusalCode)
     if (progress !== null) return `Uploading, ${Math.round(progress * 100)}%`
-    return sendError ? getErrorMessage(sendError) : 'Saved on this phone'
+    return sendError ? getErrorMessage(sendError) : 'Waiting to upload'
   }
 
   async function confirmRemoval() {
@@ -32,7 +32,7 @@ function UploadRow({ upload: { mediaId, label, refusalCode } }: Props) {
       cancelLabel: 'Keep it',
       destructive: true,
     })
-    if (isConfirmed) deleteUpload(mediaId, label)
+    if (isConfirmed) deleteUpload(mediaId)
   }
 
   return (

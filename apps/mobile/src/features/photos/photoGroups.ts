@@ -4,18 +4,10 @@ import type { PhotoStage } from '@/api/photos'
 export const STAGE_LABELS: Record<PhotoStage, string> = {
   check_in: 'Check-in',
   check_out: 'Check-out',
-  finished: 'Finished work',
+  finished: 'Finished',
 }
 
 export const STAGES: PhotoStage[] = ['check_in', 'check_out', 'finished']
-
-/** Groups photos in the order of a visit. Stages without a photo are left out. */
-export function groupByStage(photos: Photo[]): { stage: PhotoStage; photos: Photo[] }[] {
-  return STAGES.map((stage) => ({
-    stage,
-    photos: photos.filter((photo) => photo.stage === stage),
-  })).filter((group) => group.photos.length > 0)
-}
 
 export type Visit = { key: string; bookingId: string | null; date: string; photos: Photo[] }
 

@@ -6,9 +6,8 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Photo } from '@/api/generated'
 import { Icon } from '@/components'
+import { ImageLabel } from '@/features/photos/ImageLabel'
 import { MediaImage } from '@/features/photos/MediaImage'
-
-import { SideLabel } from './BeforeAfterPair'
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 const ACCESSIBILITY_STEP = 0.25
@@ -62,11 +61,11 @@ export function BeforeAfterSlider({ before, after }: Props) {
           style={size}
         >
           <MediaImage mediaId={after.media_id} rendition="large" />
-          <SideLabel label="After" className="right-2" />
+          <ImageLabel label="After" align="right" />
           <Animated.View style={[{ height: '100%', overflow: 'hidden' }, beforeStyle]}>
             <View style={size}>
               <MediaImage mediaId={before.media_id} rendition="large" />
-              <SideLabel label="Before" />
+              <ImageLabel label="Before" />
             </View>
           </Animated.View>
           <Animated.View style={[{ position: 'absolute', top: 0, bottom: 0 }, dividerStyle]}>

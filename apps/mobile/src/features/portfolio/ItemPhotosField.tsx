@@ -4,9 +4,9 @@ import { Pressable, View } from 'react-native'
 import type { Photo, PortfolioItem } from '@/api/generated'
 import { usePortfolioEdits, type ItemPhotos } from '@/api/portfolio'
 import { Icon, Text, useToast, type SheetAction } from '@/components'
+import { ImageLabel } from '@/features/photos/ImageLabel'
 import { MediaThumbnail } from '@/features/photos/MediaThumbnail'
 
-import { SideLabel } from './BeforeAfterPair'
 import { PortfolioPhotoSheet } from './PortfolioPhotoSheet'
 
 type Side = 'before' | 'after'
@@ -66,7 +66,7 @@ export function ItemPhotosField({ item, onChange }: Props) {
             label="Change the before photo"
             onPress={() => openSheet('before')}
           >
-            <SideLabel label="Before" />
+            <ImageLabel label="Before" />
           </MediaThumbnail>
         ) : (
           <Pressable
@@ -87,7 +87,7 @@ export function ItemPhotosField({ item, onChange }: Props) {
           label="Change the photo"
           onPress={() => openSheet('after')}
         >
-          {pairPhoto && <SideLabel label="After" />}
+          {pairPhoto && <ImageLabel label="After" />}
         </MediaThumbnail>
       </View>
       <PortfolioPhotoSheet

@@ -22,7 +22,7 @@
 {% endblock %}
 
 {% block content %}
-<div class="lightbox-stage">
+<div class="lightbox-stage"><div class="lightbox-frame">
   {% if item.before_image %}
   <div class="comparison">
     <span class="side" data-label="Before">{{ parts.image(item.before_image, "Before", "100vw") }}</span>
@@ -33,7 +33,7 @@
   {% else %}
   {{ parts.image(item.image, item.title, "100vw") }}
   {% endif %}
-</div>
+</div></div>
 <div class="row">
   <div class="lightbox-details">
     {% if item.category %}<p class="overline">{{ item.category }}</p>{% endif %}
