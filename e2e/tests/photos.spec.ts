@@ -85,7 +85,10 @@ test('a file that is no image is refused with its reason', async ({ demoArtist, 
 
 test('an upcoming client’s photos open offline unseen', async ({ demoArtist, openApp }) => {
   const app = await openApp(demoArtist, '/clients')
-  await app.waitForLoadState('networkidle')
+  const { data } = await listPhotos({ client: demoArtist.client, query: { upcoming: true } })
+  const countStoredFiles = async () => (await (await caches.open('files')).keys()).length
+  await expect.poll(() => app.evaluate(countStoredFiles)).toBe(data.items.length)
+  await app.getByRole('button', { name: /Dana Reyes/ }).waitFor()
   await goOffline(app)
 
   await app.getByRole('button', { name: /Dana Reyes/ }).click()

@@ -50,7 +50,14 @@ export function Avatar({ name, source, size = 40, variant = 'tonal', hasRing = f
         >
           {getInitials(name)}
         </Text>
-        {source && <Image source={source} alt="" style={StyleSheet.absoluteFill} />}
+        {source && (
+          <Image
+            source={source}
+            accessibilityLabel=""
+            cachePolicy="memory"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
     </View>
   )

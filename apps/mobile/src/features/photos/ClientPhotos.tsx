@@ -34,7 +34,7 @@ export function VisitPhotoList({ clientId, photos, onPressPhoto }: VisitListProp
           <Fragment key={visit.key}>
             <SectionHeader
               title={booking ? describeWork(booking) : 'Photos'}
-              detail={format.formatDate(booking?.start_at ?? visit.date, 'long')}
+              detail={format.formatDate(booking?.start_at ?? visit.date, 'full')}
             />
             <StagePhotos photos={visit.photos} onPressPhoto={onPressPhoto} />
           </Fragment>

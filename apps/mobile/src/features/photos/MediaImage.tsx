@@ -33,7 +33,8 @@ export function MediaImage({
       {uri && uri !== undecodableUri ? (
         <Image
           source={{ uri }}
-          alt={label}
+          accessible={label !== ''}
+          accessibilityLabel={label}
           contentFit={contentFit}
           recyclingKey={mediaId}
           // The file is already on disk, where signing out erases it.

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 
 import { useBusiness } from '@/api/business'
+import { useMediaUriQuery } from '@/api/media'
 import { Avatar, IconButton, ListCard, ScreenLayout, SectionHeader } from '@/components'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
@@ -10,6 +11,7 @@ import { StudioRow } from './StudioRow'
 
 export function StudioScreen() {
   const business = useBusiness()
+  const logoUri = useMediaUriQuery(business.logo_media_id, 'thumbnail').data
   const refreshScreen = useRefreshScreen()
 
   return (
@@ -23,7 +25,7 @@ export function StudioScreen() {
           size={48}
           variant="inverse"
           name={business.name}
-          source={business.logo_url ? { uri: business.logo_url } : null}
+          source={logoUri ? { uri: logoUri } : null}
         />
       }
       actions={
