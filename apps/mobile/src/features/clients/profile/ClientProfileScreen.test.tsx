@@ -15,6 +15,7 @@ async function renderProfile(tab = 'overview') {
     },
   })
   await screen.findByText('Dana Reyes')
+  await rendered.waitForSync()
   return rendered
 }
 
