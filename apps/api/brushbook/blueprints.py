@@ -9,7 +9,9 @@ from brushbook.documents import routes as document_routes
 from brushbook.expenses import routes as expense_routes
 from brushbook.exports import routes as export_routes
 from brushbook.forms import routes as form_routes
+from brushbook.inquiries import routes as inquiry_routes
 from brushbook.media import routes as media_routes
+from brushbook.party import routes as party_routes
 from brushbook.payments import routes as payment_routes
 from brushbook.portfolio import routes as portfolio_routes
 from brushbook.projects import routes as project_routes
@@ -18,6 +20,7 @@ from brushbook.public import routes as public_routes
 from brushbook.search import routes as search_routes
 from brushbook.series import routes as series_routes
 from brushbook.services import routes as service_routes
+from brushbook.timelines import routes as timeline_routes
 from brushbook.travel import routes as travel_routes
 from brushbook.web import health
 
@@ -35,10 +38,12 @@ API_BLUEPRINTS = (
     export_routes.blueprint,
     form_routes.blueprint,
     health.blueprint,
+    inquiry_routes.blueprint,
     media_routes.logo_blueprint,
     media_routes.media_blueprint,
     media_routes.photo_blueprint,
     page_link_routes.blueprint,
+    party_routes.blueprint,
     payment_routes.blueprint,
     portfolio_routes.image_blueprint,
     portfolio_routes.item_blueprint,
@@ -47,5 +52,6 @@ API_BLUEPRINTS = (
     search_routes.blueprint,
     series_routes.blueprint,
     service_routes.blueprint,
+    timeline_routes.blueprint,
     travel_routes.blueprint,
 )

@@ -17,11 +17,13 @@ PUBLIC_SEGMENTS = {
     "logos",
     "manage",
     "open",
+    "party",
     "pay",
     "portfolio-images",
     "public",
     "sign",
     "static",
+    "timeline",
 }
 OPERATIONS = list_artist_operations()
 ID_INPUTS = [

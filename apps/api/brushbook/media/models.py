@@ -63,6 +63,10 @@ class Photo(BusinessRecord):
 
     client_id: Mapped[UUID | None] = mapped_column(ForeignKey("clients.id", ondelete="CASCADE"))
     booking_id: Mapped[UUID | None] = mapped_column(ForeignKey("bookings.id", ondelete="SET NULL"), index=True)
+    # Set when the photo shows a member of the booking's party.
+    party_member_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("party_members.id", ondelete="SET NULL"), index=True
+    )
     media_id: Mapped[UUID] = mapped_column(ForeignKey("media.id", ondelete="CASCADE"), index=True)
     stage: Mapped[PhotoStage] = mapped_column(default=PhotoStage.FINISHED)
     taken_at: Mapped[datetime] = mapped_column(default=get_now)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, delete, select
 
+from brushbook.bookings.members import check_is_member
 from brushbook.bookings.models import Booking
 from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
@@ -42,6 +43,8 @@ def create_photo(business: Business, values: Values, edit: Edit) -> Photo:
         if photo.client_id not in (None, booking.client_id):
             raise InvalidFieldError("client_id", f"Must be the client of booking_id={booking.id}.")
         photo.client_id = booking.client_id
+    if photo.party_member_id is not None:
+        check_is_member(business, photo.booking_id, photo.party_member_id)
     return add_record(business, photo)
 
 

@@ -34,6 +34,7 @@ class PhotoFieldsSchema(PhotoUpdateSchema):
     media_id = fields.UUID()
     client_id = fields.UUID(allow_none=True)
     booking_id = fields.UUID(allow_none=True)
+    party_member_id = fields.UUID(allow_none=True)
     taken_at = Instant()
 
 

@@ -2,7 +2,19 @@ from flask import Flask, Response, request
 from werkzeug.exceptions import NotFound
 
 from brushbook.formatting import JINJA_FILTERS
-from brushbook.pages import app_links, assets, delete_account, manage, paperwork, pay, portfolio, sign
+from brushbook.pages import (
+    app_links,
+    assets,
+    delete_account,
+    inquiry,
+    manage,
+    paperwork,
+    party,
+    pay,
+    portfolio,
+    sign,
+    timeline,
+)
 from brushbook.pages.blueprint import set_page_headers
 from brushbook.pages.book import routes as book_routes
 from brushbook.pages.error_pages import render_error_page
@@ -12,11 +24,14 @@ PAGE_BLUEPRINTS = (
     assets.blueprint,
     book_routes.blueprint,
     delete_account.blueprint,
+    inquiry.blueprint,
     manage.blueprint,
     paperwork.blueprint,
+    party.blueprint,
     pay.blueprint,
     sign.blueprint,
     portfolio.blueprint,
+    timeline.blueprint,
 )
 
 

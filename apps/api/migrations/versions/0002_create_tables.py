@@ -715,6 +715,37 @@ def upgrade() -> None:
     op.create_index(op.f("ix_bookings_series_id"), "bookings", ["series_id"], unique=False)
     op.create_index(op.f("ix_bookings_travel_zone_id"), "bookings", ["travel_zone_id"], unique=False)
     op.create_table(
+        "bridal_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("bride_service_id", sa.Uuid(), nullable=True),
+        sa.Column("party_service_id", sa.Uuid(), nullable=True),
+        sa.Column("minimum_cents", sa.BigInteger(), nullable=False),
+        sa.Column("early_start_fee_cents", sa.BigInteger(), nullable=False),
+        sa.Column("extra_artist_fee_cents", sa.BigInteger(), nullable=False),
+        sa.Column("deposit_percent", sa.Integer(), nullable=False),
+        sa.Column("balance_due_days", sa.Integer(), nullable=False),
+        sa.Column("setup_min", sa.Integer(), nullable=False),
+        sa.Column("touch_up_min", sa.Integer(), nullable=False),
+        sa.Column("early_start_before_min", sa.Integer(), nullable=False),
+        sa.Column("earliest_arrival_min", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["bride_service_id"], ["services.id"], name=op.f("fk_bridal_settings_bride_service_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_bridal_settings_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["party_service_id"], ["services.id"], name=op.f("fk_bridal_settings_party_service_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bridal_settings")),
+    )
+    op.create_index(op.f("ix_bridal_settings_bride_service_id"), "bridal_settings", ["bride_service_id"], unique=False)
+    op.create_index(op.f("ix_bridal_settings_party_service_id"), "bridal_settings", ["party_service_id"], unique=False)
+    op.create_table(
         "line_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -809,6 +840,69 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_expenses_project_id"), "expenses", ["project_id"], unique=False)
     op.create_index(op.f("ix_expenses_receipt_media_id"), "expenses", ["receipt_media_id"], unique=False)
+    op.create_table(
+        "inquiries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "booked", "declined", name="inquirystatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind", sa.Enum("wedding", "production", name="projectkind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("ready_by_min", sa.Integer(), nullable=False),
+        sa.Column("headcount", sa.Integer(), nullable=False),
+        sa.Column("venue", sa.Text(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_inquiries_booking_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_inquiries_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inquiries")),
+    )
+    op.create_index(op.f("ix_inquiries_booking_id"), "inquiries", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_inquiries_business_id_status_date_id"),
+        "inquiries",
+        ["business_id", "status", "date", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "party_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=True),
+        sa.Column("public_token", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_party_links_booking_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_party_links_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["templates.id"], name=op.f("fk_party_links_template_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_party_links")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_party_links_booking_id")),
+        sa.UniqueConstraint("public_token", name=op.f("uq_party_links_public_token")),
+    )
+    op.create_index(op.f("ix_party_links_template_id"), "party_links", ["template_id"], unique=False)
     op.create_table(
         "party_members",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -924,38 +1018,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_payments_document_id"), "payments", ["document_id"], unique=False)
     op.create_index(op.f("ix_payments_quote_id"), "payments", ["quote_id"], unique=False)
     op.create_table(
-        "photos",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("business_id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=True),
-        sa.Column("booking_id", sa.Uuid(), nullable=True),
-        sa.Column("media_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "stage",
-            sa.Enum("check_in", "check_out", "finished", name="photostage", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["booking_id"], ["bookings.id"], name=op.f("fk_photos_booking_id"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(
-            ["business_id"], ["businesses.id"], name=op.f("fk_photos_business_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_photos_client_id"), ondelete="CASCADE"),
-        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_photos_media_id"), ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
-    )
-    op.create_index(op.f("ix_photos_booking_id"), "photos", ["booking_id"], unique=False)
-    op.create_index(
-        op.f("ix_photos_business_id_taken_at_id"), "photos", ["business_id", "taken_at", "id"], unique=False
-    )
-    op.create_index(op.f("ix_photos_client_id_taken_at"), "photos", ["client_id", "taken_at"], unique=False)
-    op.create_index(op.f("ix_photos_media_id"), "photos", ["media_id"], unique=False)
-    op.create_table(
         "sent_documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1050,6 +1112,35 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sent_documents_template_id"), "sent_documents", ["template_id"], unique=False)
     op.create_table(
+        "timelines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("artist_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("setup_min", sa.Integer(), nullable=False),
+        sa.Column("touch_up_min", sa.Integer(), nullable=False),
+        sa.Column("earliest_arrival_min", sa.Integer(), nullable=False),
+        sa.Column("ceremony_min", sa.Integer(), nullable=True),
+        sa.Column("entries", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("delay_min", sa.Integer(), nullable=False),
+        sa.Column("public_token", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_timelines_booking_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_timelines_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_timelines")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_timelines_booking_id")),
+        sa.UniqueConstraint("public_token", name=op.f("uq_timelines_public_token")),
+    )
+    op.create_index(
+        op.f("ix_timelines_business_id_created_at_id"), "timelines", ["business_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
         "booking_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1127,6 +1218,79 @@ def upgrade() -> None:
     op.create_index(op.f("ix_paperwork_links_form_id"), "paperwork_links", ["form_id"], unique=False)
     op.create_index(op.f("ix_paperwork_links_quote_id"), "paperwork_links", ["quote_id"], unique=False)
     op.create_table(
+        "party_answers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("party_member_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("allergies", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_party_answers_booking_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_party_answers_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["party_member_id"],
+            ["party_members.id"],
+            name=op.f("fk_party_answers_party_member_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_party_answers")),
+    )
+    op.create_index(op.f("ix_party_answers_booking_id"), "party_answers", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_party_answers_business_id_created_at_id"),
+        "party_answers",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_party_answers_party_member_id"), "party_answers", ["party_member_id"], unique=False)
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("party_member_id", sa.Uuid(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "stage",
+            sa.Enum("check_in", "check_out", "finished", name="photostage", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_photos_booking_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_photos_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_photos_client_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_photos_media_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["party_member_id"], ["party_members.id"], name=op.f("fk_photos_party_member_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_booking_id"), "photos", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_photos_business_id_taken_at_id"), "photos", ["business_id", "taken_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_photos_client_id_taken_at"), "photos", ["client_id", "taken_at"], unique=False)
+    op.create_index(op.f("ix_photos_media_id"), "photos", ["media_id"], unique=False)
+    op.create_index(op.f("ix_photos_party_member_id"), "photos", ["party_member_id"], unique=False)
+    op.create_table(
         "portfolio_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1166,6 +1330,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_portfolio_items_pair_photo_id"), table_name="portfolio_items")
     op.drop_index(op.f("ix_portfolio_items_business_id_sort"), table_name="portfolio_items")
     op.drop_table("portfolio_items")
+    op.drop_index(op.f("ix_photos_party_member_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_media_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_client_id_taken_at"), table_name="photos")
+    op.drop_index(op.f("ix_photos_business_id_taken_at_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_booking_id"), table_name="photos")
+    op.drop_table("photos")
+    op.drop_index(op.f("ix_party_answers_party_member_id"), table_name="party_answers")
+    op.drop_index(op.f("ix_party_answers_business_id_created_at_id"), table_name="party_answers")
+    op.drop_index(op.f("ix_party_answers_booking_id"), table_name="party_answers")
+    op.drop_table("party_answers")
     op.drop_index(op.f("ix_paperwork_links_quote_id"), table_name="paperwork_links")
     op.drop_index(op.f("ix_paperwork_links_form_id"), table_name="paperwork_links")
     op.drop_index(op.f("ix_paperwork_links_contract_id"), table_name="paperwork_links")
@@ -1175,6 +1349,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_booking_items_party_member_id"), table_name="booking_items")
     op.drop_index(op.f("ix_booking_items_booking_id"), table_name="booking_items")
     op.drop_table("booking_items")
+    op.drop_index(op.f("ix_timelines_business_id_created_at_id"), table_name="timelines")
+    op.drop_table("timelines")
     op.drop_index(op.f("ix_sent_documents_template_id"), table_name="sent_documents")
     op.drop_index(
         "ix_sent_documents_search_text",
@@ -1197,11 +1373,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("reviewed_at IS NULL AND allergy_answer IS NOT NULL"),
     )
     op.drop_table("sent_documents")
-    op.drop_index(op.f("ix_photos_media_id"), table_name="photos")
-    op.drop_index(op.f("ix_photos_client_id_taken_at"), table_name="photos")
-    op.drop_index(op.f("ix_photos_business_id_taken_at_id"), table_name="photos")
-    op.drop_index(op.f("ix_photos_booking_id"), table_name="photos")
-    op.drop_table("photos")
     op.drop_index(op.f("ix_payments_quote_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_document_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_client_id_paid_at"), table_name="payments")
@@ -1218,6 +1389,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_party_members_client_id"), table_name="party_members")
     op.drop_index(op.f("ix_party_members_booking_id"), table_name="party_members")
     op.drop_table("party_members")
+    op.drop_index(op.f("ix_party_links_template_id"), table_name="party_links")
+    op.drop_table("party_links")
+    op.drop_index(op.f("ix_inquiries_business_id_status_date_id"), table_name="inquiries")
+    op.drop_index(op.f("ix_inquiries_booking_id"), table_name="inquiries")
+    op.drop_table("inquiries")
     op.drop_index(op.f("ix_expenses_receipt_media_id"), table_name="expenses")
     op.drop_index(op.f("ix_expenses_project_id"), table_name="expenses")
     op.drop_index(op.f("ix_expenses_business_id_date_created_at_id"), table_name="expenses")
@@ -1228,6 +1404,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_line_items_source_id"), table_name="line_items")
     op.drop_index(op.f("ix_line_items_document_id"), table_name="line_items")
     op.drop_table("line_items")
+    op.drop_index(op.f("ix_bridal_settings_party_service_id"), table_name="bridal_settings")
+    op.drop_index(op.f("ix_bridal_settings_bride_service_id"), table_name="bridal_settings")
+    op.drop_table("bridal_settings")
     op.drop_index(op.f("ix_bookings_travel_zone_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_series_id"), table_name="bookings")
     op.drop_index(

@@ -1,6 +1,6 @@
 """What test_isolation.py needs to call every route with valid input."""
 
-from tests.support.bridal import create_project
+from tests.support.bridal import create_inquiry, create_party, create_party_answer, create_project, create_timeline
 from tests.support.documents import create_document, record_payment
 from tests.support.forms import create_contract_template, create_form_template, send_paperwork, send_template
 from tests.support.media import create_photo, create_portfolio_item, upload_image
@@ -9,6 +9,7 @@ from tests.support.media import create_photo, create_portfolio_item, upload_imag
 RECORD_FACTORIES = {
     "blocked_date_id": lambda artist: artist.create("/blocked-dates", {"date": "2027-06-12"}),
     "booking_id": lambda artist: artist.create_booking(allow_conflict=True),
+    "bride_service_id": lambda artist: artist.create_service(),
     "client_id": lambda artist: artist.create_client(),
     "contract_template_id": create_contract_template,
     "document_id": create_document,
@@ -19,10 +20,14 @@ RECORD_FACTORIES = {
     ),
     "form_template_id": create_form_template,
     "intake_form_id": create_form_template,
+    "inquiry_id": create_inquiry,
     "logo_media_id": lambda artist: {"id": upload_image(artist)["media_id"]},
     "media_id": lambda artist: {"id": upload_image(artist)["media_id"]},
     "pair_photo_id": create_photo,
     "paperwork_link_id": lambda artist: send_paperwork(artist, artist.create_booking(allow_conflict=True)),
+    "party_answer_id": create_party_answer,
+    "party_member_id": lambda artist: create_party(artist)["party_members"][0],
+    "party_service_id": lambda artist: artist.create_service(),
     "payer_id": lambda artist: artist.create_client(),
     "payment_id": lambda artist: record_payment(artist, create_document(artist), 100),
     "photo_id": create_photo,
@@ -35,6 +40,7 @@ RECORD_FACTORIES = {
     "service_id": lambda artist: artist.create_service(),
     "template_id": create_contract_template,
     "travel_zone_id": lambda artist: artist.create("/travel-zones", {"name": "Hudson"}),
+    "timeline_id": create_timeline,
     "window_id": lambda artist: artist.create_window(),
 }
 

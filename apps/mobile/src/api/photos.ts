@@ -12,6 +12,7 @@ export type PhotoStage = Photo['stage']
 export type PhotoTarget = {
   clientId: string | null
   bookingId: string | null
+  partyMemberId?: string
   stage: PhotoStage
   /** Names the photo on the sync screen: 'Check-in photo of Dana Reyes'. */
   label: string
@@ -22,6 +23,7 @@ export function buildPhoto(values: PhotoCreate): Photo {
   return {
     client_id: null,
     booking_id: null,
+    party_member_id: null,
     stage: 'finished',
     taken_at: new Date().toISOString(),
     url: '',
@@ -67,8 +69,13 @@ export function usePhotoEdits() {
   return {
     /** Rejects if the file is too large or the phone cannot store it. */
     async createPhoto(file: PickedFile, target: PhotoTarget): Promise<Photo> {
-      const { clientId, bookingId, stage, label } = target
-      const values = { media_id: await uploadQueue.add(file, label), booking_id: bookingId, stage }
+      const { clientId, bookingId, partyMemberId, stage, label } = target
+      const values = {
+        media_id: await uploadQueue.add(file, label),
+        booking_id: bookingId,
+        party_member_id: partyMemberId,
+        stage,
+      }
       const record = buildPhoto({ ...values, client_id: clientId })
       // The server takes the client from the booking, which stays right after a merge.
       const body = { ...values, client_id: bookingId ? null : clientId, upload_pending: true }

@@ -55,6 +55,7 @@
     {% endif %}
   </section>
   <div class="stack">
+    {% include "inquiry/prompt.html" %}
     <section id="policies" class="stack-tight">
       <h2 class="row section-header">Policies</h2>
       <div class="card list">{{ parts.policy_list(policies) }}</div>
