@@ -30,6 +30,6 @@ def download_export() -> Response:
     response = send_file(
         operations.open_export_file(export), ZIP_TYPE, as_attachment=True, download_name="brushbook-export.zip"
     )
-    response.content_length = export.byte_count
+    response.headers["Content-Length"] = str(export.byte_count)
     response.headers["Cache-Control"] = "no-store"
     return response

@@ -1,9 +1,10 @@
 import { useFormikContext } from 'formik'
 import { View } from 'react-native'
 
-import { Avatar, Text } from '@/components'
+import { Text } from '@/components'
 import { MediaImage } from '@/features/photos/MediaImage'
 
+import { BusinessAvatar } from './BusinessAvatar'
 import type { BusinessFormValues } from './businessForm'
 
 // Above this WCAG relative luminance, dark text has more contrast than white.
@@ -33,7 +34,7 @@ export function BrandPreview() {
           <MediaImage mediaId={logo_media_id} contentFit="contain" label="Logo preview" />
         </View>
       ) : (
-        <Avatar hasRing name={name} size={47} />
+        <BusinessAvatar name={name} size={47} />
       )}
       <Text variant="title1" color={textColor} numberOfLines={2} className="mt-2 text-center">
         {name}

@@ -1,0 +1,32 @@
+import { requestExport } from '@/api/generated'
+
+import { defineScenarios } from '../harness'
+
+defineScenarios([
+  { name: 'account', path: '/account' },
+  { name: 'change-email', path: '/account/email' },
+  { name: 'change-password', path: '/account/password' },
+  { name: 'export', path: '/account/export' },
+  {
+    name: 'export-progress',
+    path: '/account',
+    steps: async (page) => {
+      await page.route('**/export', (route) =>
+        route.fulfill({
+          headers: { 'Access-Control-Allow-Origin': '*' },
+          json: { status: 'pending', progress_percent: 42 },
+        }),
+      )
+      await page.getByRole('button', { name: /^Export your data/ }).click()
+    },
+  },
+  {
+    name: 'export-ready',
+    path: '/account/export',
+    account: 'new',
+    prepare: ({ client }) => requestExport({ client }),
+    steps: (page) => page.getByText('Your export is ready').waitFor(),
+  },
+  { name: 'delete-account', path: '/delete-account' },
+  { name: 'delete-account-page', surface: 'public', path: '/delete-account' },
+])
