@@ -1,5 +1,6 @@
 """Renders a Jinja template that extends `pdf/base.html` to a PDF."""
 
+import atexit
 from functools import cache
 from io import BytesIO
 from pathlib import Path
@@ -60,6 +61,8 @@ def _load_stylesheet() -> tuple["CSS", "FontConfiguration"]:
     from weasyprint.text.fonts import FontConfiguration
     from weasyprint.urls import URLFetcher
 
+    # Free the font map before the interpreter unloads Pango; freeing it afterwards is a segmentation fault.
+    atexit.register(_load_stylesheet.cache_clear)
     font_config = FontConfiguration()
     url_fetcher = URLFetcher(allowed_protocols=["file"])
     return CSS(filename=STYLESHEET_PATH, url_fetcher=url_fetcher, font_config=font_config), font_config
