@@ -4,6 +4,8 @@ from flask import current_app
 
 from brushbook.media.storage import Storage
 from brushbook.notifications.mailer import Mailer
+from brushbook.plans.app_store import AppStore
+from brushbook.plans.google_play import GooglePlay
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -12,6 +14,8 @@ class Adapters:
 
     mailer: Mailer
     storage: Storage
+    app_store: AppStore | None = None
+    google_play: GooglePlay | None = None
 
 
 def get_adapters() -> Adapters:

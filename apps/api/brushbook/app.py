@@ -14,6 +14,7 @@ from brushbook.config import Config
 from brushbook.database.session import db
 from brushbook.live.changes import REDIS_TIMEOUT_S, init_change_publisher
 from brushbook.pages.registration import register_pages
+from brushbook.plans.commands import plan_commands
 from brushbook.web.error_handlers import register_error_handlers
 from brushbook.web.headers import set_security_headers
 from brushbook.web.openapi import register_api
@@ -46,6 +47,7 @@ def create_app(config: Config, adapters: Adapters) -> Flask:
     register_api(app, API_BLUEPRINTS)
     register_pages(app)
     register_error_handlers(app)
+    app.cli.add_command(plan_commands)
     return app
 
 

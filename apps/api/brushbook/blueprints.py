@@ -13,6 +13,7 @@ from brushbook.inquiries import routes as inquiry_routes
 from brushbook.media import routes as media_routes
 from brushbook.party import routes as party_routes
 from brushbook.payments import routes as payment_routes
+from brushbook.plans import routes as plan_routes
 from brushbook.portfolio import routes as portfolio_routes
 from brushbook.projects import routes as project_routes
 from brushbook.public import link_routes as page_link_routes
@@ -45,6 +46,8 @@ API_BLUEPRINTS = (
     page_link_routes.blueprint,
     party_routes.blueprint,
     payment_routes.blueprint,
+    plan_routes.notification_blueprint,
+    plan_routes.plan_blueprint,
     portfolio_routes.image_blueprint,
     portfolio_routes.item_blueprint,
     project_routes.blueprint,

@@ -9,6 +9,7 @@ from brushbook.exports.operations import delete_expired_exports
 from brushbook.forms.mail import mail_signed_copies
 from brushbook.media.cleanup import delete_orphaned_files, delete_orphaned_media
 from brushbook.notifications.outbox import send_due_mail
+from brushbook.plans.renewals import update_plans
 from brushbook.sync.idempotency import delete_expired_responses
 
 JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
@@ -20,4 +21,5 @@ JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
     delete_orphaned_media: timedelta(hours=1),
     mail_signed_copies: timedelta(seconds=2),
     send_due_mail: timedelta(seconds=1),
+    update_plans: timedelta(minutes=5),
 }

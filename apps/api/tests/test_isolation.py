@@ -24,6 +24,7 @@ PUBLIC_SEGMENTS = {
     "sign",
     "static",
     "timeline",
+    "webhooks",
 }
 OPERATIONS = list_artist_operations()
 ID_INPUTS = [

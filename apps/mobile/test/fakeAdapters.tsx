@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 
 import type { Adapters, KeyValueStorage } from '@/adapters'
+import { unavailableBilling } from '@/adapters/device/billing'
 
 import { FAKE_API_URL, type FakeNetwork } from './fakeApi'
 import { createFakeCamera, createMemoryFiles } from './fakeFiles'
@@ -23,6 +24,7 @@ export function createFakeAdapters(network: FakeNetwork): Adapters {
     secureStorage: createMemoryStorage(),
     files: createMemoryFiles(),
     camera: createFakeCamera(),
+    billing: unavailableBilling,
     sharing: {
       shareText: jest.fn(async () => undefined),
       shareFile: jest.fn(async () => undefined),

@@ -8,22 +8,27 @@ from brushbook.adapters import Adapters
 from brushbook.app import create_app
 from brushbook.config import Config
 from brushbook.media.storage import DirectoryStorage
+from brushbook_dev.app_store import FakeAppStoreSigner
 from brushbook_dev.environment import get_data_directory
 from brushbook_dev.mailbox import FileMailer
 from brushbook_dev.routes import create_dev_blueprint
+from brushbook_dev.store_routes import create_store_blueprint
 
 FRAME_ANCESTORS_PATTERN = re.compile(r"frame-ancestors [^;]*;?")
 
 
 def create_dev_app(config: Config) -> Flask:
     mailer = FileMailer(get_data_directory(config.database_url) / "mailbox.jsonl")
+    app_store_signer = FakeAppStoreSigner()
     adapters = Adapters(
         mailer=mailer,
         storage=DirectoryStorage(config.media_directory),
+        app_store=app_store_signer.create_verifier(),
     )
     app = create_app(config, adapters)
     app.config["TEMPLATES_AUTO_RELOAD"] = True
     app.register_blueprint(create_dev_blueprint(mailer))
+    app.register_blueprint(create_store_blueprint(app_store_signer))
     app.after_request(_allow_preview_origin)
     return app
 

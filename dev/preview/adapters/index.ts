@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters'
 import { createDeviceNetwork } from '@/adapters/device/network'
 
+import { createFakeBilling } from '../../mobile/FakeBilling'
 import { camera } from './camera'
 import { files } from './files'
 import { documentPicker } from './documentPicker'
@@ -17,6 +18,7 @@ export function createBrowserAdapters(apiUrl: string): Adapters {
     secureStorage: createLocalStorage('secure:'),
     files,
     camera,
+    billing: createFakeBilling(apiUrl),
     sharing,
     clipboard,
     documentPicker,

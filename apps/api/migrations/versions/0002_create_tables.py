@@ -331,6 +331,34 @@ def upgrade() -> None:
     op.create_index(op.f("ix_outbound_mail_business_id"), "outbound_mail", ["business_id"], unique=False)
     op.create_index(op.f("ix_outbound_mail_send_at"), "outbound_mail", ["send_at"], unique=False)
     op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "google_play", "operator", name="store", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("store_token", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "active", "expired", "refunded", name="purchasestate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("stated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_purchases_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint("store", "store_token", name=op.f("uq_purchases_store_store_token")),
+    )
+    op.create_index(op.f("ix_purchases_business_id"), "purchases", ["business_id"], unique=False)
+    op.create_index(op.f("ix_purchases_stated_at"), "purchases", ["stated_at"], unique=False)
+    op.create_table(
         "templates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1457,6 +1485,9 @@ def downgrade() -> None:
     op.drop_table("travel_zones")
     op.drop_index(op.f("ix_templates_business_id_created_at_id"), table_name="templates")
     op.drop_table("templates")
+    op.drop_index(op.f("ix_purchases_stated_at"), table_name="purchases")
+    op.drop_index(op.f("ix_purchases_business_id"), table_name="purchases")
+    op.drop_table("purchases")
     op.drop_index(op.f("ix_outbound_mail_send_at"), table_name="outbound_mail")
     op.drop_index(op.f("ix_outbound_mail_business_id"), table_name="outbound_mail")
     op.drop_table("outbound_mail")

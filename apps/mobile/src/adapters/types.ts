@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react'
 
+import type { Billing } from './billing'
 import type { Camera } from './camera'
 import type { DocumentPicker } from './documentPicker'
 import type { Files } from './files'
@@ -58,6 +59,7 @@ export type Adapters = {
   secureStorage: SecureStorage
   files: Files
   camera: Camera
+  billing: Billing
   sharing: Sharing
   clipboard: Clipboard
   documentPicker: DocumentPicker

@@ -47,6 +47,8 @@ const ERROR_MESSAGES: Record<string, string> = {
   payment_not_received: 'This payment was reversed or never arrived.',
   plan_limit_reached: 'You’ve reached the limit of the free plan.',
   publish_blocked: 'Add a visible service and a booking window',
+  purchase_invalid: 'The store couldn’t confirm this purchase. Try Restore purchase.',
+  purchase_of_another_business: 'That subscription belongs to another Brushbook account.',
   quote_expired: 'This quote has expired. Extend its date, then send it.',
   rate_limited: 'Too many attempts. Wait a minute and try again.',
   record_locked: 'This is locked and can’t be changed any more.',
@@ -57,6 +59,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   storage_full:
     'Brushbook’s storage is full. Your file is safe on this phone, and we’ll keep trying.',
   template_empty: 'This template is empty. Add its terms or questions first.',
+  store_unavailable: 'We couldn’t reach the store. Any purchase is safe, and we’ll check again.',
   timeout: 'That took too long. Check your connection and try again.',
   too_many_pixels: 'This photo is larger than 110 megapixels.',
   total_too_large: 'The total is too large.',

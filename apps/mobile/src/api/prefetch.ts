@@ -9,6 +9,7 @@ import { useDocumentsOfBookingsQuery, useDocumentsQuery } from './documents'
 import { useExtraHoursQuery } from './extraHours'
 import { useInvoiceSettingsQuery } from './invoiceSettings'
 import { useRecentPaymentsQuery } from './payments'
+import { useEntitlementSync } from './plan'
 import { useUpcomingProjectsQuery } from './projects'
 import { useUpcomingReadinessQuery } from './readiness'
 import { useUpcomingSentDocumentsQuery } from './sentDocuments'
@@ -53,5 +54,6 @@ export function Prefetcher(): null {
   useStarterTemplatesQuery()
   useUpcomingSentDocumentsQuery()
   useUpcomingReadinessQuery()
+  useEntitlementSync()
   return null
 }

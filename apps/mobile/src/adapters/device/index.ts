@@ -1,4 +1,5 @@
 import type { Adapters } from '../types'
+import { unavailableBilling } from './billing'
 import { camera } from './camera'
 import { files } from './files'
 import { clipboard } from './clipboard'
@@ -17,6 +18,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     secureStorage,
     files,
     camera,
+    billing: unavailableBilling,
     sharing,
     clipboard,
     documentPicker,

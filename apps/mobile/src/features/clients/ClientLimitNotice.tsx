@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 
 import { Button, EmptyState, ListCard, ListItem } from '@/components'
+import { UpgradeButton } from '@/features/plan/UpgradeButton'
 
 import { FREE_CLIENT_LIMIT } from './useClientLimit'
 
@@ -25,6 +26,7 @@ export function ClientLimitNotice() {
           subtitle="New clients can always book online."
         />
       </ListCard>
+      <UpgradeButton />
       <Button
         label="Choose a client to archive"
         variant="outline"

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 
 import { Button, EmptyState, ScreenLayout } from '@/components'
+import { UpgradeButton } from '@/features/plan/UpgradeButton'
 
 import { FREE_PORTFOLIO_LIMIT } from './useAddToPortfolio'
 
@@ -9,7 +10,16 @@ export function PortfolioLimitScreen() {
     <ScreenLayout
       navigation="close"
       navigationTitle="Portfolio"
-      footer={<Button label="Review my portfolio" onPress={() => router.dismissTo('/portfolio')} />}
+      footer={
+        <>
+          <UpgradeButton />
+          <Button
+            variant="outline"
+            label="Review my portfolio"
+            onPress={() => router.dismissTo('/portfolio')}
+          />
+        </>
+      }
     >
       <EmptyState
         motif="photos"

@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import { useBusiness } from '@/api/business'
 import { useMediaUriQuery } from '@/api/media'
 import { Avatar, IconButton, ListCard, ScreenLayout, SectionHeader } from '@/components'
+import { PlanRow } from '@/features/plan/PlanRow'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
 import { BookingPageCard } from './BookingPageCard'
@@ -76,6 +77,7 @@ export function StudioScreen() {
 
       <SectionHeader title="Brushbook" />
       <ListCard>
+        <PlanRow />
         <StudioRow
           icon="person-circle-outline"
           title="Account"

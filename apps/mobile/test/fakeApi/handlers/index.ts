@@ -7,6 +7,7 @@ import { businessRoutes } from './business'
 import { clientRoutes } from './clients'
 import { documentRoutes } from './documents'
 import { mediaRoutes } from './media'
+import { planRoutes } from './plan'
 import { projectRoutes } from './projects'
 import { paperworkRoutes } from './paperwork'
 import { searchRoutes } from './search'
@@ -21,6 +22,7 @@ export const routes: Routes = {
   ...clientRoutes,
   ...documentRoutes,
   ...mediaRoutes,
+  ...planRoutes,
   ...projectRoutes,
   ...paperworkRoutes,
   ...searchRoutes,

@@ -10,6 +10,7 @@ import {
 } from '@/components'
 import { clientFormSchema } from '@/features/clients/editor/clientForm'
 import { useClientLimit } from '@/features/clients/useClientLimit'
+import { UpgradeButton } from '@/features/plan/UpgradeButton'
 
 const newClientSchema = clientFormSchema.pick({ name: true, phone: true, email: true })
 
@@ -26,7 +27,12 @@ export function NewClientSheet(props: Props) {
       icon="people-outline"
       title="Your client list is full"
       message={`The free plan holds ${limit} active clients. Archive one you no longer see to make room.`}
-      footer={<Button label="Choose an existing client" onPress={props.onClose} />}
+      footer={
+        <>
+          <UpgradeButton onBeforeOpen={props.onClose} />
+          <Button variant="outline" label="Choose an existing client" onPress={props.onClose} />
+        </>
+      }
     />
   )
 }
