@@ -13,8 +13,12 @@ from brushbook.clients.models import Client
 from brushbook.database.session import db
 from brushbook.documents.models import Document
 from brushbook.documents.pdf import render_document_pdf
+from brushbook.forms.models import SentDocument, TemplateType
+from brushbook.forms.pdf import render_contract_pdf
 from brushbook.media.files import open_media_file
 from brushbook.media.models import Media, Photo, Rendition
+from brushbook.timelines.models import Timeline
+from brushbook.timelines.pdf import render_timeline_pdf
 
 MAX_SEGMENT_LENGTH = 60
 
@@ -26,7 +30,12 @@ class Attachment:
 
 
 def list_attachments(business: Business) -> list[Attachment]:
-    return [*_list_document_pdfs(business), *_list_uploads(business)]
+    return [
+        *_list_document_pdfs(business),
+        *_list_contract_pdfs(business),
+        *_list_timeline_pdfs(business),
+        *_list_uploads(business),
+    ]
 
 
 def _list_document_pdfs(business: Business) -> Iterator[Attachment]:
@@ -37,6 +46,19 @@ def _list_document_pdfs(business: Business) -> Iterator[Attachment]:
 
 def _render_document(document_id: UUID) -> bytes:
     return render_document_pdf(db.session.get_one(Document, document_id))
+
+
+def _list_contract_pdfs(business: Business) -> Iterator[Attachment]:
+    for contract in db.session.scalars(
+        select(SentDocument).filter_by(business_id=business.id, type=TemplateType.CONTRACT)
+    ):
+        path = f"contracts/{_build_path_segment(contract.client_name)}/{contract.id}.pdf"
+        yield Attachment(path, partial(render_contract_pdf, contract))
+
+
+def _list_timeline_pdfs(business: Business) -> Iterator[Attachment]:
+    for timeline in db.session.scalars(select(Timeline).filter_by(business_id=business.id)):
+        yield Attachment(f"timelines/{timeline.id}.pdf", partial(render_timeline_pdf, timeline))
 
 
 def _list_uploads(business: Business) -> Iterator[Attachment]:

@@ -3,6 +3,7 @@
 import csv
 import io
 import json
+from pathlib import PurePosixPath
 from types import SimpleNamespace
 
 import pytest
@@ -20,6 +21,10 @@ from tests.support.artist import Artist
 def read_database(app):
     with app.app_context():
         return {table.name: db.session.execute(select(table)).mappings().all() for table in Base.metadata.sorted_tables}
+
+
+def read_content_by_stem(archive):
+    return {PurePosixPath(path).stem: archive.read(path) for path in archive.namelist()}
 
 
 @pytest.fixture
@@ -46,15 +51,22 @@ def test_export_holds_every_row_as_json_and_csv(demo):
     assert {name: count_csv_rows(name) for name in expected_counts} == expected_counts
 
 
-def test_export_holds_every_original_upload_and_document_pdf(demo):
-    content_by_stem = {
-        path.rpartition("/")[2].partition(".")[0]: demo.archive.read(path) for path in demo.archive.namelist()
-    }
+def test_export_holds_every_original_upload(demo):
     original_by_media_id = {path.parent.name: path.read_bytes() for path in demo.directory.rglob("original")}
 
     assert original_by_media_id
-    assert original_by_media_id.items() <= content_by_stem.items()
-    assert {content_by_stem[document.number][:4] for document in demo.rows_by_table["documents"]} == {b"%PDF"}
+    assert original_by_media_id.items() <= read_content_by_stem(demo.archive).items()
+
+
+def test_export_holds_a_pdf_of_every_document_contract_and_timeline(demo):
+    expected_stems = [
+        *(document.number for document in demo.rows_by_table["documents"]),
+        *(str(row.id) for row in demo.rows_by_table["sent_documents"] if row.type == "contract"),
+        *(str(timeline.id) for timeline in demo.rows_by_table["timelines"]),
+    ]
+
+    content_by_stem = read_content_by_stem(demo.archive)
+    assert {content_by_stem[stem][:4] for stem in expected_stems} == {b"%PDF"}
 
 
 def test_export_holds_no_password_hash_or_token(demo):

@@ -79,8 +79,8 @@ function ChangeEmailForm({ account, onSent }: Props) {
         }
       >
         <Text color="textSecondary">
-          You sign in with {account.email}. That stays so until you open the link we send to the new
-          address.
+          We’ll send a link to the new address. Until you open it, you still sign in with{' '}
+          {account.email}.
         </Text>
         <EmailField label="New email" />
         {account.has_password && (

@@ -28,7 +28,7 @@ export function DatesTab() {
 
 function formatDates({ date, end_date }: BlockedDate, format: Formatters): string {
   if (end_date === null) return format.formatDate(date, 'weekday')
-  return `${format.formatDate(date, 'short')} – ${format.formatDate(end_date, 'medium')}`
+  return `${format.formatDate(date, 'medium')} – ${format.formatDate(end_date, 'medium')}`
 }
 
 function describeTimeOff({ start_min, end_min, reason }: BlockedDate): string {

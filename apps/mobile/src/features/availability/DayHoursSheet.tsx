@@ -88,7 +88,7 @@ export function DayHoursSheet({ day, visible, onSave, onClose }: Props) {
           {otherDays.map(({ weekday, name }) => (
             <Chip
               key={weekday}
-              label={name.slice(0, 3)}
+              label={name.slice(0, 2)}
               accessibilityLabel={name}
               selected={copyWeekdays.includes(weekday)}
               onPress={() => toggleCopyWeekday(weekday)}

@@ -47,7 +47,7 @@ function WeeklyHours({ windows }: { windows: AvailabilityWindow[] }) {
       )}
       <WeeklyHoursCard windows={windows} onChange={replaceHours} />
       <Text variant="small" color="textSecondary" className="text-center">
-        Clients book inside these hours. You can book any time yourself.
+        These hours limit clients only. You can book any time.
       </Text>
     </>
   )

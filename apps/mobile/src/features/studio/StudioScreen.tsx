@@ -2,7 +2,8 @@ import { router } from 'expo-router'
 
 import { useBusiness } from '@/api/business'
 import { useMediaUriQuery } from '@/api/media'
-import { Avatar, IconButton, ListCard, ScreenLayout, SectionHeader } from '@/components'
+import { IconButton, ListCard, ScreenLayout, SectionHeader } from '@/components'
+import { BusinessAvatar } from '@/features/businessProfile/BusinessAvatar'
 import { PlanRow } from '@/features/plan/PlanRow'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
@@ -21,8 +22,7 @@ export function StudioScreen() {
       overline="Studio"
       title={business.name}
       titleLeading={
-        <Avatar
-          hasRing
+        <BusinessAvatar
           size={48}
           variant="inverse"
           name={business.name}
