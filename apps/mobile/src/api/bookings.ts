@@ -25,6 +25,7 @@ import {
   listBookings,
   type Booking,
   type BookingCreate,
+  type BookingNotice,
   type BookingUpdate,
   type Client,
   type Service,
@@ -48,7 +49,11 @@ export function compareStartTimes(left: Booking, right: Booking): number {
 }
 
 /** Bookings of any status whose busy time touches the business's dates, both inclusive. */
-export function useBookingsInRangeQuery(startDate: string, endDate: string) {
+export function useBookingsInRangeQuery(
+  startDate: string,
+  endDate: string,
+  { enabled = true } = {},
+) {
   const { timeZone } = useFormatters()
   const params = {
     start_at: toInstant(startDate, 0, timeZone),
@@ -61,6 +66,7 @@ export function useBookingsInRangeQuery(startDate: string, endDate: string) {
     fetchPage: (page) => listBookings({ query: { ...params, ...page } }),
     filter: (booking) => isOverlapping(getBusyInterval(booking), range),
     compare: compareStartTimes,
+    enabled,
   })
 }
 
@@ -134,11 +140,12 @@ export function useBookingEdits() {
       })
     },
 
-    transitionBooking(booking: Booking, action: BookingAction) {
+    transitionBooking(booking: Booking, action: BookingAction, body?: BookingNotice) {
       const now = new Date().toISOString()
       edits.runAction({
         id: booking.id,
         action,
+        body,
         fields: getTransitionFields(getLatest(booking), STATUS_BY_ACTION[action], now),
         label: `${ACTION_LABELS[action]} ${booking.client.name}`,
       })

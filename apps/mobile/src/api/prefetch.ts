@@ -6,6 +6,7 @@ import { useBlockedDatesQuery } from './blockedDates'
 import { useBookingsByStatusQuery, useBookingsInRangeQuery } from './bookings'
 import { useClientsQuery } from './clients'
 import { useDocumentsOfBookingsQuery, useDocumentsQuery } from './documents'
+import { useExpensesInRangeQuery } from './expenses'
 import { useExtraHoursQuery } from './extraHours'
 import { useInvoiceSettingsQuery } from './invoiceSettings'
 import { useRecentPaymentsQuery } from './payments'
@@ -13,8 +14,10 @@ import { useEntitlementSync } from './plan'
 import { useUpcomingProjectsQuery } from './projects'
 import { useUpcomingReadinessQuery } from './readiness'
 import { useUpcomingSentDocumentsQuery } from './sentDocuments'
+import { useSeriesBookingsQuery, useSeriesListQuery } from './series'
 import { useServicesQuery } from './services'
 import { useStarterTemplatesQuery, useTemplatesQuery } from './templates'
+import { useTravelZonesQuery } from './travelZones'
 
 const PAST_DAY_COUNT = 7
 const UPCOMING_DAY_COUNT = 60
@@ -36,6 +39,15 @@ function usePrefetchedDocumentsQuery() {
   )
 }
 
+/** A job's materials are often bought weeks before it. */
+function usePrefetchedExpensesQuery() {
+  const today = useFormatters().getToday()
+  return useExpensesInRangeQuery(
+    addDaysToDate(today, -UPCOMING_DAY_COUNT),
+    addDaysToDate(today, UPCOMING_DAY_COUNT),
+  )
+}
+
 /** Keeps these queries current while signed in, so that their records open offline. */
 export function Prefetcher(): null {
   usePrefetchedBookingsQuery()
@@ -49,6 +61,10 @@ export function Prefetcher(): null {
   useDocumentsQuery('invoice', 'unpaid')
   useRecentPaymentsQuery()
   useInvoiceSettingsQuery()
+  usePrefetchedExpensesQuery()
+  useTravelZonesQuery()
+  useSeriesListQuery()
+  useSeriesBookingsQuery()
   useUpcomingProjectsQuery()
   useTemplatesQuery()
   useStarterTemplatesQuery()

@@ -1,10 +1,8 @@
-import { addDaysToDate, getWeekday } from '@/formatting/time'
+import { addDaysToDate, addMonthsToDate, getWeekday } from '@/formatting/time'
 
 /** Months are 'yyyy-MM' strings. */
 export function addMonths(month: string, monthCount: number): string {
-  const date = new Date(`${month}-01`)
-  date.setUTCMonth(date.getUTCMonth() + monthCount)
-  return date.toISOString().slice(0, 7)
+  return addMonthsToDate(`${month}-01`, monthCount).slice(0, 7)
 }
 
 /** Lists the full weeks that cover `month`, including dates of the adjacent months. */

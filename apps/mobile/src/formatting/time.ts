@@ -100,6 +100,14 @@ export function addDaysToDate(date: string, dayCount: number): string {
   return new Date(toEpochMs(date) + dayCount * DAY_MS).toISOString().slice(0, 10)
 }
 
+/** A day that the target month lacks becomes its last day. */
+export function addMonthsToDate(date: string, monthCount: number): string {
+  const [year = 0, month = 1, day = 1] = date.split('-').map(Number)
+  const sameDayMs = Date.UTC(year, month - 1 + monthCount, day)
+  const lastDayMs = Date.UTC(year, month + monthCount, 0)
+  return new Date(Math.min(sameDayMs, lastDayMs)).toISOString().slice(0, 10)
+}
+
 export function addMinutesToInstant(instant: Instant, minuteCount: number): string {
   return new Date(toEpochMs(instant) + minuteCount * MINUTE_MS).toISOString()
 }

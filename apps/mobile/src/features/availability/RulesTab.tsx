@@ -5,6 +5,8 @@ import { ListCard, ListItem, SectionHeader, SelectSheet, Switch, Text } from '@/
 import { formatCount } from '@/formatting/text'
 import { formatDuration } from '@/formatting/time'
 
+const FEE_PERCENTS = [0, 10, 20, 25, 30, 40, 50, 75, 100]
+
 function formatHours(hourCount: number): string {
   if (hourCount === 0) return 'None'
   const isWholeDays = hourCount > 48 && hourCount % 24 === 0
@@ -13,6 +15,10 @@ function formatHours(hourCount: number): string {
 
 function formatDays(dayCount: number): string {
   return dayCount % 365 === 0 ? formatCount(dayCount / 365, 'year') : formatCount(dayCount, 'day')
+}
+
+function formatFee(percent: number): string {
+  return percent === 0 ? 'None' : `${percent}%`
 }
 
 export function RulesTab() {
@@ -62,6 +68,31 @@ export function RulesTab() {
           formatValue={formatHours}
         />
       </ListCard>
+
+      <SectionHeader title="Suggested to you" />
+      <ListCard>
+        <RuleRow
+          name="late_cancellation_fee_percent"
+          title="Late cancellation fee"
+          subtitle="For cancelling after the cut-off"
+          choices={FEE_PERCENTS}
+          formatValue={formatFee}
+        />
+        <RuleRow
+          name="no_show_fee_percent"
+          title="No-show fee"
+          subtitle="A share of the booking’s price"
+          choices={FEE_PERCENTS}
+          formatValue={formatFee}
+        />
+        <RuleRow
+          name="rebook_interval_weeks"
+          title="Rebook in"
+          subtitle="When you book a client again"
+          choices={[1, 2, 3, 4, 5, 6, 8, 10, 12]}
+          formatValue={(weekCount) => formatCount(weekCount, 'week')}
+        />
+      </ListCard>
       <Text variant="small" color="textSecondary" className="text-center">
         Changes here save as you make them.
       </Text>
@@ -70,7 +101,14 @@ export function RulesTab() {
 }
 
 type RuleRowProps = {
-  name: 'min_notice_h' | 'max_ahead_days' | 'slot_interval_min' | 'change_cutoff_h'
+  name:
+    | 'min_notice_h'
+    | 'max_ahead_days'
+    | 'slot_interval_min'
+    | 'change_cutoff_h'
+    | 'late_cancellation_fee_percent'
+    | 'no_show_fee_percent'
+    | 'rebook_interval_weeks'
   title: string
   subtitle: string
   choices: number[]

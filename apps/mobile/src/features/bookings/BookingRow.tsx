@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import type { Booking } from '@/api/generated'
 import { Avatar, Badge, ListItem } from '@/components'
+import { LeaveByNote } from '@/features/travel/LeaveByNote'
 import { useFormatters } from '@/formatting/useFormatters'
 
 import { BookingStatusBadge } from './BookingStatusBadge'
@@ -34,6 +35,8 @@ export function BookingRow({ booking, showDate = false, hasConflict = false }: P
       }
       showChevron={false}
       onPress={() => router.push(`/bookings/${booking.id}`)}
-    />
+    >
+      {!showDate && <LeaveByNote booking={booking} />}
+    </ListItem>
   )
 }

@@ -8,6 +8,8 @@ import { describeLocation, describeWork } from '@/features/bookings/bookingText'
 import { CheckInButton } from '@/features/bookings/CheckInButton'
 import { useClientContact } from '@/features/bookings/useClientContact'
 import { useClientAvatar } from '@/features/photos/useClientAvatar'
+import { LeaveByNote } from '@/features/travel/LeaveByNote'
+import { TripButtons } from '@/features/travel/TripButtons'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useNow } from '@/formatting/useNow'
 
@@ -42,10 +44,12 @@ export function NextJobCard({ booking }: Props) {
           <Text variant="small" color="textSecondary" numberOfLines={2}>
             {describeLocation(booking)}
           </Text>
+          <LeaveByNote booking={booking} />
         </View>
         <Avatar hasRing name={client.name} source={avatarSource} size={60} />
       </Pressable>
       <AllergyAlert allergies={client.allergies} />
+      <TripButtons booking={booking} />
       <View className="flex-row gap-2">
         <CheckInButton booking={booking} />
         {call && (

@@ -81,6 +81,7 @@ function ServiceRow({ service }: { service: Service }) {
       showChevron={false}
       onPress={() => router.push(`/services/${service.id}`)}
     >
+      {service.is_add_on && <Badge tone="accent" label="Add-on" className="mt-1 self-start" />}
       {!service.visible && (
         <Badge tone="neutral" icon="eye-off" label="Hidden" className="mt-1 self-start" />
       )}

@@ -8,6 +8,7 @@ import {
   SectionHeader,
   Text,
 } from '@/components'
+import { OfferedAtField } from '@/features/travel/OfferedAtField'
 
 export function DescriptionSection() {
   return (
@@ -48,7 +49,13 @@ export function PageSection() {
           label="Visible on page"
           subtitle="When it’s off, only you can book this."
         />
+        <FormSwitch
+          name="is_add_on"
+          label="Add-on"
+          subtitle="Clients can only add it to another service."
+        />
       </ListCard>
+      <OfferedAtField />
     </>
   )
 }

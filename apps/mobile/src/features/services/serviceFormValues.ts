@@ -31,6 +31,8 @@ export const serviceFormSchema = z
     deposit_type: zService.shape.deposit_type,
     deposit_value: z.number().nullable(),
     visible: z.boolean(),
+    offered_at: zService.shape.offered_at,
+    is_add_on: z.boolean(),
     intake_form_id: z.string().nullable(),
   })
   .superRefine(({ price_type, price_cents, deposit_type, deposit_value }, context) => {
@@ -62,6 +64,8 @@ export function toServiceFormValues(service: Service): ServiceFormValues {
     deposit_type: service.deposit_type,
     deposit_value: service.deposit_value,
     visible: service.visible,
+    offered_at: service.offered_at,
+    is_add_on: service.is_add_on,
     intake_form_id: service.intake_form_id,
   }
 }

@@ -46,6 +46,12 @@ export function StudioScreen() {
         <ServicesRow />
         <AvailabilityRow />
         <StudioRow
+          icon="map-outline"
+          title="Travel zones"
+          subtitle="Where you go, and what it costs"
+          href="/travel-zones"
+        />
+        <StudioRow
           icon="images-outline"
           title="Portfolio"
           subtitle="Looks and before-and-after pairs"
@@ -72,6 +78,12 @@ export function StudioScreen() {
           title="Invoice settings"
           subtitle="How clients pay, terms and numbering"
           href="/invoice-settings"
+        />
+        <StudioRow
+          icon="wallet-outline"
+          title="Expenses"
+          subtitle="Mileage, materials and receipts"
+          href="/expenses"
         />
       </ListCard>
 

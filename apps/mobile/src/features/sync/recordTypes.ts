@@ -6,10 +6,12 @@ import {
   zBookingCreate,
   zClientCreate,
   zDocumentCreate,
+  zExpenseCreate,
   zExtraHoursCreate,
   zProjectCreate,
   zServiceCreate,
   zTemplateCreate,
+  zTravelZoneCreate,
 } from '@/api/generated/zod.gen'
 import type { IconName } from '@/components'
 
@@ -50,6 +52,11 @@ const RECORD_TYPES: Record<string, RecordType> = {
     createSchema: zDocumentCreate,
   },
   invoice_settings: { icon: 'receipt-outline', getEditPath: () => '/invoice-settings' },
+  expenses: {
+    icon: 'wallet-outline',
+    getEditPath: (id) => `/expenses/${id}`,
+    createSchema: zExpenseCreate,
+  },
   extra_hours: {
     icon: 'time-outline',
     getEditPath: () => '/availability',
@@ -64,6 +71,7 @@ const RECORD_TYPES: Record<string, RecordType> = {
     createSchema: zProjectCreate,
   },
   sent_documents: { icon: 'clipboard-outline', getEditPath: (id) => `/sent-documents/${id}` },
+  series: { icon: 'sync-outline' },
   services: {
     icon: 'brush-outline',
     getEditPath: (id) => `/services/${id}`,
@@ -73,6 +81,11 @@ const RECORD_TYPES: Record<string, RecordType> = {
     icon: 'document-text-outline',
     getEditPath: (id) => `/templates/${id}`,
     createSchema: zTemplateCreate,
+  },
+  travel_zones: {
+    icon: 'map-outline',
+    getEditPath: () => '/travel-zones',
+    createSchema: zTravelZoneCreate,
   },
 }
 

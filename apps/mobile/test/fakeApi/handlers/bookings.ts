@@ -55,6 +55,7 @@ function matchesQuery(booking: Booking, query: URLSearchParams): boolean {
   const interval = startAt && endAt ? getBusyInterval(booking) : { startMs, endMs: startMs + 1 }
   return (
     isOverlapping(interval, range) &&
+    (!query.has('in_series') || booking.series_id !== null) &&
     (!query.has('status') || query.getAll('status').includes(booking.status)) &&
     (!query.has('project_id') || query.get('project_id') === booking.project_id) &&
     (!query.has('client_id') || query.get('client_id') === booking.client_id)

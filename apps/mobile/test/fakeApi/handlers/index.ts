@@ -6,12 +6,15 @@ import { bookingRoutes } from './bookings'
 import { businessRoutes } from './business'
 import { clientRoutes } from './clients'
 import { documentRoutes } from './documents'
+import { expenseRoutes } from './expenses'
 import { mediaRoutes } from './media'
 import { planRoutes } from './plan'
 import { projectRoutes } from './projects'
 import { paperworkRoutes } from './paperwork'
 import { searchRoutes } from './search'
+import { seriesRoutes } from './series'
 import { serviceRoutes } from './services'
+import { travelZoneRoutes } from './travelZones'
 
 export const routes: Routes = {
   ...accountRoutes,
@@ -21,10 +24,13 @@ export const routes: Routes = {
   ...businessRoutes,
   ...clientRoutes,
   ...documentRoutes,
+  ...expenseRoutes,
   ...mediaRoutes,
   ...planRoutes,
   ...projectRoutes,
   ...paperworkRoutes,
   ...searchRoutes,
+  ...seriesRoutes,
   ...serviceRoutes,
+  ...travelZoneRoutes,
 }

@@ -1,10 +1,14 @@
 import { useBookingQuery } from '@/api/bookings'
 import type { Booking } from '@/api/generated'
 import { ScreenLayout } from '@/components'
+import { CancellationFeeSection } from '@/features/cancellations/CancellationFeeSection'
 import { BookingMoneySection } from '@/features/documents/BookingMoneySection'
+import { ExpensesSection } from '@/features/expenses/ExpensesSection'
 import { ReadinessSection } from '@/features/paperwork/readiness/ReadinessSection'
 import { BookingPhotosSection } from '@/features/photos/BookingPhotosSection'
 import { BookingProjectSection } from '@/features/projects/BookingProjectSection'
+import { SeriesSection } from '@/features/series/SeriesSection'
+import { TripSection } from '@/features/travel/TripSection'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
 import { AllergyAlert } from '../AllergyAlert'
@@ -49,13 +53,17 @@ function BookingDetail({ booking }: { booking: Booking }) {
       onRefresh={refreshScreen}
     >
       <ConflictSection booking={booking} />
+      <CancellationFeeSection booking={booking} />
       <AllergyAlert allergies={booking.client.allergies} />
       <ScheduleSection booking={booking} />
+      <SeriesSection booking={booking} />
+      <TripSection booking={booking} />
       <NotesSection booking={booking} />
       <BookingPhotosSection booking={booking} />
       <ServicesSection booking={booking} />
       <ReadinessSection booking={booking} />
       <BookingMoneySection booking={booking} />
+      <ExpensesSection booking={booking} />
       <PartySection booking={booking} />
       <BookingProjectSection booking={booking} />
       <PageSubmissionSection booking={booking} />

@@ -1,8 +1,8 @@
-import { router } from 'expo-router'
 import { View } from 'react-native'
 
 import type { Booking } from '@/api/generated'
 import { Button, IconButton } from '@/components'
+import { RebookButton } from '@/features/series/RebookButton'
 
 import { CheckInButton } from '../CheckInButton'
 import { useBookingTransitions } from '../useBookingTransitions'
@@ -58,12 +58,5 @@ function NextStepButtons({ booking }: Props) {
       />
     )
   }
-  return (
-    <Button
-      className="flex-1"
-      icon="repeat-outline"
-      label="Book again"
-      onPress={() => router.push(`/bookings/new?client_id=${booking.client_id}`)}
-    />
-  )
+  return <RebookButton booking={booking} />
 }

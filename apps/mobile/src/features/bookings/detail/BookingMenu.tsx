@@ -2,6 +2,7 @@ import { useState } from 'react'
 
 import type { Booking } from '@/api/generated'
 import { ActionSheet, IconButton } from '@/components'
+import { RebookSheet } from '@/features/series/RebookSheet'
 
 import { useBookingMenuActions } from './useBookingMenuActions'
 
@@ -9,7 +10,8 @@ type Props = { booking: Booking }
 
 export function BookingMenu({ booking }: Props) {
   const [isOpen, setIsOpen] = useState(false)
-  const actions = useBookingMenuActions(booking)
+  const [isRebooking, setIsRebooking] = useState(false)
+  const actions = useBookingMenuActions(booking, () => setIsRebooking(true))
 
   return (
     <>
@@ -25,6 +27,7 @@ export function BookingMenu({ booking }: Props) {
         title={booking.client.name}
         actions={actions}
       />
+      <RebookSheet booking={booking} visible={isRebooking} onClose={() => setIsRebooking(false)} />
     </>
   )
 }

@@ -1,6 +1,8 @@
 import { useBusiness } from '@/api/business'
 import type { Booking } from '@/api/generated'
-import { ListCard, ListItem } from '@/components'
+import { Icon, ListCard, ListItem } from '@/components'
+import { getDepartureTime } from '@/features/travel/departure'
+import { useOpenMaps } from '@/features/travel/useOpenMaps'
 import { formatDuration } from '@/formatting/time'
 import { useFormatters, type Formatters } from '@/formatting/useFormatters'
 
@@ -44,6 +46,8 @@ export function ScheduleSection({ booking }: Props) {
   const format = useFormatters()
   const business = useBusiness()
   const travelText = describeTravel(booking)
+  const departureTime = getDepartureTime(booking)
+  const openMaps = useOpenMaps(booking.address)
 
   return (
     <ListCard>
@@ -56,8 +60,17 @@ export function ScheduleSection({ booking }: Props) {
         icon="location-outline"
         title={describeLocation(booking)}
         subtitle={describeLocationDetails(booking, business.address)}
+        trailing={openMaps && <Icon name="navigate-outline" color="primary" />}
+        showChevron={false}
+        onPress={openMaps}
       />
-      {travelText !== '' && <ListItem icon="car-outline" title="Travel" subtitle={travelText} />}
+      {travelText !== '' && (
+        <ListItem
+          icon="car-outline"
+          title={departureTime ? `Leave by ${format.formatTime(departureTime)}` : 'Travel'}
+          subtitle={travelText}
+        />
+      )}
     </ListCard>
   )
 }

@@ -3,6 +3,8 @@ import { router } from 'expo-router'
 import { isTransitionAllowed } from '@/api/bookingRules'
 import type { Booking } from '@/api/generated'
 import type { SheetAction } from '@/components'
+import { openNewExpense } from '@/features/expenses/openNewExpense'
+import { useSeriesMenuActions } from '@/features/series/useSeriesMenuActions'
 
 import { useBookingTransitions } from '../useBookingTransitions'
 
@@ -15,8 +17,9 @@ const UNDO_LABELS: Record<Booking['status'], string> = {
   no_show: 'Undo no-show',
 }
 
-export function useBookingMenuActions(booking: Booking): SheetAction[] {
+export function useBookingMenuActions(booking: Booking, onRebook: () => void): SheetAction[] {
   const { cancelBooking, markNoShow, undoLastTransition } = useBookingTransitions()
+  const { repeatAction, cancelFollowingAction } = useSeriesMenuActions(booking)
   const { id, status } = booking
 
   const actions: (SheetAction | false)[] = [
@@ -33,7 +36,13 @@ export function useBookingMenuActions(booking: Booking): SheetAction[] {
     {
       label: 'Book again',
       icon: 'repeat-outline',
-      onPress: () => router.push(`/bookings/new?client_id=${booking.client_id}`),
+      onPress: onRebook,
+    },
+    repeatAction,
+    {
+      label: 'Add an expense',
+      icon: 'wallet-outline',
+      onPress: () => openNewExpense({ booking_id: id }),
     },
     {
       label: booking.project_id ? 'Change project' : 'Add to a wedding or production',
@@ -57,6 +66,7 @@ export function useBookingMenuActions(booking: Booking): SheetAction[] {
       destructive: true,
       onPress: () => void cancelBooking(booking),
     },
+    cancelFollowingAction,
   ]
   return actions.filter((action) => action !== false)
 }

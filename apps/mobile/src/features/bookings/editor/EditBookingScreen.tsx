@@ -5,13 +5,13 @@ import { applyBookingPatch, BOOKING_CHILD_KEYS } from '@/api/bookingChanges'
 import { useBookingQuery, useRelatedRecords } from '@/api/bookings'
 import type { Booking } from '@/api/generated'
 import { createValidator, useUnsavedChangesGuard } from '@/components'
+import { useSaveSeriesPatch } from '@/features/series/useSaveSeriesPatch'
 import { useFormatters } from '@/formatting/useFormatters'
 import { diffValues } from '@/offline/patches'
 
 import { BookingBoundary } from '../BookingBoundary'
 import { BookingForm } from './BookingForm'
 import { bookingFormSchema, toBookingBody, toFormValues } from './bookingFormValues'
-import { useSaveBookingPatch } from './useSaveBookingPatch'
 import { useStartResolver } from './useStartResolver'
 
 type Props = { bookingId: string }
@@ -30,7 +30,7 @@ function EditBookingForm({ booking }: { booking: Booking }) {
   const format = useFormatters()
   const related = useRelatedRecords()
   const resolveStart = useStartResolver()
-  const savePatch = useSaveBookingPatch()
+  const savePatch = useSaveSeriesPatch(booking)
   // Fixed, so that the patch holds this form's edits and does not revert another device's.
   const [initialValues] = useState(() => toFormValues(booking, format))
 
@@ -48,7 +48,7 @@ function EditBookingForm({ booking }: { booking: Booking }) {
   )
 
   async function saveBooking() {
-    if (await savePatch(booking, patch)) leaveScreen()
+    if (await savePatch(patch)) leaveScreen()
   }
 
   return (

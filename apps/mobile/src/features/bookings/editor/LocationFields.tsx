@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik'
 
+import { useClientQuery } from '@/api/clients'
 import type { Booking } from '@/api/generated'
 import {
   FormStepper,
@@ -9,6 +10,8 @@ import {
   SegmentedControl,
   type Option,
 } from '@/components'
+import { TravelFields } from '@/features/travel/TravelFields'
+import { applyLocationType } from '@/features/travel/travelFormValues'
 import { formatDuration } from '@/formatting/time'
 
 import { LOCATION_LABELS } from '../bookingText'
@@ -27,7 +30,8 @@ const TRAVEL_STEPPER_PROPS = {
 }
 
 export function LocationFields() {
-  const { values, setFieldValue } = useFormikContext<BookingFormValues>()
+  const { values, setValues } = useFormikContext<BookingFormValues>()
+  const client = useClientQuery(values.client_id).data
 
   return (
     <>
@@ -36,7 +40,7 @@ export function LocationFields() {
         accessibilityLabel="Location"
         options={LOCATION_OPTIONS}
         value={values.location_type}
-        onChange={(locationType) => void setFieldValue('location_type', locationType)}
+        onChange={(locationType) => void setValues(applyLocationType(values, locationType, client))}
       />
       <FormTextField
         name="address"
@@ -45,6 +49,7 @@ export function LocationFields() {
         autoCapitalize="words"
         multiline={values.location_type !== 'studio'}
       />
+      <TravelFields client={client} />
       <ListCard>
         <FormStepper name="travel_before_min" label="Travel before" {...TRAVEL_STEPPER_PROPS} />
         <FormStepper name="travel_after_min" label="Travel after" {...TRAVEL_STEPPER_PROPS} />

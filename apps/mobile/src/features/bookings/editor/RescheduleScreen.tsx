@@ -14,6 +14,7 @@ import {
   SectionHeader,
   useUnsavedChangesGuard,
 } from '@/components'
+import { useSaveSeriesPatch } from '@/features/series/useSaveSeriesPatch'
 import { toEpochMs } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 import { mapQueryResult } from '@/offline/queries'
@@ -22,7 +23,6 @@ import { BookingBoundary } from '../BookingBoundary'
 import { BookingRow } from '../BookingRow'
 import { getMovePatch, moveBooking } from '../conflicts/freeTime'
 import { StartFields } from './StartFields'
-import { useSaveBookingPatch } from './useSaveBookingPatch'
 
 type Props = { bookingId: string }
 
@@ -38,14 +38,14 @@ export function RescheduleScreen({ bookingId }: Props) {
 
 function RescheduleForm({ booking }: { booking: Booking }) {
   const format = useFormatters()
-  const savePatch = useSaveBookingPatch()
+  const savePatch = useSaveSeriesPatch(booking)
   const [startAt, setStartAt] = useState(booking.start_at)
   const isMoved = toEpochMs(startAt) !== toEpochMs(booking.start_at)
   const { leaveScreen } = useUnsavedChangesGuard(isMoved)
   const start = format.toWallClock(startAt)
 
   async function saveStart() {
-    if (await savePatch(booking, getMovePatch(booking, startAt))) leaveScreen()
+    if (await savePatch(getMovePatch(booking, startAt))) leaveScreen()
   }
 
   return (

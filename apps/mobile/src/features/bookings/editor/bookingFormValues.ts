@@ -7,6 +7,7 @@ import { createId } from '@/offline/ids'
 
 export const MAX_MINUTES = 1440
 export const MAX_ITEM_COUNT = 200
+const MAX_FEE_CENTS = 1e12
 
 export type ItemValues = Omit<BookingItem, 'sort' | 'party_member_name'>
 export type MemberValues = { id: string; name: string }
@@ -15,8 +16,10 @@ export type BookingFormValues = Pick<
   Booking,
   'kind' | 'status' | 'location_type' | 'address' | 'notes' | 'custom_duration_min'
 > &
-  Pick<Booking, 'project_id' | 'title' | 'travel_before_min' | 'travel_after_min'> & {
+  Pick<Booking, 'project_id' | 'title' | 'travel_before_min' | 'travel_after_min'> &
+  Pick<Booking, 'travel_zone_id' | 'access_notes'> & {
     client_id: string
+    travel_fee_cents: number | null
     /** While `date` or `start_min` is null, the form uses the suggested free time. */
     date: string | null
     start_min: number | null
@@ -37,6 +40,9 @@ export const EMPTY_FORM_VALUES: BookingFormValues = {
   address: '',
   travel_before_min: 0,
   travel_after_min: 0,
+  travel_zone_id: null,
+  travel_fee_cents: null,
+  access_notes: '',
   notes: '',
   items: [],
   party_members: [],
@@ -62,6 +68,8 @@ const bookingSchema = z.object({
   title: z.string().max(200, 'Use 200 characters or fewer'),
   address: z.string().max(1000, 'Use 1,000 characters or fewer'),
   notes: z.string().max(20_000, 'Use 20,000 characters or fewer'),
+  access_notes: z.string().max(20_000, 'Use 20,000 characters or fewer'),
+  travel_fee_cents: z.number().max(MAX_FEE_CENTS, 'That is too large').nullable(),
   party_members: z.array(z.object({ name: createNameSchema('Enter a name') })),
   items: z.array(z.unknown()).max(MAX_ITEM_COUNT, `Use ${MAX_ITEM_COUNT} services or fewer`),
   duration_min: z.number().positive('Add a service'),
@@ -124,6 +132,9 @@ export function toFormValues(booking: Booking, format: Formatters): BookingFormV
     address: booking.address,
     travel_before_min: booking.travel_before_min,
     travel_after_min: booking.travel_after_min,
+    travel_zone_id: booking.travel_zone_id,
+    travel_fee_cents: booking.travel_fee_cents || null,
+    access_notes: booking.access_notes,
     notes: booking.notes,
     items: booking.items.map(toItemValues),
     party_members: booking.party_members.map(({ id, name }) => ({ id, name })),
@@ -135,6 +146,7 @@ export function toBookingBody(values: BookingFormValues, startAt: string) {
   return {
     ...fields,
     start_at: startAt,
+    travel_fee_cents: fields.travel_fee_cents ?? 0,
     end_at: custom_duration_min === null ? null : addMinutesToInstant(startAt, custom_duration_min),
     party_members: fields.party_members.map((member) => ({ ...member, name: member.name.trim() })),
   } satisfies BookingCreate

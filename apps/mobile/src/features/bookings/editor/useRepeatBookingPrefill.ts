@@ -14,14 +14,22 @@ import {
 } from './bookingFormValues'
 
 function pickRepeatFields(values: BookingFormValues | Booking) {
-  const { items, location_type, address, travel_before_min, travel_after_min } = values
-  return { items, location_type, address, travel_before_min, travel_after_min }
+  return {
+    items: values.items,
+    location_type: values.location_type,
+    address: values.address,
+    access_notes: values.access_notes,
+    travel_zone_id: values.travel_zone_id,
+    travel_fee_cents: values.travel_fee_cents || null,
+    travel_before_min: values.travel_before_min,
+    travel_after_min: values.travel_after_min,
+  }
 }
 
 const EMPTY_FIELDS = pickRepeatFields(EMPTY_FORM_VALUES)
 
 /** Services are taken at today's duration and price, and a deleted one is left out. */
-function copyRepeatFields(booking: Booking, services: Service[]) {
+export function copyRepeatFields(booking: Booking, services: Service[]) {
   const items = booking.items.flatMap((item) => {
     if (!item.service_id) return { ...toItemValues(item), id: createId(), party_member_id: null }
     const service = services.find(({ id }) => id === item.service_id)

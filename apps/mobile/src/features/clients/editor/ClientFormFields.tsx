@@ -60,6 +60,14 @@ function ContactFields() {
       <FormTextField name="phone" label="Phone" keyboardType="phone-pad" />
       <EmailField name="email" label="Email" />
       <FormTextField name="address" label="Address" autoCapitalize="words" multiline />
+      {(values.address !== '' || values.access_notes !== '') && (
+        <FormTextField
+          name="access_notes"
+          label="Parking and access"
+          hint="Only you see this."
+          multiline
+        />
+      )}
       <ListCard>
         <FormSwitch
           name="is_company"

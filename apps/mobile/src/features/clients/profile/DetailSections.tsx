@@ -62,6 +62,7 @@ export function ContactSection({ client }: Props) {
         { label: 'Phone', value: client.phone && formatPhone(client.phone, country) },
         { label: 'Email', value: client.email },
         { label: 'Address', value: client.address },
+        { label: 'Parking and access', value: client.access_notes },
         { label: 'Added', value: format.formatDate(client.created_at, 'monthYear') },
       ]}
     />

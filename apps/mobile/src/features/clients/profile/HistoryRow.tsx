@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import type { Booking } from '@/api/generated'
 import { ListItem, Text } from '@/components'
 import { BookingStatusBadge } from '@/features/bookings/BookingStatusBadge'
-import { describeWork, sumPrices } from '@/features/bookings/bookingText'
+import { describeWork, listCharges, sumPrices } from '@/features/bookings/bookingText'
 import { BookingThumbnails } from '@/features/photos/BookingThumbnails'
 import { useFormatters } from '@/formatting/useFormatters'
 
@@ -14,7 +14,7 @@ export function HistoryRow({ booking }: Props) {
   const format = useFormatters()
   const { date } = format.toWallClock(booking.start_at)
   const [year, , day] = date.split('-')
-  const priceCents = sumPrices(booking.items)
+  const priceCents = sumPrices(listCharges(booking))
   const details = [
     format.getToday().startsWith(`${year}-`) ? format.formatTime(booking.start_at) : year,
     priceCents > 0 && format.formatMoney(priceCents),

@@ -4,6 +4,7 @@ import { BookingSection } from './BookingSection'
 import { ClientFigures } from './ClientFigures'
 import { BillingSection, ContactSection } from './DetailSections'
 import { DuplicateBanner } from './DuplicateBanner'
+import { OnlineBookingSection } from './OnlineBookingSection'
 import type { ProfileTab } from './profileTabs'
 import { useClientHistoryQuery } from './useClientHistoryQuery'
 
@@ -26,6 +27,7 @@ export function OverviewTab({ client, onOpenTab }: Props) {
       />
       <ContactSection client={client} />
       <BillingSection client={client} />
+      <OnlineBookingSection client={client} />
     </>
   )
 }

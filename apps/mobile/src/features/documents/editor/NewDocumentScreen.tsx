@@ -5,6 +5,7 @@ import { z } from 'zod'
 import { useBookingQuery } from '@/api/bookings'
 import { useBusiness } from '@/api/business'
 import { useBookingDocumentsQuery, useDocumentEdits } from '@/api/documents'
+import { useBookingExpensesQuery } from '@/api/expenses'
 import type { Document } from '@/api/generated'
 import { useInvoiceSettingsQuery } from '@/api/invoiceSettings'
 import { useBookingPaymentsQuery } from '@/api/payments'
@@ -37,17 +38,19 @@ export function NewDocumentScreen({ params }: Props) {
   const bookingQuery = useBookingQuery(booking_id)
   const documentsQuery = useBookingDocumentsQuery(booking_id)
   const paymentsQuery = useBookingPaymentsQuery(booking_id)
+  const expensesQuery = useBookingExpensesQuery(booking_id)
   // Set once, so that a refetch cannot replace the form.
   const [draft, setDraft] = useState<Document | null>(null)
 
   const { data: settings } = settingsQuery
   const { data: booking } = bookingQuery
-  const isBookingReady = booking && !isLoading(documentsQuery) && !isLoading(paymentsQuery)
+  const isBookingReady = booking && ![documentsQuery, paymentsQuery, expensesQuery].some(isLoading)
   if (!draft && settings && (!booking_id || isBookingReady)) {
     const bookingRecords = booking && {
       booking,
       documents: documentsQuery.data ?? [],
       payments: paymentsQuery.data ?? [],
+      expenses: expensesQuery.data ?? [],
     }
     const today = format.getToday()
     setDraft(

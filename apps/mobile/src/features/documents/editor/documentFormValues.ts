@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import { calculateDeposit, calculateTotals } from '@/api/documentTotals'
 import type { Document } from '@/api/generated'
+import { zLineItem } from '@/api/generated/zod.gen'
 
 import { toBasisPoints, toPercent } from '../documentText'
 
@@ -28,6 +29,8 @@ export const lineSchema = z.object({
     .refine((qty) => Number(qty) > 0, 'Enter more than 0')
     .refine((qty) => Number(qty) <= MAX_QTY, 'That is too many'),
   unit_cents: z.number('Enter a price').max(MAX_CENTS, 'That is too large'),
+  source_type: zLineItem.shape.source_type.optional(),
+  source_id: z.string().nullish(),
 })
 
 const unitSchema = z.enum(['amount', 'percent'])

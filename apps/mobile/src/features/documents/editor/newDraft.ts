@@ -1,6 +1,14 @@
 import { buildDocument } from '@/api/documentChanges'
 import type { DocumentType } from '@/api/documents'
-import type { Booking, Business, Document, InvoiceSettings, Payment } from '@/api/generated'
+import type {
+  Booking,
+  Business,
+  Document,
+  Expense,
+  InvoiceSettings,
+  Payment,
+} from '@/api/generated'
+import { listUnbilledLines } from '@/features/expenses/expenseAmounts'
 import { addDaysToDate } from '@/formatting/time'
 
 import { listBookingLines, listStandingInvoices, subtractInvoicedLines } from './bookingLines'
@@ -8,7 +16,12 @@ import { listBookingLines, listStandingInvoices, subtractInvoicedLines } from '.
 const QUOTE_VALIDITY_DAYS = 30
 const NO_CLIENT = { id: '', name: '', email: null, phone: null, allergies: '' }
 
-export type BookingRecords = { booking: Booking; documents: Document[]; payments: Payment[] }
+export type BookingRecords = {
+  booking: Booking
+  documents: Document[]
+  payments: Payment[]
+  expenses: Expense[]
+}
 
 type DraftSource = {
   type: DocumentType
@@ -19,12 +32,15 @@ type DraftSource = {
   bookingRecords?: BookingRecords
 }
 
-function getBookingFields({ booking, documents }: BookingRecords) {
+function getBookingFields({ booking, expenses, documents }: BookingRecords) {
   const invoices = listStandingInvoices(documents)
   return {
     client_id: booking.client_id,
     booking_ids: [booking.id],
-    line_items: subtractInvoicedLines(listBookingLines(booking), invoices),
+    line_items: [
+      ...subtractInvoicedLines(listBookingLines(booking), invoices),
+      ...listUnbilledLines(expenses, documents),
+    ],
     deposit_cents: invoices.length > 0 ? 0 : booking.deposit_cents,
   }
 }

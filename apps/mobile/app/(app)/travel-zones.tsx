@@ -1,0 +1,1 @@
+export { TravelZonesScreen as default } from '@/features/travel/TravelZonesScreen'
