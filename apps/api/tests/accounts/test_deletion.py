@@ -2,6 +2,7 @@ from urllib.parse import parse_qs, urlsplit
 
 import pytest
 
+from brushbook.database.base import Base
 from tests.support.accounts import PASSWORD
 from tests.support.artist import Artist
 
@@ -103,3 +104,9 @@ def test_web_page_does_not_reveal_whether_an_email_has_an_account(artist, visito
 
 def test_web_page_refuses_a_malformed_email(visitor):
     assert visitor.post("/delete-account", data={"email": "maren\x00"}).status_code == 422
+
+
+def test_no_foreign_key_can_block_a_deletion(app):
+    foreign_keys = [key for table in Base.metadata.sorted_tables for key in table.foreign_keys]
+
+    assert [str(key.parent) for key in foreign_keys if key.ondelete not in ("CASCADE", "SET NULL")] == []
