@@ -84,7 +84,7 @@ export function DayHoursSheet({ day, visible, onSave, onClose }: Props) {
         </>
       )}
       <Field label="Copy to other days">
-        <View className="flex-row flex-wrap gap-2 py-1">
+        <View className="flex-row flex-wrap justify-between gap-y-2 py-1">
           {otherDays.map(({ weekday, name }) => (
             <Chip
               key={weekday}
