@@ -1,0 +1,128 @@
+"""A business with a marker in every private field, and every public address that it has.
+
+A new private field is a name in PRIVATE_FIELDS; a new kind of record also needs `make_markers` where it is created.
+A new public page is a line in `list_public_urls`.
+"""
+
+from urllib.parse import urlsplit
+
+from tests.support.artist import BOOKING_DATE, make_instant
+from tests.support.documents import create_document, create_sent_document, link_to_booking, record_payment
+from tests.support.forms import (
+    SIGNATURE,
+    create_contract_template,
+    create_form_template,
+    get_public_path,
+    send_paperwork,
+    send_template,
+    submit_step,
+)
+from tests.support.media import create_photo, create_portfolio_item
+from tests.support.public_page import PublicPage
+
+MARKER_PREFIX = "zqmarker"
+PRIVATE_FIELDS = {
+    "answers": ("allergies", "other"),
+    "bookings": ("notes",),
+    "clients": ("allergies", "preferences", "private_notes", "skin_notes", "skin_type", "undertone"),
+    "party_members": ("allergies",),
+}
+FORM_FIELDS = [
+    {"id": "allergies", "label": "Allergies", "type": "text", "profile_field": "allergies", "required": True},
+    {"id": "other", "label": "Anything else", "type": "text"},
+]
+CONTRACT_BODY = "{client_name} {services} {location} {event_date} {total}"
+
+
+def make_markers(resource):
+    return {name: f"{MARKER_PREFIX}-{resource}-{name}" for name in PRIVATE_FIELDS[resource]}
+
+
+class Scenario:
+    """Runs every flow that sends mail or publishes a page. `responses` holds what the visitor's writes returned."""
+
+    def __init__(self, artist, visitor):
+        self.artist = artist
+        self.visitor = visitor
+        self.responses = []
+        self.page = PublicPage(artist, visitor)
+        self.client = artist.create_client(**make_markers("clients"), products_used=[f"{MARKER_PREFIX}-products"])
+        self.form_template = create_form_template(artist, fields=FORM_FIELDS)
+        self.booking = artist.create_booking(
+            client_id=self.client["id"],
+            kind="party",
+            status="requested",
+            start_at=make_instant("14:00"),
+            party_members=[{"name": "Elena Reyes", **make_markers("party_members")}],
+            **make_markers("bookings"),
+        )
+        self._book_on_page()
+        self._complete_paperwork()
+        self._pay_invoice()
+        photo = create_photo(artist, client_id=self.client["id"], booking_id=self.booking["id"])
+        create_portfolio_item(artist, photo_id=photo["id"], public=True, consent_confirmed=True)
+
+    def list_public_urls(self):
+        page, service_query = self.page, f"service_id={self.page.service['id']}"
+        image_url = self.visitor.get(page.api_path).json["portfolio"][0]["image"]["url"]
+        look_token = urlsplit(image_url).path.split("/")[-1]
+        return [
+            page.api_path,
+            f"{page.api_path}/slots?{service_query}&start_date={BOOKING_DATE}&end_date={BOOKING_DATE}",
+            page.path,
+            f"{page.path}/time?{service_query}",
+            f"{page.path}/details?{service_query}&start_at={make_instant('09:00')}",
+            f"{page.path}/portfolio",
+            f"{page.path}/portfolio/{look_token}",
+            self.page_booking_url,
+            f"{self.page_booking_url}/calendar.ics",
+            f"{self.page_booking_url}/move",
+            f"{self.page_booking_url}/cancel",
+            self.artist.get(f"/bookings/{self.booking['id']}/manage-link").json["url"],
+            self.link["public_url"],
+            f"{self.link['public_url']}/contract.pdf",
+            self.contract["public_url"],
+            f"{self.contract['public_url']}/pdf",
+            self.submitted_form["public_url"],
+            self.open_form["public_url"],
+            self.invoice["public_url"],
+            f"{self.invoice['public_url']}/pdf",
+            self.artist.get(f"/documents/{self.invoice['id']}/preview").json["url"],
+        ]
+
+    def list_artist_pdf_paths(self):
+        return [f"/documents/{self.invoice['id']}/pdf", f"/sent-documents/{self.contract['id']}/pdf"]
+
+    def _book_on_page(self):
+        """The visitor has the client's name and email, so the booking joins the client's record."""
+        self.artist.patch(f"/services/{self.page.service['id']}", {"intake_form_id": self.form_template["id"]})
+        response = self.page.book(intake_answers={self.form_template["id"]: make_markers("answers")})
+        self.page_booking_url = response.json["manage_url"]
+        self.artist.patch(f"/bookings/{response.json['id']}", make_markers("bookings"))
+        self.artist.post(f"/bookings/{response.json['id']}/confirm")
+        move_response = self.visitor.post(f"{self.page_booking_url}/move", data={"start_at": make_instant("10:30")})
+        self.responses += [response, move_response]
+
+    def _complete_paperwork(self):
+        artist = self.artist
+        self.link = send_paperwork(
+            artist,
+            self.booking,
+            quote_id=create_document(artist, type="quote", deposit_percent=30, **link_to_booking(self.booking))["id"],
+            contract_template_id=create_contract_template(artist, body=CONTRACT_BODY)["id"],
+            form_template_id=self.form_template["id"],
+            includes_deposit=True,
+        )
+        for data in (None, SIGNATURE, make_markers("answers")):
+            self.responses.append(self.visitor.get(get_public_path(self.link)))
+            submit_step(self.visitor, self.link, data)
+        self.responses.append(self.visitor.get(get_public_path(self.link)))
+        self.contract = artist.get(f"/sent-documents/{self.link['contract_id']}").json
+        self.submitted_form = artist.get(f"/sent-documents/{self.link['form_id']}").json
+        artist.post(f"/sent-documents/{self.link['form_id']}/review", {"applied_fields": ["allergies"]})
+        self.open_form = send_template(artist, self.form_template, client_id=self.client["id"])
+
+    def _pay_invoice(self):
+        self.invoice = create_sent_document(self.artist, **link_to_booking(self.booking))
+        self.artist.post(f"/documents/{self.invoice['id']}/send", {"attach_pdf": True})
+        record_payment(self.artist, self.invoice, 5000)
