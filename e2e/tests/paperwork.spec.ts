@@ -134,7 +134,7 @@ test('one link leads from quote to confirmed booking, with a stop in between', a
 
   await pressButton(app, 'Record a payment')
   await app.getByLabel('Amount').fill('150')
-  await pressButton(app, /^Record/)
+  await pressButton(app, 'Save payment')
 
   await expect(app.getByText('4 of 4 done')).toBeVisible()
   expect((await getBooking({ client, path })).data.status).toBe('confirmed')

@@ -106,7 +106,8 @@ def deliver_document(document: SentDocument, options: Values) -> SentDocument:
     """Mail the link, or with `channel=link` only make sure that there is one."""
     if document.is_complete:
         raise _build_locked_error(document)
-    document.public_token = document.public_token or generate_token()
+    if document.public_token is None:
+        renew_link(document)
     if recipient := choose_recipient(document.client, options):
         document.sent_to = recipient
         mail_sent_document(document, recipient, options.get("message", ""))

@@ -24,7 +24,7 @@ export function AnswerList({ rows, renderControl }: Props) {
               {row.type === 'date' ? format.formatDate(row.text, 'full') : row.text}
             </Text>
           )}
-          {renderControl?.(row)}
+          <View className="-mb-1">{renderControl?.(row)}</View>
         </View>
       ))}
     </ListCard>

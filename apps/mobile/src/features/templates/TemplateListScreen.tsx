@@ -24,8 +24,7 @@ const TYPE_OPTIONS = (['contract', 'intake'] as const).map((value) => ({
 }))
 
 const PURPOSES: Record<TemplateType, string> = {
-  contract:
-    'Write your terms once. Names, dates and amounts fill in for each client you send it to.',
+  contract: 'Write your terms once. Names, dates and amounts fill in for each client.',
   intake: 'Ask about skin, allergies and the look before the day. Answers can go to the profile.',
 }
 
@@ -38,8 +37,7 @@ export function TemplateListScreen() {
   return (
     <ScreenLayout
       navigation="back"
-      title="Contracts and"
-      titleItalic="forms"
+      title="Templates"
       actions={
         <IconButton variant="accent" icon="add" label={`New ${noun}`} onPress={openStarters} />
       }

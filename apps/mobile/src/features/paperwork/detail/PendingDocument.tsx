@@ -4,7 +4,7 @@ import { useBusiness } from '@/api/business'
 import { useClientQuery } from '@/api/clients'
 import type { SentDocument } from '@/api/generated'
 import { useResendDocument } from '@/api/sentDocuments'
-import { Alert, Button, SectionHeader } from '@/components'
+import { Alert, Button, SectionHeader, Text } from '@/components'
 import { ContractText } from '@/features/templates/ContractText'
 import { FormPreview } from '@/features/templates/FormPreview'
 import { useIsOnline } from '@/offline/useIsOnline'
@@ -39,6 +39,11 @@ export function PendingDocument({ document }: Props) {
         <Alert tone="warning" title="Link revoked." message="Your client can’t open this now." />
       )}
       <ProgressSection document={document} />
+      {document.sent_to ? (
+        <Text variant="small" color="textSecondary" className="text-center">
+          Emailed to {document.sent_to}
+        </Text>
+      ) : null}
       <SectionHeader title="What you sent" />
       {document.type === 'contract' ? (
         <ContractText sections={document.sections} />
