@@ -15,9 +15,11 @@ from brushbook.party import routes as party_routes
 from brushbook.payments import routes as payment_routes
 from brushbook.plans import routes as plan_routes
 from brushbook.portfolio import routes as portfolio_routes
+from brushbook.productions import routes as production_routes
 from brushbook.projects import routes as project_routes
 from brushbook.public import link_routes as page_link_routes
 from brushbook.public import routes as public_routes
+from brushbook.rate_cards import routes as rate_card_routes
 from brushbook.search import routes as search_routes
 from brushbook.series import routes as series_routes
 from brushbook.services import routes as service_routes
@@ -50,8 +52,10 @@ API_BLUEPRINTS = (
     plan_routes.plan_blueprint,
     portfolio_routes.image_blueprint,
     portfolio_routes.item_blueprint,
+    production_routes.blueprint,
     project_routes.blueprint,
     public_routes.blueprint,
+    rate_card_routes.blueprint,
     search_routes.blueprint,
     series_routes.blueprint,
     service_routes.blueprint,

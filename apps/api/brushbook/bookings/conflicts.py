@@ -35,7 +35,16 @@ def list_busy_intervals(business: Business, interval: Interval, ignored_booking_
 def list_conflicts(booking: Booking) -> list[Booking]:
     if booking.status not in BLOCKING_STATUSES:
         return []
-    overlapping_bookings = db.session.scalars(
+    return [other for other in _list_overlapping_bookings(booking) if not _are_ranked_holds(booking, other)]
+
+
+def can_confirm_automatically(booking: Booking) -> bool:
+    """A hold that shares its time waits for the artist, who decides what happens to the other bookings."""
+    return booking.status is BookingStatus.REQUESTED and not (booking.is_hold and _list_overlapping_bookings(booking))
+
+
+def _list_overlapping_bookings(booking: Booking) -> list[Booking]:
+    statement = (
         select(Booking)
         .where(
             Booking.business_id == booking.business_id,
@@ -45,7 +54,7 @@ def list_conflicts(booking: Booking) -> list[Booking]:
         )
         .order_by(Booking.start_at)
     )
-    return [other for other in overlapping_bookings if not _are_ranked_holds(booking, other)]
+    return list(db.session.scalars(statement))
 
 
 def check_no_conflicts(booking: Booking) -> None:
@@ -56,8 +65,7 @@ def check_no_conflicts(booking: Booking) -> None:
 
 
 def _are_ranked_holds(first: Booking, second: Booking) -> bool:
-    are_holds = all(item.status is BookingStatus.REQUESTED and item.hold_rank is not None for item in (first, second))
-    return are_holds and first.hold_rank != second.hold_rank
+    return first.is_hold and second.is_hold and first.hold_rank != second.hold_rank
 
 
 def _describe(booking: Booking) -> dict[str, str]:

@@ -10,6 +10,7 @@ from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
 from brushbook.config import get_config
 from brushbook.database.base import BusinessRecord, Cents, ChildRecord
+from brushbook.productions.models import DayType
 from brushbook.search.columns import build_search_column, build_search_index
 from brushbook.tokens import generate_token
 
@@ -113,12 +114,25 @@ class Booking(BusinessRecord):
     status: Mapped[BookingStatus] = mapped_column(default=BookingStatus.CONFIRMED)
     # The status that undo restores.
     previous_status: Mapped[BookingStatus | None]
-    hold_rank: Mapped[int | None]
     checked_in_at: Mapped[datetime | None]
     checked_out_at: Mapped[datetime | None]
     cancelled_at: Mapped[datetime | None]
     # Set when the artist charges nothing for a no-show or a late cancellation.
     is_fee_waived: Mapped[bool] = mapped_column(default=False)
+
+    # Kept after a confirmation, so that undo restores the hold.
+    hold_rank: Mapped[int | None]
+    # Both are deadlines that the artist acts on; passing one releases nothing.
+    hold_expires_at: Mapped[datetime | None]
+    challenge_deadline_at: Mapped[datetime | None]
+    # The challenge deadline that the client was last mailed.
+    mailed_deadline_at: Mapped[datetime | None]
+
+    day_type: Mapped[DayType] = mapped_column(default=DayType.SHOOT)
+    # A production day's corrections of `checked_in_at`, `checked_out_at` and its project's meal break.
+    actual_call_at: Mapped[datetime | None]
+    actual_wrap_at: Mapped[datetime | None]
+    meal_break_min: Mapped[int | None]
 
     start_at: Mapped[datetime]
     # Set when a party or production has its own end, which replaces the sum of the items' durations.
@@ -142,6 +156,10 @@ class Booking(BusinessRecord):
     party_members: Mapped[list[PartyMember]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True, order_by=(PartyMember.sort, PartyMember.created_at)
     )
+
+    @property
+    def is_hold(self) -> bool:
+        return self.status is BookingStatus.REQUESTED and self.hold_rank is not None
 
     @property
     def manage_url(self) -> str | None:

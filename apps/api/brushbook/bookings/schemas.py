@@ -5,6 +5,7 @@ from marshmallow import Schema, ValidationError, fields, validate, validates_sch
 from brushbook.bookings.models import BookingKind, BookingSource, LocationType
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.clients.schemas import ClientSummarySchema
+from brushbook.productions.models import DayType
 from brushbook.services.schemas import MINUTES_PER_DAY
 from brushbook.web.fields import Cents, Choice, Email, Instant, Integer, Line, Name, Text
 from brushbook.web.schemas import (
@@ -76,6 +77,12 @@ class BookingFieldsSchema(Schema):
     series_id = fields.UUID(allow_none=True)
     is_fee_waived = fields.Boolean()
     hold_rank = Integer(1, 3, allow_none=True)
+    hold_expires_at = Instant(allow_none=True)
+    challenge_deadline_at = Instant(allow_none=True)
+    day_type = Choice(DayType)
+    actual_call_at = Instant(allow_none=True, metadata={"description": "Replaces checked_in_at for billing."})
+    actual_wrap_at = Instant(allow_none=True, metadata={"description": "Replaces checked_out_at for billing."})
+    meal_break_min = Integer(0, MINUTES_PER_DAY, allow_none=True, metadata={"description": "Null for the project's."})
 
 
 class BookingNoticeSchema(Schema):
@@ -110,6 +117,7 @@ class BookingSchema(RecordSchema, BookingFieldsSchema):
     checked_in_at = Instant(allow_none=True)
     checked_out_at = Instant(allow_none=True)
     cancelled_at = Instant(allow_none=True)
+    mailed_deadline_at = Instant(allow_none=True)
     end_at = Instant()
     custom_duration_min = fields.Integer(allow_none=True)
     buffer_min = fields.Integer()

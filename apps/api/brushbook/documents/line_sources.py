@@ -20,6 +20,7 @@ from brushbook.expenses.models import Expense
 from brushbook.live.changes import record_change
 
 MODEL_BY_SOURCE_TYPE: dict[LineSourceType, type[BusinessRecord]] = {
+    LineSourceType.BOOKING: Booking,
     LineSourceType.EXPENSE: Expense,
     LineSourceType.CANCELLATION_FEE: Booking,
 }

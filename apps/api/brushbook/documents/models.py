@@ -35,6 +35,7 @@ class InvoiceSettings(BusinessRecord):
 
 
 class LineSourceType(StrEnum):
+    BOOKING = "booking"
     EXPENSE = "expense"
     CANCELLATION_FEE = "cancellation_fee"
 

@@ -16,6 +16,7 @@ from brushbook.documents.balances import build_booking_filter
 from brushbook.documents.models import Document, DocumentBooking
 from brushbook.documents.statuses import UNPAID_STATUSES, DocumentStatus, DocumentType
 from brushbook.payments.models import RECEIVED_STATUSES, Payment
+from brushbook.projects.models import Project
 from brushbook.sync.edits import Values
 
 IS_UNPAID_INVOICE = and_(Document.type == DocumentType.INVOICE, Document.stored_status.in_(UNPAID_STATUSES))
@@ -49,6 +50,8 @@ def list_documents(business: Business, query: Values) -> Page[Document]:
         statement = statement.where(Document.client_id == get_record_or_404(Client, business, query["client_id"]).id)
     if "booking_id" in query:
         statement = statement.where(build_booking_filter(get_record_or_404(Booking, business, query["booking_id"]).id))
+    if "project_id" in query:
+        statement = statement.where(_build_project_filter(get_record_or_404(Project, business, query["project_id"])))
     if "bookings_start_at" in query:
         statement = statement.where(_build_booking_range_filter(business, query))
     if query["unpaid"]:
@@ -77,6 +80,10 @@ def calculate_client_figures(client: Client) -> ClientFigures:
     balance = select(func.sum(Document.balance_cents)).where(Document.client_id == client.id, IS_UNPAID_INVOICE)
     row = db.session.execute(select(spend.scalar_subquery(), balance.scalar_subquery())).one()
     return ClientFigures(*(int(value or 0) for value in row))
+
+
+def _build_project_filter(project: Project) -> ColumnElement[bool]:
+    return Document.id.in_(select(DocumentBooking.document_id).join(Booking).where(Booking.project_id == project.id))
 
 
 def _build_booking_range_filter(business: Business, query: Values) -> ColumnElement[bool]:

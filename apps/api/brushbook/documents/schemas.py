@@ -127,6 +127,7 @@ class DocumentQuerySchema(PageQuerySchema):
     status = fields.List(Choice(DocumentStatus))
     client_id = fields.UUID()
     booking_id = fields.UUID()
+    project_id = fields.UUID(metadata={"description": "Has a booking of this project."})
     bookings_start_at = Instant(metadata={"description": "Has a booking that starts at or after this."})
     bookings_end_at = Instant(metadata={"description": "With bookings_start_at: that booking starts before this."})
     unpaid = fields.Boolean(load_default=False)

@@ -6,6 +6,7 @@ from typing import Any
 
 from sqlalchemy import select, update
 
+from brushbook.bookings.conflicts import can_confirm_automatically
 from brushbook.bookings.models import Booking
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.bookings.transitions import change_status
@@ -108,5 +109,5 @@ def store_booking_forms(booking: Booking, templates: Sequence[Template], intake_
 
 
 def _confirm_unless_deposit_due(booking: Booking) -> None:
-    if booking.status is BookingStatus.REQUESTED and get_booking_deposit(booking).due_cents == 0:
+    if can_confirm_automatically(booking) and get_booking_deposit(booking).due_cents == 0:
         change_status(booking, BookingStatus.CONFIRMED, Edit())

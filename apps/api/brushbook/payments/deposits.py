@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
+from brushbook.bookings.conflicts import can_confirm_automatically
 from brushbook.bookings.models import Booking
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.bookings.transitions import change_status
@@ -75,5 +76,5 @@ def calculate_deposits(bookings: Sequence[Booking], documents: dict[UUID, list[D
 
 
 def confirm_booking_if_deposit_paid(booking: Booking) -> None:
-    if booking.status is BookingStatus.REQUESTED and get_booking_deposit(booking).is_paid:
+    if can_confirm_automatically(booking) and get_booking_deposit(booking).is_paid:
         change_status(booking, BookingStatus.CONFIRMED, Edit())

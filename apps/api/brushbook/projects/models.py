@@ -1,10 +1,12 @@
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from brushbook.database.base import BusinessRecord
+from brushbook.productions.models import CrewContact, ProjectAttachment
 
 
 class ProjectKind(StrEnum):
@@ -24,3 +26,17 @@ class Project(BusinessRecord):
     kind: Mapped[ProjectKind] = mapped_column(default=ProjectKind.WEDDING)
     title: Mapped[str]
     notes: Mapped[str] = mapped_column(default="")
+    # A copy of a rate card's `rates`.
+    rates: Mapped[dict[str, Any] | None]
+    # What new quotes and invoices start with. `net_days` is null for the business's default.
+    po_number: Mapped[str] = mapped_column(default="")
+    net_days: Mapped[int | None]
+
+    crew_contacts: Mapped[list[CrewContact]] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True, order_by=(CrewContact.sort, CrewContact.created_at)
+    )
+    attachments: Mapped[list[ProjectAttachment]] = relationship(
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+        order_by=(ProjectAttachment.sort, ProjectAttachment.created_at),
+    )

@@ -21,7 +21,7 @@ def list_projects(query: Values) -> Page[Project]:
 @blueprint.arguments(schemas.ProjectCreateSchema)
 @blueprint.response(201, schemas.ProjectSchema)
 def create_project(values: Values) -> Project:
-    return operations.create_project(get_current_business(), values)
+    return operations.create_project(get_current_business(), values, get_current_edit())
 
 
 @blueprint.get("/<uuid:project_id>")

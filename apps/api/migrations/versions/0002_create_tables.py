@@ -359,6 +359,23 @@ def upgrade() -> None:
     op.create_index(op.f("ix_purchases_business_id"), "purchases", ["business_id"], unique=False)
     op.create_index(op.f("ix_purchases_stated_at"), "purchases", ["stated_at"], unique=False)
     op.create_table(
+        "rate_cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("rates", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_rate_cards_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rate_cards")),
+    )
+    op.create_index(
+        op.f("ix_rate_cards_business_id_created_at_id"), "rate_cards", ["business_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
         "templates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -539,6 +556,9 @@ def upgrade() -> None:
         ),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("rates", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("po_number", sa.Text(), nullable=False),
+        sa.Column("net_days", sa.Integer(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
@@ -680,11 +700,22 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
-        sa.Column("hold_rank", sa.Integer(), nullable=True),
         sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("checked_out_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_fee_waived", sa.Boolean(), nullable=False),
+        sa.Column("hold_rank", sa.Integer(), nullable=True),
+        sa.Column("hold_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("challenge_deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("mailed_deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "day_type",
+            sa.Enum("shoot", "half", "prep", "travel", name="daytype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("actual_call_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("actual_wrap_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("meal_break_min", sa.Integer(), nullable=True),
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("custom_duration_min", sa.Integer(), nullable=True),
         sa.Column("travel_before_min", sa.Integer(), nullable=False),
@@ -774,6 +805,24 @@ def upgrade() -> None:
     op.create_index(op.f("ix_bridal_settings_bride_service_id"), "bridal_settings", ["bride_service_id"], unique=False)
     op.create_index(op.f("ix_bridal_settings_party_service_id"), "bridal_settings", ["party_service_id"], unique=False)
     op.create_table(
+        "crew_contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_crew_contacts_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_crew_contacts")),
+    )
+    op.create_index(op.f("ix_crew_contacts_project_id"), "crew_contacts", ["project_id"], unique=False)
+    op.create_table(
         "line_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -783,7 +832,7 @@ def upgrade() -> None:
         sa.Column("unit_cents", sa.BigInteger(), nullable=False),
         sa.Column(
             "source_type",
-            sa.Enum("expense", "cancellation_fee", name="linesourcetype", native_enum=False, length=40),
+            sa.Enum("booking", "expense", "cancellation_fee", name="linesourcetype", native_enum=False, length=40),
             nullable=True,
         ),
         sa.Column("source_id", sa.Uuid(), nullable=True),
@@ -797,6 +846,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_line_items_document_id"), "line_items", ["document_id"], unique=False)
     op.create_index(op.f("ix_line_items_source_id"), "line_items", ["source_id"], unique=False)
+    op.create_table(
+        "project_attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("file_type", sa.Enum("pdf", "image", name="filetype", native_enum=False, length=40), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_project_attachments_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_project_attachments_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_project_attachments")),
+    )
+    op.create_index(op.f("ix_project_attachments_media_id"), "project_attachments", ["media_id"], unique=False)
+    op.create_index(op.f("ix_project_attachments_project_id"), "project_attachments", ["project_id"], unique=False)
     op.create_table(
         "document_bookings",
         sa.Column("document_id", sa.Uuid(), nullable=False),
@@ -1429,9 +1499,14 @@ def downgrade() -> None:
     op.drop_table("expenses")
     op.drop_index(op.f("ix_document_bookings_booking_id"), table_name="document_bookings")
     op.drop_table("document_bookings")
+    op.drop_index(op.f("ix_project_attachments_project_id"), table_name="project_attachments")
+    op.drop_index(op.f("ix_project_attachments_media_id"), table_name="project_attachments")
+    op.drop_table("project_attachments")
     op.drop_index(op.f("ix_line_items_source_id"), table_name="line_items")
     op.drop_index(op.f("ix_line_items_document_id"), table_name="line_items")
     op.drop_table("line_items")
+    op.drop_index(op.f("ix_crew_contacts_project_id"), table_name="crew_contacts")
+    op.drop_table("crew_contacts")
     op.drop_index(op.f("ix_bridal_settings_party_service_id"), table_name="bridal_settings")
     op.drop_index(op.f("ix_bridal_settings_bride_service_id"), table_name="bridal_settings")
     op.drop_table("bridal_settings")
@@ -1485,6 +1560,8 @@ def downgrade() -> None:
     op.drop_table("travel_zones")
     op.drop_index(op.f("ix_templates_business_id_created_at_id"), table_name="templates")
     op.drop_table("templates")
+    op.drop_index(op.f("ix_rate_cards_business_id_created_at_id"), table_name="rate_cards")
+    op.drop_table("rate_cards")
     op.drop_index(op.f("ix_purchases_stated_at"), table_name="purchases")
     op.drop_index(op.f("ix_purchases_business_id"), table_name="purchases")
     op.drop_table("purchases")

@@ -4,6 +4,7 @@ from tests.support.bridal import create_inquiry, create_party, create_party_answ
 from tests.support.documents import create_document, record_payment
 from tests.support.forms import create_contract_template, create_form_template, send_paperwork, send_template
 from tests.support.media import create_photo, create_portfolio_item, upload_image
+from tests.support.productions import RATES, create_rate_card
 
 # Path parameter or request field: creates a record for the artist and returns it.
 RECORD_FACTORIES = {
@@ -33,6 +34,7 @@ RECORD_FACTORIES = {
     "photo_id": create_photo,
     "portfolio_item_id": create_portfolio_item,
     "quote_id": lambda artist: create_document(artist, type="quote"),
+    "rate_card_id": create_rate_card,
     "receipt_media_id": lambda artist: {"id": upload_image(artist)["media_id"]},
     "sent_document_id": lambda artist: send_template(artist, create_contract_template(artist)),
     "project_id": create_project,
@@ -46,5 +48,6 @@ RECORD_FACTORIES = {
 
 # operationId: fields to add where the required fields alone do not make a valid body.
 EXTRA_BODY_FIELDS = {
+    "createRateCard": {"rates": RATES},
     "createBooking": {"items": [{"name": "Lashes", "duration_min": 15}], "allow_conflict": True},
 }

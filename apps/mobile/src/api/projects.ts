@@ -12,12 +12,21 @@ import {
 } from './generated'
 import { createRecordFields, omitUndefined } from './records'
 
+export const PROJECT_CHILD_KEYS = ['crew_contacts', 'attachments'] as const
+
+type ProjectValues = Omit<ProjectCreate, (typeof PROJECT_CHILD_KEYS)[number]>
+
 /** A new project with the server's defaults. */
-export function buildProject(values: ProjectCreate): Project {
+export function buildProject(values: ProjectValues): Project {
   return {
     kind: 'wedding',
     payer_id: null,
     notes: '',
+    rates: null,
+    po_number: '',
+    net_days: null,
+    crew_contacts: [],
+    attachments: [],
     ...omitUndefined(values),
     ...createRecordFields(values.id),
   }
@@ -61,9 +70,13 @@ export function useProjectBookingsQuery(projectId: string) {
 }
 
 export function useProjectEdits() {
-  const edits = useRecordEdits<Project, ProjectCreate, ProjectUpdate>('projects', '/projects')
+  const edits = useRecordEdits<Project, ProjectCreate, ProjectUpdate>(
+    'projects',
+    '/projects',
+    PROJECT_CHILD_KEYS,
+  )
   return {
-    createProject(values: ProjectCreate): string {
+    createProject(values: ProjectValues): string {
       const record = buildProject(values)
       edits.create({ body: values, record, label: `Add ${record.title}` })
       return record.id

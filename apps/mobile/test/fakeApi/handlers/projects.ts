@@ -1,5 +1,5 @@
 import { zProjectCreate } from '@/api/generated/zod.gen'
-import { buildProject } from '@/api/projects'
+import { buildProject, PROJECT_CHILD_KEYS } from '@/api/projects'
 
 import { createCollectionRoutes } from '../collection'
 
@@ -8,6 +8,7 @@ export const projectRoutes = createCollectionRoutes({
   path: '/projects',
   build: buildProject,
   createSchema: zProjectCreate,
+  childKeys: PROJECT_CHILD_KEYS,
   filter: (project, query) =>
     !query.has('client_id') || query.get('client_id') === project.client_id,
 })
