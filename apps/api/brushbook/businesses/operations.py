@@ -54,7 +54,7 @@ def _reserve_slug(owner: User, slug: str) -> None:
 
 
 def _check_publishable(business: Business) -> None:
-    has_service = exists().where(Service.business_id == business.id, Service.visible)
+    has_service = exists().where(Service.business_id == business.id, Service.visible, ~Service.is_add_on)
     has_window = exists().where(AvailabilityWindow.business_id == business.id)
     if not db.session.scalar(select(has_service & has_window)):
         raise UnprocessableError("publish_blocked", "Add a visible service and a booking window")

@@ -23,7 +23,7 @@ from brushbook.payments.deposits import get_booking_deposit
 from brushbook.public import client_changes
 from brushbook.public.client_changes import ChangeNotAllowedError, get_booking_by_token, lock_booking_by_token
 from brushbook.public.operations import SlotUnavailableError
-from brushbook.public.prices import PriceLine, PriceSummary
+from brushbook.public.prices import PriceLine, PriceSummary, list_travel_lines
 from brushbook.public.rate_limits import limit_client_changes
 
 CHANGE_NOT_ALLOWED_MESSAGE = "This booking can no longer be changed online."
@@ -133,5 +133,8 @@ def _summarize_prices(booking: Booking) -> PriceSummary | None:
     if booking.kind is not BookingKind.SINGLE:
         return None
     lines = [PriceLine(item.name, item.price_cents) for item in booking.items]
+    lines += list_travel_lines(booking.travel_fee_cents)
     deposit = get_booking_deposit(booking)
-    return PriceSummary(lines, booking.business.tax_rate_bp, deposit.due_cents, deposit.paid_cents)
+    # Whether the booking itself asks for a deposit depends on the client's record, which the visitor must not see.
+    deposit_cents = deposit.due_cents if deposit.document else 0
+    return PriceSummary(lines, booking.business.tax_rate_bp, deposit_cents, deposit.paid_cents)

@@ -9,8 +9,9 @@ from sqlalchemy import bindparam, select
 from brushbook.availability.slots import SlotRequest
 from brushbook.businesses.models import Business
 from brushbook.database.session import db
-from brushbook.errors import NotFoundError
+from brushbook.errors import NotFoundError, UnprocessableError
 from brushbook.services.models import Service
+from brushbook.travel.locations import Location
 
 # Built once, because every visitor's request runs them.
 PUBLISHED_BUSINESS_STATEMENT = select(Business).where(Business.slug == bindparam("slug"), Business.published)
@@ -25,6 +26,11 @@ VISIBLE_SERVICES_STATEMENT = (
 class Policy:
     title: str
     text: str
+
+
+class MainServiceMissingError(UnprocessableError):
+    def __init__(self) -> None:
+        super().__init__("main_service_missing", "A service with is_add_on=true needs another service")
 
 
 def get_published_business(slug: str) -> Business:
@@ -44,11 +50,21 @@ def get_visible_services(business: Business, service_ids: Sequence[UUID]) -> lis
     for service_id in service_ids:
         if service_id not in service_by_id:
             raise NotFoundError(f"Service id={service_id} does not exist", code="service_not_found")
-    return [service_by_id[service_id] for service_id in service_ids]
+    services = [service_by_id[service_id] for service_id in service_ids]
+    if all(service.is_add_on for service in services):
+        raise MainServiceMissingError
+    return services
 
 
-def build_slot_request(services: Sequence[Service]) -> SlotRequest:
-    return SlotRequest(booked_min=sum(service.duration_min for service in services) + services[-1].buffer_min)
+def get_buffer_min(services: Sequence[Service]) -> int:
+    """Return the last service's buffer. An add-on at the end does not shorten the buffer of the last main service."""
+    last_main_service = next(service for service in reversed(services) if not service.is_add_on)
+    return max(services[-1].buffer_min, last_main_service.buffer_min)
+
+
+def build_slot_request(services: Sequence[Service], location: Location) -> SlotRequest:
+    booked_min = sum(service.duration_min for service in services) + get_buffer_min(services)
+    return SlotRequest(booked_min, location.travel_min, location.travel_min)
 
 
 def list_policies(business: Business) -> list[Policy]:

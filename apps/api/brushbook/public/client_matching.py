@@ -1,12 +1,21 @@
 """Finds or creates the client of a page booking. A visitor is not authenticated, so no existing client is changed."""
 
-from sqlalchemy import or_, select
+from sqlalchemy import exists, or_, select
 
 from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
 from brushbook.clients.normalization import normalize_phone, normalize_text
 from brushbook.database.session import db
 from brushbook.sync.edits import Values
+
+
+def is_contact_blocked(business: Business, contact: Values) -> bool:
+    """The email or the phone number matches, whatever the name."""
+    matches = [Client.email == contact["email"]]
+    if phone := normalize_phone(contact["phone"], business.country):
+        matches.append(Client.phone == phone)
+    is_blocked = exists().where(Client.business_id == business.id, Client.is_booking_blocked, or_(*matches))
+    return bool(db.session.scalar(select(is_blocked)))
 
 
 def find_or_create_client(business: Business, contact: Values) -> Client:

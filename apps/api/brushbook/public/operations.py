@@ -12,15 +12,16 @@ from brushbook.bookings.operations import create_booking
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.businesses.models import Business
 from brushbook.database.records import lock_business
-from brushbook.errors import ConflictError
+from brushbook.errors import ConflictError, InvalidFieldError
 from brushbook.forms.completion import store_booking_forms
 from brushbook.forms.templates import list_required_forms
 from brushbook.payments.amounts import calculate_deposit
-from brushbook.public.catalog import build_policy_text, build_slot_request, get_visible_services
-from brushbook.public.client_matching import find_or_create_client
+from brushbook.public.catalog import build_policy_text, build_slot_request, get_buffer_min, get_visible_services
+from brushbook.public.client_matching import find_or_create_client, is_contact_blocked
 from brushbook.services.models import PriceType, Service
 from brushbook.sync.edits import Edit, Values
 from brushbook.sync.idempotency import build_idempotent_request, find_stored_response, store_response
+from brushbook.travel.locations import get_location
 
 
 class SlotUnavailableError(ConflictError):
@@ -50,17 +51,27 @@ def choose_initial_status(business: Business, services: Sequence[Service]) -> Bo
 
 def _create_page_booking(business: Business, values: Values) -> Booking:
     services = get_visible_services(business, values["service_ids"])
-    if not is_slot_open(business, build_slot_request(services), values["start_at"]):
-        raise SlotUnavailableError(values["start_at"])
+    location = get_location(business, services, values["travel_zone_id"])
+    address = values["address"].strip() if location.is_mobile else ""
+    if location.is_mobile and not address:
+        raise InvalidFieldError("address", "Required for a booking at the client's address.")
     contact = values["client"]
+    is_open = is_slot_open(business, build_slot_request(services, location), values["start_at"])
+    # A blocked client gets the answer of a taken slot, which does not say that the artist knows them.
+    if not is_open or is_contact_blocked(business, contact):
+        raise SlotUnavailableError(values["start_at"])
     client = find_or_create_client(business, contact)
     booking_values = {
         "client_id": client.id,
         "source": BookingSource.PAGE,
         "status": choose_initial_status(business, services),
         "start_at": values["start_at"],
-        "items": [copy_service_values(service) for service in services],
-        "deposit_cents": calculate_deposit(services, business.tax_rate_bp),
+        "items": _build_items(services),
+        "location_type": location.type,
+        "travel_zone_id": location.zone_id,
+        "address": address,
+        "submitted_address": address,
+        "deposit_cents": 0 if client.is_deposit_exempt else calculate_deposit(services, business.tax_rate_bp),
         "accepted_policies": build_policy_text(business),
         "client_message": values["message"].strip(),
         "submitted_name": contact["name"],
@@ -72,6 +83,12 @@ def _create_page_booking(business: Business, values: Values) -> Booking:
     booking = create_booking(business, booking_values, Edit(), Actor.CLIENT)
     store_booking_forms(booking, list_required_forms(services), values.get("intake_answers", {}))
     return booking
+
+
+def _build_items(services: Sequence[Service]) -> list[Values]:
+    items = [copy_service_values(service) for service in services]
+    items[-1]["buffer_min"] = get_buffer_min(services)
+    return items
 
 
 def _build_result(booking: Booking) -> Values:

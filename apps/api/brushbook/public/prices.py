@@ -12,6 +12,10 @@ class PriceLine:
     price_cents: int | None
 
 
+def list_travel_lines(fee_cents: int) -> list[PriceLine]:
+    return [PriceLine("Travel fee", fee_cents)] if fee_cents else []
+
+
 @dataclass(frozen=True)
 class PriceSummary:
     """What a client is told that a booking costs."""

@@ -7,13 +7,14 @@ from marshmallow import Schema, ValidationError, fields, validate, validates_sch
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.forms.answers import FieldType
 from brushbook.portfolio.schemas import PublicPortfolioItemSchema
-from brushbook.services.models import DepositType, PriceType
+from brushbook.services.models import DepositType, OfferedAt, PriceType
 from brushbook.sync.children import MAX_CHILD_COUNT
 from brushbook.web.fields import Choice, Date, Email, Instant, Line, Name, Text
 from brushbook.web.schemas import ResponseSchema
 
 MAX_SLOT_QUERY_DAY_COUNT = 62
 MAX_MESSAGE_LENGTH = 2000
+MAX_ADDRESS_LENGTH = 1000
 
 
 class ServiceIds(fields.List[Any]):
@@ -35,6 +36,15 @@ class PublicServiceSchema(ResponseSchema):
     deposit_type = Choice(DepositType)
     deposit_value = fields.Integer()
     intake_form_id = fields.UUID(allow_none=True)
+    offered_at = Choice(OfferedAt)
+    is_add_on = fields.Boolean()
+
+
+class PublicTravelZoneSchema(ResponseSchema):
+    id = fields.UUID()
+    name = fields.String()
+    description = fields.String()
+    fee_cents = fields.Integer()
 
 
 class PublicFormFieldSchema(ResponseSchema):
@@ -66,6 +76,7 @@ class PublicBusinessSchema(ResponseSchema):
     currency = fields.String(attribute="business.currency")
     timezone = fields.String(attribute="business.timezone")
     services = fields.List(fields.Nested(PublicServiceSchema))
+    travel_zones = fields.List(fields.Nested(PublicTravelZoneSchema))
     intake_forms = fields.List(fields.Nested(PublicFormSchema))
     policies = fields.List(fields.Nested(PublicPolicySchema))
     portfolio = fields.List(fields.Nested(PublicPortfolioItemSchema))
@@ -74,6 +85,7 @@ class PublicBusinessSchema(ResponseSchema):
 
 class SlotQuerySchema(Schema):
     service_id = ServiceIds()
+    travel_zone_id = fields.UUID(metadata={"description": "Leaves room for the trip there and back."})
     start_date = Date(required=True)
     end_date = Date(required=True)
 
@@ -97,6 +109,8 @@ class PublicContactSchema(Schema):
 class PublicBookingCreateSchema(Schema):
     service_ids = ServiceIds()
     start_at = Instant(required=True)
+    travel_zone_id = fields.UUID(allow_none=True, load_default=None, metadata={"description": "Null for the studio."})
+    address = Text(MAX_ADDRESS_LENGTH, load_default="", metadata={"description": "Required outside the studio."})
     client = fields.Nested(PublicContactSchema, required=True)
     message = Text(MAX_MESSAGE_LENGTH, load_default="")
     intake_answers = fields.Dict(

@@ -193,6 +193,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clients")),
     )
+    op.create_index(
+        "ix_clients_booking_blocked", "clients", ["business_id"], unique=False, postgresql_where="is_booking_blocked"
+    )
     op.create_index(op.f("ix_clients_business_id_email"), "clients", ["business_id", "email"], unique=False)
     op.create_index(
         op.f("ix_clients_business_id_normalized_name_id"),
@@ -1595,6 +1598,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_clients_business_id_normalized_name_id"), table_name="clients")
     op.drop_index(op.f("ix_clients_business_id_email"), table_name="clients")
+    op.drop_index("ix_clients_booking_blocked", table_name="clients", postgresql_where="is_booking_blocked")
     op.drop_table("clients")
     op.drop_index(op.f("ix_blocked_dates_business_id_date"), table_name="blocked_dates")
     op.drop_table("blocked_dates")

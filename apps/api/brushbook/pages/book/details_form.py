@@ -10,17 +10,18 @@ from brushbook.businesses.models import Business
 from brushbook.pages.book.intake_forms import read_intake_forms
 from brushbook.pages.book.selection import Selection
 from brushbook.public.catalog import build_policy_text
-from brushbook.public.schemas import MAX_MESSAGE_LENGTH, PublicBookingCreateSchema
+from brushbook.public.schemas import MAX_ADDRESS_LENGTH, MAX_MESSAGE_LENGTH, PublicBookingCreateSchema
 from brushbook.sync.edits import Values
 from brushbook.tokens import generate_token
 from brushbook.web.error_handlers import flatten_messages
 from brushbook.web.fields import MAX_NAME_LENGTH
 
-FIELD_NAMES = ("name", "email", "phone", "message", "accepted_policy_hash", "idempotency_key")
+FIELD_NAMES = ("name", "email", "phone", "address", "message", "accepted_policy_hash", "idempotency_key")
 ERROR_BY_FIELD_NAME = {
     "name": f"Enter your name, in up to {MAX_NAME_LENGTH} characters.",
     "email": "Enter an email address like name@example.com.",
     "phone": "Enter a phone number, or leave this empty.",
+    "address": f"Enter your address, in up to {MAX_ADDRESS_LENGTH:,} characters.",
     "message": f"Keep your message under {MAX_MESSAGE_LENGTH:,} characters.",
     "policies_accepted": "Please read and accept the current policies to book.",
 }
@@ -47,9 +48,11 @@ def load_booking_values(selection: Selection, start_at: datetime, details: dict[
     body = {
         "service_ids": [service.id for service in selection.services],
         "start_at": start_at.isoformat(),
+        "travel_zone_id": selection.location.zone_id,
         "client": {"name": details["name"], "email": details["email"], "phone": details["phone"]},
         # A browser submits each line break as two characters and counts it as one.
         "message": details["message"].replace("\r\n", "\n"),
+        "address": details["address"].replace("\r\n", "\n"),
         "intake_answers": {str(form.template.id): form.answers for form in read_intake_forms(selection)},
         "policies_accepted": details["accepted_policy_hash"] == calculate_policy_hash(selection.business),
     }
@@ -58,4 +61,6 @@ def load_booking_values(selection: Selection, start_at: datetime, details: dict[
     except ValidationError as error:
         field_names = [path.removeprefix("client.") for path, _messages in flatten_messages(error.messages)]
         raise InvalidDetailsError({name: ERROR_BY_FIELD_NAME[name] for name in field_names}) from error
+    if selection.location.is_mobile and not values["address"].strip():
+        raise InvalidDetailsError({"address": ERROR_BY_FIELD_NAME["address"]})
     return values

@@ -1,15 +1,21 @@
 from datetime import datetime
 from urllib.parse import urlsplit
 
-from flask import abort, redirect
+from flask import abort, redirect, request
 from flask.typing import ResponseReturnValue
 
 from brushbook.availability.open_slots import is_slot_open
 from brushbook.forms.answers import InvalidAnswersError
 from brushbook.pages.blueprint import PageBlueprint
 from brushbook.pages.book.details_form import InvalidDetailsError, load_booking_values, read_details
-from brushbook.pages.book.selection import InvalidSelectionError, Selection, read_empty_selection, read_selection
-from brushbook.pages.book.steps import render_details_step, render_services_step, render_time_step
+from brushbook.pages.book.selection import (
+    InvalidSelectionError,
+    LocationMissingError,
+    Selection,
+    read_empty_selection,
+    read_selection,
+)
+from brushbook.pages.book.steps import render_details_step, render_location_step, render_services_step, render_time_step
 from brushbook.pages.time_picker import NO_TIME_MESSAGE, SLOT_TAKEN_MESSAGE, read_requested_date, read_start_at
 from brushbook.public.operations import SlotUnavailableError, book_slot
 from brushbook.public.rate_limits import limit_bookings
@@ -19,6 +25,7 @@ ALREADY_SENT_MESSAGE = (
     "You’ve already booked with this form, so we didn’t send it again. "
     "Look for the email about it, or start again to make another booking."
 )
+LOCATION_CHANGED_MESSAGE = "The places on offer have changed. Please choose again."
 # The Back button then shows the same form with the same idempotency key, which `no-store` would replace.
 DETAILS_HEADERS = {"Cache-Control": "private, no-cache"}
 
@@ -28,6 +35,14 @@ blueprint = PageBlueprint("book", __name__, url_prefix="/book")
 @blueprint.get("/<slug>", strict_slashes=False)
 def show_services(slug: str) -> str:
     return render_services_step(read_empty_selection(slug))
+
+
+@blueprint.get("/<slug>/location")
+def show_locations(slug: str) -> ResponseReturnValue:
+    selection = read_selection(slug)
+    if not selection.has_location_step:
+        return redirect(selection.build_url(".show_times"), 303)
+    return render_location_step(selection)
 
 
 @blueprint.route("/<slug>/time", methods=["GET", "POST"])
@@ -68,6 +83,14 @@ def submit_booking(slug: str) -> ResponseReturnValue:
 @blueprint.errorhandler(InvalidSelectionError)
 def handle_invalid_selection(error: InvalidSelectionError) -> ResponseReturnValue:
     return render_services_step(error.selection, error.visitor_message), 422
+
+
+@blueprint.errorhandler(LocationMissingError)
+def handle_missing_location(error: LocationMissingError) -> ResponseReturnValue:
+    """The first step leads to the times; a visitor who must first say where sees that step in their place."""
+    if "location" in request.values or request.method == "POST":
+        return render_location_step(error.selection, LOCATION_CHANGED_MESSAGE), 422
+    return render_location_step(error.selection)
 
 
 def _render_taken_slot(selection: Selection, start_at: datetime) -> ResponseReturnValue:

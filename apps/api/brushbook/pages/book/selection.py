@@ -1,7 +1,7 @@
 """The choices that each step passes to the next in its URL. The flow uses no cookie."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cached_property
 from typing import Any
 from urllib.parse import urlencode
@@ -16,9 +16,10 @@ from brushbook.pages.blueprint import allow_framing
 from brushbook.payments.amounts import calculate_deposit
 from brushbook.public import catalog
 from brushbook.public.preview import get_previewed_business
-from brushbook.public.prices import PriceLine, PriceSummary
+from brushbook.public.prices import PriceLine, PriceSummary, list_travel_lines
 from brushbook.public.schemas import ServiceIds
 from brushbook.services.models import PriceType, Service
+from brushbook.travel.locations import STUDIO, Location, list_locations
 
 
 @dataclass(frozen=True)
@@ -26,6 +27,17 @@ class Selection:
     business: Business
     preview_token: str | None
     services: Sequence[Service] = ()
+    # Where the services are offered, and which of them is chosen.
+    locations: Sequence[Location] = ()
+    location: Location = STUDIO
+
+    @property
+    def has_location_step(self) -> bool:
+        return any(location.zone for location in self.locations)
+
+    @property
+    def step_count(self) -> int:
+        return 4 if self.has_location_step else 3
 
     @property
     def duration_min(self) -> int:
@@ -33,7 +45,7 @@ class Selection:
 
     @property
     def slot_request(self) -> SlotRequest:
-        return catalog.build_slot_request(self.services)
+        return catalog.build_slot_request(self.services, self.location)
 
     @cached_property
     def prices(self) -> PriceSummary:
@@ -42,10 +54,15 @@ class Selection:
             PriceLine(service.name, service.price_cents if service.price_type is PriceType.FIXED else None)
             for service in self.services
         ]
+        lines += list_travel_lines(self.location.fee_cents)
         return PriceSummary(lines, tax_rate_bp, calculate_deposit(self.services, tax_rate_bp))
 
     def list_fields(self) -> list[tuple[str, str]]:
         """Return the `(name, value)` pairs from which `read_selection` rebuilds this selection."""
+        location_fields = [("location", self.location.key)] if self.has_location_step else []
+        return [*self.list_service_fields(), *location_fields]
+
+    def list_service_fields(self) -> list[tuple[str, str]]:
         preview_fields = [("preview", self.preview_token)] if self.preview_token else []
         return [*preview_fields, *(("service_id", str(service.id)) for service in self.services)]
 
@@ -63,6 +80,14 @@ class InvalidSelectionError(Exception):
         self.visitor_message = visitor_message
 
 
+class LocationMissingError(Exception):
+    """The services are offered in a travel zone, and the request names none of their locations."""
+
+    def __init__(self, selection: Selection) -> None:
+        super().__init__("location is missing or not offered")
+        self.selection = selection
+
+
 def read_empty_selection(slug: str) -> Selection:
     preview_token = request.values.get("preview")
     if preview_token is None:
@@ -72,11 +97,27 @@ def read_empty_selection(slug: str) -> Selection:
 
 
 def read_selection(slug: str) -> Selection:
+    selection = read_service_selection(slug)
+    if not selection.has_location_step:
+        return replace(selection, location=selection.locations[0])
+    for location in selection.locations:
+        if location.key == request.values.get("location"):
+            return replace(selection, location=location)
+    raise LocationMissingError(selection)
+
+
+def read_service_selection(slug: str) -> Selection:
     empty = read_empty_selection(slug)
     try:
         service_ids: list[Any] = ServiceIds().deserialize(request.values.getlist("service_id"))
-        return Selection(empty.business, empty.preview_token, catalog.get_visible_services(empty.business, service_ids))
+        services = catalog.get_visible_services(empty.business, service_ids)
     except ValidationError as error:
         raise InvalidSelectionError(empty, "Choose at least one service to continue.") from error
     except NotFoundError as error:
         raise InvalidSelectionError(empty, "That service is no longer offered. Please choose again.") from error
+    except catalog.MainServiceMissingError as error:
+        raise InvalidSelectionError(empty, "Add-ons go with a service. Choose one to continue.") from error
+    locations = list_locations(empty.business, services)
+    if not locations:
+        raise InvalidSelectionError(empty, "Those services aren’t offered in the same place. Book them one at a time.")
+    return replace(empty, services=services, locations=locations)

@@ -8,6 +8,9 @@
 .section-header {
   min-height: 32px;
 }
+.section-subheader {
+  margin-top: 12px;
+}
 .section-hint {
   margin-left: 4px;
   font:

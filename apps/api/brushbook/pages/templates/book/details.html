@@ -1,6 +1,6 @@
 {% extends "book/step.html" %}
 {% import "sign/parts.html" as forms %}
-{% set step_number = 3 %}
+{% set step_number = selection.step_count %}
 {% set back_url = selection.build_url("book.show_times", date=start_at.date().isoformat()) %}
 {% set submit_label = "Request booking" if is_request else "Confirm booking" %}
 {% set submit_disabled = "" if selection.preview_token else none %}
@@ -21,6 +21,11 @@
     {% call parts.fact("calendar", start_at | date(business, "weekday_long"), start_at | time(business) ~ " " ~ business | zone_name ~ " · " ~ selection.duration_min | duration) %}
     {{ ui.button("Change", variant="ghost", size="small", name="date", value=start_at.date(), formnovalidate="", formaction=url_for("book.show_times", slug=business.slug)) }}
     {% endcall %}
+    {% if selection.location.is_mobile %}
+    {{ parts.fact("location", "At your address", selection.location.zone and selection.location.zone.name) }}
+    {% elif selection.has_location_step %}
+    {{ parts.fact("location", "In studio", "You get the address once you’re confirmed.") }}
+    {% endif %}
     <div class="stack-tight">{{ parts.price_rows(business, selection.prices) }}</div>
     {{ parts.payment_fact(business, selection.prices) }}
   </div>
@@ -28,6 +33,9 @@
     {{ ui.field("name", "Full name", details.name, field_errors.get("name"), required=true, autocomplete="name", autocapitalize="words", maxlength=200) }}
     {{ ui.field("email", "Email", details.email, field_errors.get("email"), type="email", required=true, autocomplete="email", maxlength=254) }}
     {{ ui.field("phone", "Phone", details.phone, field_errors.get("phone"), type="tel", optional=true, autocomplete="tel", maxlength=200) }}
+    {% if selection.location.is_mobile %}
+    {{ ui.field("address", "Address", details.address, field_errors.get("address"), type="textarea", required=true, autocomplete="street-address", maxlength=max_address_length, placeholder="Street, apartment or room, and town") }}
+    {% endif %}
     {{ ui.field("message", "Message", details.message, field_errors.get("message"), type="textarea", optional=true, maxlength=max_message_length, placeholder="The occasion, or the look you have in mind") }}
     {% for form in intake_forms %}
     <h2 dir="auto">{{ form.template.title }}</h2>

@@ -1,4 +1,5 @@
 {% import "components.html" as ui %}
+{% set LOCATION_TEXTS = {"studio": " · In studio", "mobile": " · At your address", "both": ""} %}
 
 {% macro deposit_text(business, service) -%}
 {% if service.price_type == "quote" %}
@@ -13,12 +14,12 @@
   <input class="choice-input" type="checkbox" name="service_id" value="{{ service.id }}"{% if is_checked %} checked{% endif %}>
   <span class="service-text">
     <strong>{{ service.name }}</strong>
-    <span class="small muted">{{ service.duration_min | duration }}{{ deposit_text(business, service) }}</span>
+    <span class="small muted">{{ service.duration_min | duration }}{{ deposit_text(business, service) }}{{ LOCATION_TEXTS[service.offered_at] }}</span>
   </span>
   {% if service.price_type == "quote" %}
   {{ ui.badge("By quote", "accent") }}
   {% else %}
-  <span class="amount">{{ service.price_cents | price(business) }}</span>
+  <span class="amount">{{ "+" if service.is_add_on else "" }}{{ service.price_cents | price(business) }}</span>
   {% endif %}
   {% if service.description %}
   <span class="service-description small muted prose">{{ service.description }}</span>

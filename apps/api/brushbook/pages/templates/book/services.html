@@ -41,13 +41,21 @@
       <a class="section-link" href="#policies">Read policies</a>
     </div>
     {% if services %}
-    <form id="services" action="{{ url_for('book.show_times', slug=business.slug) }}">
+    <form id="services" class="stack-tight" action="{{ url_for('book.show_times', slug=business.slug) }}">
       {{ parts.hidden_inputs(selection.list_fields()) }}
       <div class="card list" role="group" aria-labelledby="services-title">
         {% for service in services %}
         {{ service_option(business, service, services | length == 1 or service.id | string in checked_ids) }}
         {% endfor %}
       </div>
+      {% if add_ons %}
+      <h2 id="add-ons-title" class="section-subheader">Add-ons <span class="section-hint muted">With any service above</span></h2>
+      <div class="card list" role="group" aria-labelledby="add-ons-title">
+        {% for service in add_ons %}
+        {{ service_option(business, service, service.id | string in checked_ids) }}
+        {% endfor %}
+      </div>
+      {% endif %}
     </form>
     <p class="note">{{ ui.icon("shield") }}{{ cutoff_text }}{% if business.tax_rate_bp %} Prices are before tax.{% endif %}</p>
     {% else %}

@@ -2,7 +2,7 @@
 {% extends "layout.html" %}
 {% import "components.html" as ui %}
 {% import "booking_parts.html" as parts %}
-{% set step_count = 3 %}
+{% set step_count = selection.step_count %}
 
 {% block head %}
 {{ parts.stylesheet() }}

@@ -1,7 +1,7 @@
 {% extends "book/step.html" %}
 {% import "time_picker.html" as time_picker %}
-{% set step_number = 2 %}
-{% set back_url = selection.build_url("book.show_services") %}
+{% set step_number = selection.step_count - 1 %}
+{% set back_url = selection.build_url("book.show_locations" if selection.has_location_step else "book.show_services") %}
 {% set prices = selection.prices %}
 
 {% block title %}Choose a time{% endblock %}
@@ -11,7 +11,8 @@
   selection.services | join(", ", "name"),
   selection.duration_min | duration,
   "By quote" if prices.needs_quote else prices.subtotal_cents | price(business),
-] | join(" · ")) }}
+  selection.location.zone.name ~ ", travel included" if selection.location.zone else none,
+] | select | join(" · ")) }}
 {% if error %}{{ ui.alert(error ~ (" Your details are saved." if form_method == "post" else "")) }}{% endif %}
 <div class="columns columns-even">
   {{ time_picker.month_form(business, picker, url_for("book.show_times", slug=business.slug), form_method, hidden_fields) }}
