@@ -112,3 +112,22 @@ test('a double tap zooms the photo', async ({ demoArtist, openApp }) => {
 
   await expect.poll(getWidth).toBeGreaterThan(2 * initialWidth)
 })
+
+test('a logo from the profile editor shows on the booking page', async ({
+  demoArtist,
+  openApp,
+  visitor,
+}) => {
+  const app = await openApp(demoArtist, '/business-profile')
+
+  await choosePortraits(app, getButton(app, 'Add a logo'), 'teal')
+  await getButton(app, 'Change logo').waitFor()
+  await getButton(app, 'Save').click()
+
+  await expect(async () => {
+    await visitor.goto(demoArtist.business.page_url)
+    await expect(visitor.locator('.brand-logo')).toHaveJSProperty('naturalWidth', 480, {
+      timeout: 1000,
+    })
+  }).toPass()
+})

@@ -9,6 +9,7 @@ from pillow_heif import register_heif_opener
 
 from brushbook.errors import UnprocessableError
 from brushbook.media.models import JPEG_TYPE, PNG_TYPE, Rendition
+from brushbook.media.orientation import apply_orientation
 
 MAX_PIXEL_COUNT = 110_000_000
 # The largest width or height that JPEG can encode.
@@ -17,15 +18,6 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 # Largest first, because each rendition is resized from the previous one.
 LONG_EDGE_BY_RENDITION = {Rendition.LARGE: 2000, Rendition.MEDIUM: 1000, Rendition.THUMBNAIL: 480}
 JPEG_QUALITY_BY_RENDITION = {Rendition.ORIGINAL: 94, Rendition.LARGE: 85, Rendition.MEDIUM: 80, Rendition.THUMBNAIL: 75}
-TRANSPOSE_BY_ORIENTATION = {
-    2: Image.Transpose.FLIP_LEFT_RIGHT,
-    3: Image.Transpose.ROTATE_180,
-    4: Image.Transpose.FLIP_TOP_BOTTOM,
-    5: Image.Transpose.TRANSPOSE,
-    6: Image.Transpose.ROTATE_270,
-    7: Image.Transpose.TRANSVERSE,
-    8: Image.Transpose.ROTATE_90,
-}
 # What Pillow's and libheif's decoders raise for damaged data.
 DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError, ImageCms.PyCMSError)
 
@@ -66,7 +58,7 @@ def _decode_image(content: IO[bytes]) -> tuple[Image.Image, bytes | None]:
         if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_EDGE_PX:
             raise _build_size_error()
         image.load()
-        transpose = TRANSPOSE_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
         icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA", "P") else None
         image = _convert_to_rgb(image)
     except UnidentifiedImageError as error:
@@ -75,9 +67,7 @@ def _decode_image(content: IO[bytes]) -> tuple[Image.Image, bytes | None]:
         raise _build_size_error() from error
     except DECODING_ERRORS as error:
         raise UnprocessableError("corrupt_file", "file is truncated or its image data is damaged") from error
-    if transpose is not None:
-        image = _transpose_by_band(image, transpose)
-    return image, icc_profile
+    return apply_orientation(image, orientation), icc_profile
 
 
 def _build_size_error() -> UnprocessableError:
@@ -98,15 +88,6 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
         if image.getchannel("A").getextrema() != (255, 255):
             return image
     return image if image.mode == "RGB" else image.convert("RGB")
-
-
-def _transpose_by_band(image: Image.Image, transpose: Image.Transpose) -> Image.Image:
-    """Close `image` and return it transposed. `Image.transpose` would hold two full copies in memory."""
-    mode, bands = image.mode, list(image.split())
-    image.close()
-    for index in range(len(bands)):
-        bands[index] = bands[index].transpose(transpose)
-    return Image.merge(mode, bands)
 
 
 def _encode_image(image: Image.Image, rendition: Rendition, icc_profile: bytes | None) -> bytes:

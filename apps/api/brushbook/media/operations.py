@@ -1,7 +1,7 @@
 import hashlib
 import os
 from collections.abc import Iterable
-from threading import Lock
+from concurrent.futures import ThreadPoolExecutor
 from typing import IO
 from uuid import UUID
 
@@ -13,16 +13,18 @@ from brushbook.database.records import add_record, get_record_or_404, lock_busin
 from brushbook.database.session import db
 from brushbook.errors import ApiError, UnprocessableError
 from brushbook.live.changes import record_change
-from brushbook.media.files import delete_files_after_commit, get_media_prefix, save_media_files
+from brushbook.media.files import delete_files_after_commit, get_media_prefix, save_media_files, translate_write_errors
 from brushbook.media.images import ProcessedFile, process_image
 from brushbook.media.models import PDF_TYPE, Media, Rendition
 
 MAX_FILE_BYTES = 40 * 1024 * 1024
+HASH_CHUNK_BYTES = 256 * 1024
 PDF_HEADER = b"%PDF-"
 PDF_TRAILER = b"%%EOF"
 
-# A decoded image takes hundreds of megabytes, so a process holds one at a time.
-_decoding_lock = Lock()
+# A decoded image takes hundreds of megabytes, so a process holds one at a time. One thread serves
+# better than a lock, because malloc retains freed memory separately for each thread that used it.
+_image_executor = ThreadPoolExecutor(max_workers=1)
 
 
 class FileTooLargeError(ApiError):
@@ -36,7 +38,7 @@ def store_upload(business: Business, media_id: UUID, content: IO[bytes]) -> Medi
     """Store `content` as `media_id`. Repeating the call returns the same row."""
     if content.seek(0, os.SEEK_END) > MAX_FILE_BYTES:
         raise FileTooLargeError
-    sha256 = hashlib.sha256(_read_all(content)).hexdigest()
+    sha256 = _hash_file(content)
     # Decode before taking the lock, so that the business's other writes do not wait for it.
     processed = _process_file(content)
 
@@ -101,17 +103,20 @@ def _delete_row_and_files(media: Media) -> None:
     delete_files_after_commit(get_media_prefix(media))
 
 
-def _read_all(content: IO[bytes]) -> bytes:
+def _hash_file(content: IO[bytes]) -> str:
     content.seek(0)
-    return content.read()
+    digest = hashlib.sha256()
+    while chunk := content.read(HASH_CHUNK_BYTES):
+        digest.update(chunk)
+    return digest.hexdigest()
 
 
 def _process_file(content: IO[bytes]) -> ProcessedFile:
     content.seek(0)
     if content.read(len(PDF_HEADER)) != PDF_HEADER:
-        with _decoding_lock:
-            return process_image(content)
-    pdf = _read_all(content)
+        with translate_write_errors():
+            return _image_executor.submit(process_image, content).result()
+    pdf = PDF_HEADER + content.read()
     if PDF_TRAILER not in pdf:
         raise UnprocessableError("corrupt_file", "file is a truncated PDF")
     return ProcessedFile(PDF_TYPE, {Rendition.ORIGINAL: pdf})

@@ -38,8 +38,8 @@ def test_format_is_detected_by_content_not_by_file_name(artist, image_format):
 
 @pytest.mark.parametrize("orientation", range(1, 9))
 def test_original_is_stored_upright(artist, orientation):
-    source = Image.new("RGBA", (4, 2), (0, 0, 0, 128))
-    source.putpixel((0, 0), (255, 0, 0, 255))
+    source = Image.effect_noise((20, 600), 60).convert("RGBA")
+    source.putalpha(128)
     source.info["exif"] = build_exif(orientation)
     expected = ImageOps.exif_transpose(source)
 
