@@ -34,6 +34,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   import_too_many_rows: 'That file has over 20,000 rows. Split it and import each part.',
   import_unreadable:
     'That file can’t be read. Save it as CSV, Excel (.xlsx) or vCard and try again.',
+  inquiry_not_open: 'This inquiry has already been answered.',
   invalid_credentials: 'That email and password don’t match.',
   invalid_transition: 'Its status has already changed, so this no longer applies.',
   limit_exceeded: 'That is more than Brushbook can save in one go.',
@@ -63,6 +64,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   template_empty: 'This template is empty. Add its terms or questions first.',
   store_unavailable: 'We couldn’t reach the store. Any purchase is safe, and we’ll check again.',
   source_already_invoiced: 'One of these lines is already on another invoice. Remove it here.',
+  timeline_exists: 'This booking got a timeline on another device. Discard this one to see it.',
   timeout: 'That took too long. Check your connection and try again.',
   too_many_pixels: 'This photo is larger than 110 megapixels.',
   total_too_large: 'The total is too large.',

@@ -4,11 +4,14 @@ import { useFormatters } from '@/formatting/useFormatters'
 import { useAvailabilityWindowsQuery } from './availabilityWindows'
 import { useBlockedDatesQuery } from './blockedDates'
 import { useBookingsByStatusQuery, useBookingsInRangeQuery } from './bookings'
+import { useBridalSettingsQuery } from './bridalSettings'
 import { useClientsQuery } from './clients'
 import { useDocumentsOfBookingsQuery, useDocumentsQuery } from './documents'
 import { useExpensesInRangeQuery } from './expenses'
 import { useExtraHoursQuery } from './extraHours'
+import { useOpenInquiriesQuery } from './inquiries'
 import { useInvoiceSettingsQuery } from './invoiceSettings'
+import { useUpcomingPartyAnswersQuery } from './partyAnswers'
 import { useRecentPaymentsQuery } from './payments'
 import { useEntitlementSync } from './plan'
 import { useUpcomingProjectsQuery } from './projects'
@@ -18,6 +21,7 @@ import { useSeriesBookingsQuery, useSeriesListQuery } from './series'
 import { useServicesQuery } from './services'
 import { useStarterTemplatesQuery, useTemplatesQuery } from './templates'
 import { useTravelZonesQuery } from './travelZones'
+import { useUpcomingTimelinesQuery } from './timelines'
 
 const PAST_DAY_COUNT = 7
 const UPCOMING_DAY_COUNT = 60
@@ -71,5 +75,9 @@ export function Prefetcher(): null {
   useUpcomingSentDocumentsQuery()
   useUpcomingReadinessQuery()
   useEntitlementSync()
+  useUpcomingTimelinesQuery()
+  useUpcomingPartyAnswersQuery()
+  useOpenInquiriesQuery()
+  useBridalSettingsQuery()
   return null
 }

@@ -10,6 +10,7 @@ import type {
   InvoiceSettings,
   Payment,
   Service,
+  Timeline,
 } from '@/api/generated'
 import type { Fields, Identified } from '@/offline/patches'
 
@@ -26,6 +27,7 @@ type KnownTables = {
   invoice_settings: InvoiceSettings
   payments: Payment
   services: Service
+  timelines: Timeline
 }
 
 type Row<Table extends string> = Table extends keyof KnownTables

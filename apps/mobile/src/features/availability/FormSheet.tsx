@@ -5,6 +5,7 @@ import { BottomSheet, Button, useConfirmDiscard } from '@/components'
 
 type Props<Values> = {
   title: string
+  submitLabel?: string
   formik: FormikContextType<Values>
   visible: boolean
   onClose: () => void
@@ -15,6 +16,7 @@ type Props<Values> = {
 /** A sheet around a form, which asks before it drops unsaved edits. */
 export function FormSheet<Values>({
   title,
+  submitLabel = 'Save',
   formik,
   visible,
   onClose,
@@ -34,7 +36,11 @@ export function FormSheet<Values>({
       onClose={() => void requestClose()}
       footer={
         <>
-          <Button label="Save" disabled={formik.isSubmitting} onPress={formik.handleSubmit} />
+          <Button
+            label={submitLabel}
+            disabled={formik.isSubmitting}
+            onPress={formik.handleSubmit}
+          />
           {secondaryAction}
         </>
       }

@@ -4,6 +4,7 @@ import { useBusiness } from '@/api/business'
 import { IconButton, ScreenLayout, SearchButton } from '@/components'
 import { UnpaidInvoicesSection } from '@/features/documents/UnpaidInvoicesSection'
 import { MissingPaperworkSection } from '@/features/paperwork/readiness/MissingPaperworkSection'
+import { InquiriesSection } from '@/features/inquiries/InquiriesSection'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useNow } from '@/formatting/useNow'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
@@ -47,6 +48,7 @@ export function HomeScreen() {
     >
       <NextJobSection />
       <RequestsSection />
+      <InquiriesSection />
       <TodaySection />
       <MissingPaperworkSection />
       <UnpaidInvoicesSection />

@@ -10,6 +10,7 @@ import { useClientContact } from '@/features/bookings/useClientContact'
 import { useClientAvatar } from '@/features/photos/useClientAvatar'
 import { LeaveByNote } from '@/features/travel/LeaveByNote'
 import { TripButtons } from '@/features/travel/TripButtons'
+import { OnTheDayRow } from '@/features/timeline/OnTheDayRow'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useNow } from '@/formatting/useNow'
 
@@ -49,6 +50,7 @@ export function NextJobCard({ booking }: Props) {
         <Avatar hasRing name={client.name} source={avatarSource} size={60} />
       </Pressable>
       <AllergyAlert allergies={client.allergies} />
+      <OnTheDayRow booking={booking} />
       <TripButtons booking={booking} />
       <View className="flex-row gap-2">
         <CheckInButton booking={booking} />

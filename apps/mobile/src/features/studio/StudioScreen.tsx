@@ -46,6 +46,12 @@ export function StudioScreen() {
         <ServicesRow />
         <AvailabilityRow />
         <StudioRow
+          icon="heart-outline"
+          title="Bridal parties"
+          subtitle="Prices, fees, deposit and timing"
+          href="/bridal-settings"
+        />
+        <StudioRow
           icon="map-outline"
           title="Travel zones"
           subtitle="Where you go, and what it costs"

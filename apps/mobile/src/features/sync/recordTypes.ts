@@ -40,6 +40,7 @@ const RECORD_TYPES: Record<string, RecordType> = {
     getEditPath: (id) => `/bookings/${id}/edit`,
     createSchema: zBookingCreate,
   },
+  bridal_settings: { icon: 'heart-outline', getEditPath: () => '/bridal-settings' },
   businesses: { icon: 'storefront-outline', getEditPath: () => '/business-profile' },
   clients: {
     icon: 'person-outline',
@@ -62,7 +63,9 @@ const RECORD_TYPES: Record<string, RecordType> = {
     getEditPath: () => '/availability',
     createSchema: zExtraHoursCreate,
   },
+  inquiries: { icon: 'mail-outline' },
   media: { icon: 'image-outline' },
+  party_answers: { icon: 'clipboard-outline' },
   photos: { icon: 'camera-outline' },
   portfolio_items: { icon: 'images-outline', getEditPath: (id) => `/portfolio/${id}/edit` },
   projects: {
@@ -87,6 +90,7 @@ const RECORD_TYPES: Record<string, RecordType> = {
     getEditPath: () => '/travel-zones',
     createSchema: zTravelZoneCreate,
   },
+  timelines: { icon: 'time-outline' },
 }
 
 export function getRecordType(resourceType: string): RecordType {

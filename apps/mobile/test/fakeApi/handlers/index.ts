@@ -3,6 +3,7 @@ import { accountRoutes } from './account'
 import { authRoutes } from './auth'
 import { availabilityRoutes } from './availability'
 import { bookingRoutes } from './bookings'
+import { bridalRoutes } from './bridal'
 import { businessRoutes } from './business'
 import { clientRoutes } from './clients'
 import { documentRoutes } from './documents'
@@ -21,6 +22,7 @@ export const routes: Routes = {
   ...authRoutes,
   ...availabilityRoutes,
   ...bookingRoutes,
+  ...bridalRoutes,
   ...businessRoutes,
   ...clientRoutes,
   ...documentRoutes,

@@ -5,10 +5,14 @@ import { CancellationFeeSection } from '@/features/cancellations/CancellationFee
 import { BookingMoneySection } from '@/features/documents/BookingMoneySection'
 import { ExpensesSection } from '@/features/expenses/ExpensesSection'
 import { ReadinessSection } from '@/features/paperwork/readiness/ReadinessSection'
+import { HeadcountNotice } from '@/features/party/HeadcountNotice'
+import { PartyAllergyAlerts } from '@/features/party/PartyAllergyAlerts'
+import { PartySection } from '@/features/party/PartySection'
 import { BookingPhotosSection } from '@/features/photos/BookingPhotosSection'
 import { BookingProjectSection } from '@/features/projects/BookingProjectSection'
 import { SeriesSection } from '@/features/series/SeriesSection'
 import { TripSection } from '@/features/travel/TripSection'
+import { TimelineSection } from '@/features/timeline/TimelineSection'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
 import { AllergyAlert } from '../AllergyAlert'
@@ -22,7 +26,6 @@ import { ClientSection } from './ClientSection'
 import { ConflictSection } from './ConflictSection'
 import { NotesSection } from './NotesSection'
 import { PageSubmissionSection } from './PageSubmissionSection'
-import { PartySection } from './PartySection'
 import { ScheduleSection } from './ScheduleSection'
 import { ServicesSection } from './ServicesSection'
 
@@ -55,16 +58,19 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <ConflictSection booking={booking} />
       <CancellationFeeSection booking={booking} />
       <AllergyAlert allergies={booking.client.allergies} />
+      <PartyAllergyAlerts booking={booking} />
+      <HeadcountNotice booking={booking} />
       <ScheduleSection booking={booking} />
+      <TimelineSection booking={booking} />
       <SeriesSection booking={booking} />
       <TripSection booking={booking} />
       <NotesSection booking={booking} />
       <BookingPhotosSection booking={booking} />
+      <PartySection booking={booking} />
       <ServicesSection booking={booking} />
       <ReadinessSection booking={booking} />
       <BookingMoneySection booking={booking} />
       <ExpensesSection booking={booking} />
-      <PartySection booking={booking} />
       <BookingProjectSection booking={booking} />
       <PageSubmissionSection booking={booking} />
       <ClientSection booking={booking} />

@@ -14,6 +14,7 @@ import {
   SectionHeader,
   useUnsavedChangesGuard,
 } from '@/components'
+import { useDueDateOffer } from '@/features/projects/useDueDateOffer'
 import { useSaveSeriesPatch } from '@/features/series/useSaveSeriesPatch'
 import { toEpochMs } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -39,13 +40,16 @@ export function RescheduleScreen({ bookingId }: Props) {
 function RescheduleForm({ booking }: { booking: Booking }) {
   const format = useFormatters()
   const savePatch = useSaveSeriesPatch(booking)
+  const offerDueDates = useDueDateOffer(booking)
   const [startAt, setStartAt] = useState(booking.start_at)
   const isMoved = toEpochMs(startAt) !== toEpochMs(booking.start_at)
   const { leaveScreen } = useUnsavedChangesGuard(isMoved)
   const start = format.toWallClock(startAt)
 
   async function saveStart() {
-    if (await savePatch(getMovePatch(booking, startAt))) leaveScreen()
+    if (!(await savePatch(getMovePatch(booking, startAt)))) return
+    await offerDueDates(startAt)
+    leaveScreen()
   }
 
   return (

@@ -10,6 +10,7 @@ import type { Document } from '@/api/generated'
 import { useInvoiceSettingsQuery } from '@/api/invoiceSettings'
 import { useBookingPaymentsQuery } from '@/api/payments'
 import { FormSkeleton, QueryBoundary, ScreenLayout } from '@/components'
+import { useJobTerms } from '@/features/party/jobTerms'
 import { useFormatters } from '@/formatting/useFormatters'
 import type { QueryResult } from '@/offline/queries'
 
@@ -39,15 +40,17 @@ export function NewDocumentScreen({ params }: Props) {
   const documentsQuery = useBookingDocumentsQuery(booking_id)
   const paymentsQuery = useBookingPaymentsQuery(booking_id)
   const expensesQuery = useBookingExpensesQuery(booking_id)
+  const terms = useJobTerms(bookingQuery.data)
   // Set once, so that a refetch cannot replace the form.
   const [draft, setDraft] = useState<Document | null>(null)
 
   const { data: settings } = settingsQuery
   const { data: booking } = bookingQuery
-  const isBookingReady = booking && ![documentsQuery, paymentsQuery, expensesQuery].some(isLoading)
+  const isBookingReady = terms && ![documentsQuery, paymentsQuery, expensesQuery].some(isLoading)
   if (!draft && settings && (!booking_id || isBookingReady)) {
     const bookingRecords = booking && {
       booking,
+      terms,
       documents: documentsQuery.data ?? [],
       payments: paymentsQuery.data ?? [],
       expenses: expensesQuery.data ?? [],

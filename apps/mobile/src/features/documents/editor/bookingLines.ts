@@ -19,7 +19,7 @@ function toQty(quantity: number): string {
 }
 
 /** Equal services share a line. A quote-only service starts at 0, for the artist to price. */
-function listServiceLines(booking: Booking): Line[] {
+export function listServiceLines(booking: Booking): Line[] {
   const lines = booking.items.map((item) => ({
     description: item.name,
     qty: '1',

@@ -9,6 +9,7 @@ import type {
   Payment,
 } from '@/api/generated'
 import { listUnbilledLines } from '@/features/expenses/expenseAmounts'
+import type { JobTerms } from '@/features/party/jobTerms'
 import { addDaysToDate } from '@/formatting/time'
 
 import { listBookingLines, listStandingInvoices, subtractInvoicedLines } from './bookingLines'
@@ -18,6 +19,7 @@ const NO_CLIENT = { id: '', name: '', email: null, phone: null, allergies: '' }
 
 export type BookingRecords = {
   booking: Booking
+  terms?: JobTerms
   documents: Document[]
   payments: Payment[]
   expenses: Expense[]
@@ -26,22 +28,26 @@ export type BookingRecords = {
 type DraftSource = {
   type: DocumentType
   business: Business
-  settings: InvoiceSettings
+  settings: Pick<InvoiceSettings, 'default_net_days' | 'default_notes'>
   today: string
   clientId: string
   bookingRecords?: BookingRecords
 }
 
-function getBookingFields({ booking, expenses, documents }: BookingRecords) {
+function getBookingFields({ booking, terms = {}, expenses, documents }: BookingRecords) {
   const invoices = listStandingInvoices(documents)
+  const lines = [...listBookingLines(booking), ...(terms.feeLines ?? [])]
+  const hasDeposit = invoices.length > 0 || booking.deposit_cents > 0
   return {
-    client_id: booking.client_id,
+    client_id: terms.payerId ?? booking.client_id,
     booking_ids: [booking.id],
     line_items: [
-      ...subtractInvoicedLines(listBookingLines(booking), invoices),
+      ...subtractInvoicedLines(lines, invoices),
       ...listUnbilledLines(expenses, documents),
     ],
     deposit_cents: invoices.length > 0 ? 0 : booking.deposit_cents,
+    deposit_percent: hasDeposit ? null : terms.depositPercent || null,
+    ...(terms.dueDate && { due_date: terms.dueDate, net_days: null }),
   }
 }
 

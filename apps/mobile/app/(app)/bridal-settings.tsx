@@ -1,0 +1,1 @@
+export { BridalSettingsScreen as default } from '@/features/party/BridalSettingsScreen'

@@ -1,0 +1,65 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+
+import type { Inquiry } from '@/api/generated'
+import { useOpenInquiriesQuery } from '@/api/inquiries'
+import { Badge, Button, ListCard, ListItem, SectionHeader } from '@/components'
+import { describeHeadcount } from '@/features/bookings/bookingText'
+import { formatCount } from '@/formatting/text'
+import { useFormatters } from '@/formatting/useFormatters'
+
+import { INQUIRY_KIND_LABELS } from './inquiryText'
+import { useDayCommitments } from './useDayCommitments'
+
+const PAGE_SIZE = 5
+
+export function InquiriesSection() {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
+  const inquiries = useOpenInquiriesQuery().data ?? []
+  if (inquiries.length === 0) return null
+
+  return (
+    <>
+      <SectionHeader title="Inquiries" detail={`${inquiries.length} to answer`} />
+      <ListCard>
+        {inquiries.slice(0, visibleCount).map((inquiry) => (
+          <InquiryRow key={inquiry.id} inquiry={inquiry} />
+        ))}
+        {inquiries.length > visibleCount && (
+          <Button
+            variant="ghost"
+            size="small"
+            label="Show more inquiries"
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        )}
+      </ListCard>
+    </>
+  )
+}
+
+function InquiryRow({ inquiry }: { inquiry: Inquiry }) {
+  const format = useFormatters()
+  const { id, name, kind, date, headcount } = inquiry
+
+  return (
+    <ListItem
+      title={name}
+      subtitle={`${format.formatDate(date, 'weekdayShort')} ${format.formatDate(date)}\n${INQUIRY_KIND_LABELS[kind]} · ${describeHeadcount(headcount)}`}
+      trailing={<DayBadge inquiry={inquiry} />}
+      onPress={() => router.push(`/inquiries/${id}`)}
+    />
+  )
+}
+
+function DayBadge({ inquiry }: { inquiry: Inquiry }) {
+  const day = useDayCommitments(inquiry).data
+  if (!day) return null
+  if (day.bookings.length > 0)
+    return (
+      <Badge tone="warning" label={`${formatCount(day.bookings.length, 'booking')} that day`} />
+    )
+  if (day.blockedDates.length > 0) return <Badge tone="warning" label="Time off" />
+  if (day.inquiries.length > 0) return <Badge tone="info" label="Others asked too" />
+  return <Badge tone="success" label="Day is free" />
+}

@@ -1,0 +1,70 @@
+// The booking that an inquiry becomes.
+import { buildBooking, type RelatedRecords } from '@/api/bookingChanges'
+import type { BookingCreate, BookingItemChange, BridalSettings, Inquiry } from '@/api/generated'
+import { BRIDE_ROLE, createPlaceholderName } from '@/features/party/members'
+import { createDraft, getSpanPatch, planBooking, toTimelineValues } from '@/features/timeline/draft'
+import { addMinutesToInstant, toInstant } from '@/formatting/time'
+import { createId } from '@/offline/ids'
+
+// For as long as the artist has chosen no service. They have no price, and the booking can edit them.
+const BRIDE_ITEM = { name: 'Bridal makeup', duration_min: 75 }
+const PARTY_ITEM = { name: 'Party makeup', duration_min: 45 }
+const SHOOT_ITEM = { name: 'Makeup', duration_min: 45 }
+
+export type ProposalContext = {
+  settings: BridalSettings
+  related: RelatedRecords
+  artistName: string
+  timeZone: string
+}
+
+function chooseItem(
+  inquiry: Inquiry,
+  index: number,
+  { settings, related }: ProposalContext,
+): BookingItemChange {
+  if (inquiry.kind === 'production') return SHOOT_ITEM
+  const service_id = index === 0 ? settings.bride_service_id : settings.party_service_id
+  if (service_id && related.findService(service_id)) return { service_id }
+  return index === 0 ? BRIDE_ITEM : PARTY_ITEM
+}
+
+/** The booking ends at the ready-by time and starts when its timeline says to arrive. */
+export function buildProposal(inquiry: Inquiry, clientId: string, context: ProposalContext) {
+  const { settings, related, artistName, timeZone } = context
+  const isWedding = inquiry.kind === 'wedding'
+  const readyBy = toInstant(inquiry.date, inquiry.ready_by_min, timeZone)
+  const members = Array.from({ length: inquiry.headcount }, (_, index) =>
+    isWedding && index === 0
+      ? { id: createId(), name: inquiry.name, role: BRIDE_ROLE }
+      : { id: createId(), name: createPlaceholderName(index) },
+  )
+  const unplannedBody: BookingCreate = {
+    id: createId(),
+    client_id: clientId,
+    status: 'requested',
+    kind: isWedding ? 'party' : 'production',
+    title: isWedding ? 'Wedding day' : '',
+    location_type: isWedding ? 'mobile' : 'on_set',
+    address: inquiry.venue,
+    notes: inquiry.message,
+    start_at: addMinutesToInstant(readyBy, -1),
+    end_at: readyBy,
+    party_members: members,
+    items: members.map((member, index) => ({
+      ...chooseItem(inquiry, index, context),
+      id: createId(),
+      party_member_id: member.id,
+    })),
+  }
+
+  const unplanned = buildBooking(unplannedBody, related)
+  const draft = createDraft(unplanned, settings, artistName, timeZone)
+  const plan = planBooking(unplanned, draft, timeZone)
+  const body = { ...unplannedBody, ...getSpanPatch(unplanned, draft, plan) }
+  return {
+    body,
+    booking: buildBooking(body, related),
+    timeline: isWedding ? toTimelineValues(draft, plan) : null,
+  }
+}

@@ -1,0 +1,46 @@
+import { Avatar, IconButton, ScreenLayout } from '@/components'
+import { AllergyAlert } from '@/features/bookings/AllergyAlert'
+
+import { MemberAnswersSection } from './MemberAnswersSection'
+import { MemberBoundary, type MemberIds, type MemberProps } from './MemberBoundary'
+import { MemberDetailsSection } from './MemberDetailsSection'
+import { MemberPhotosSection } from './MemberPhotosSection'
+import { MemberRecordSection } from './MemberRecordSection'
+import { openMemberEditor } from './partyNavigation'
+import { useMemberAllergies } from './useMemberAllergies'
+
+export function MemberScreen(ids: MemberIds) {
+  return (
+    <MemberBoundary {...ids} navigationTitle="Person">
+      {(props) => <MemberDetail {...props} />}
+    </MemberBoundary>
+  )
+}
+
+function MemberDetail({ booking, member }: MemberProps) {
+  const getAllergies = useMemberAllergies(booking)
+
+  return (
+    <ScreenLayout
+      navigation="back"
+      navigationTitle={booking.kind === 'production' ? 'Talent' : 'Party member'}
+      title={member.name}
+      subtitle={member.role}
+      titleLeading={<Avatar hasRing size={56} variant="inverse" name={member.name} />}
+      actions={
+        <IconButton
+          variant="inverse"
+          icon="create-outline"
+          label={`Edit ${member.name}`}
+          onPress={() => openMemberEditor(booking, member)}
+        />
+      }
+    >
+      <AllergyAlert allergies={getAllergies(member)} />
+      <MemberDetailsSection booking={booking} member={member} />
+      <MemberAnswersSection booking={booking} member={member} />
+      <MemberPhotosSection booking={booking} member={member} />
+      <MemberRecordSection booking={booking} member={member} />
+    </ScreenLayout>
+  )
+}

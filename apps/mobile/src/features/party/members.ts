@@ -1,0 +1,37 @@
+import type { Booking, BookingItem, PartyAnswer, PartyMember } from '@/api/generated'
+import { foldText } from '@/formatting/textMatching'
+
+export const BRIDE_ROLE = 'Bride'
+
+export function listMemberItems({ items }: Booking, { id }: PartyMember): BookingItem[] {
+  return items.filter((item) => item.party_member_id === id)
+}
+
+/** A member who has the name of the booking's client is that client. */
+export function getMemberClientId({ client }: Booking, member: PartyMember): string | null {
+  return member.client_id ?? (foldText(member.name) === foldText(client.name) ? client.id : null)
+}
+
+/** The bride, or else the booking's client if they are in the party. */
+export function findLead(booking: Booking): PartyMember | undefined {
+  return (
+    booking.party_members.find(({ role }) => role === BRIDE_ROLE) ??
+    booking.party_members.find((member) => getMemberClientId(booking, member) === booking.client_id)
+  )
+}
+
+/** Includes the answers of a member who has since been removed. */
+export function listUnmatchedAnswers(booking: Booking, answers: PartyAnswer[]): PartyAnswer[] {
+  return answers.filter(
+    (answer) => !booking.party_members.some(({ id }) => id === answer.party_member_id),
+  )
+}
+
+/** The name that a person has until the artist learns theirs. The first person is the bride. */
+export function createPlaceholderName(index: number): string {
+  return `Person ${index + 1}`
+}
+
+export function hasPlaceholderName({ name }: PartyMember): boolean {
+  return /^Person \d+$/.test(name)
+}

@@ -1,0 +1,84 @@
+import { Pressable, View } from 'react-native'
+
+import type { PartyMember } from '@/api/generated'
+import { Badge, HatchedBlock, Icon, Text } from '@/components'
+
+const BLOCK_GAP = 4
+const ROLE_MIN_HEIGHT = 70
+const BADGE_MIN_HEIGHT = 110
+
+type BlockProps = { height: number; timeText: string; onPress?: () => void }
+type PersonProps = BlockProps & { member: PartyMember; allergies: string; isLead?: boolean }
+
+export function PersonBlock({ member, allergies, isLead, height, timeText, onPress }: PersonProps) {
+  const { name, role } = member
+  const hasRoomForBadge = height >= BADGE_MIN_HEIGHT
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[name, role, timeText, allergies && `Allergy: ${allergies}`]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}
+      className={`justify-center overflow-hidden rounded-md border px-2.5 active:opacity-70 ${isLead ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
+      style={{ height: height - BLOCK_GAP, marginBottom: BLOCK_GAP }}
+    >
+      <View className="flex-row items-center gap-1">
+        <Text
+          variant={isLead && hasRoomForBadge ? 'title3' : 'label'}
+          weight={isLead && hasRoomForBadge ? undefined : 'semibold'}
+          color={isLead ? 'onPrimary' : 'text'}
+          numberOfLines={1}
+          className="shrink"
+        >
+          {name}
+        </Text>
+        {allergies !== '' && !hasRoomForBadge && (
+          <Icon name="warning" size={14} color={isLead ? 'accent' : 'danger'} />
+        )}
+      </View>
+      {role !== '' && height >= ROLE_MIN_HEIGHT && (
+        <Text
+          variant="caption"
+          color={isLead ? 'onPrimaryMuted' : 'textSecondary'}
+          numberOfLines={1}
+        >
+          {role}
+        </Text>
+      )}
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={isLead ? 'accent' : 'primary'}
+        numberOfLines={1}
+        className="mt-0.5"
+      >
+        {timeText}
+      </Text>
+      {allergies !== '' && hasRoomForBadge && (
+        <Badge tone="danger" icon="warning" label={allergies} className="mt-2 self-start" />
+      )}
+    </Pressable>
+  )
+}
+
+export function PauseBlock({ label, height, timeText, onPress }: BlockProps & { label: string }) {
+  return (
+    <Pressable
+      role={onPress && 'button'}
+      disabled={!onPress}
+      onPress={onPress}
+      className="active:opacity-70"
+    >
+      <HatchedBlock
+        className="justify-center rounded-md px-2.5"
+        style={{ height: height - BLOCK_GAP, marginBottom: BLOCK_GAP }}
+      >
+        <Text variant="caption" color="textSecondary" numberOfLines={height >= 40 ? 2 : 1}>
+          {label} · {timeText}
+        </Text>
+      </HatchedBlock>
+    </Pressable>
+  )
+}

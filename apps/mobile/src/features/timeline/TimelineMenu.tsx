@@ -1,0 +1,71 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+
+import type { Booking, Timeline } from '@/api/generated'
+import { useTimelineEdits } from '@/api/timelines'
+import { ActionSheet, IconButton, useConfirm, type SheetAction } from '@/components'
+
+type Props = {
+  booking: Booking
+  timeline: Timeline | null
+  onEditOptions: () => void
+  onRebalance: () => void
+  onDeleted: () => void
+}
+
+export function TimelineMenu({ booking, timeline, onEditOptions, onRebalance, onDeleted }: Props) {
+  const [isOpen, setIsOpen] = useState(false)
+  const confirm = useConfirm()
+  const { deleteTimeline } = useTimelineEdits()
+
+  async function confirmDeletion(savedTimeline: Timeline) {
+    const isConfirmed = await confirm({
+      title: 'Delete this timeline?',
+      message: 'Its link stops working. The booking keeps its times and its party.',
+      confirmLabel: 'Delete timeline',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    })
+    if (!isConfirmed) return
+    onDeleted()
+    deleteTimeline(savedTimeline)
+  }
+
+  const actions: (SheetAction | null)[] = [
+    { label: 'Times and artists', icon: 'options-outline', onPress: onEditOptions },
+    {
+      label: 'Arrange automatically',
+      subtitle: 'Evens out the artists and clears breaks',
+      icon: 'shuffle-outline',
+      onPress: onRebalance,
+    },
+    timeline && {
+      label: 'On the day',
+      icon: 'checkmark-done-outline',
+      onPress: () => router.push(`/bookings/${booking.id}/on-the-day`),
+    },
+    timeline && {
+      label: 'Delete timeline',
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => void confirmDeletion(timeline),
+    },
+  ]
+
+  return (
+    <>
+      <IconButton
+        variant="inverse"
+        icon="ellipsis-horizontal"
+        label="Timeline actions"
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="Timeline"
+        actions={actions.filter((action) => action !== null)}
+      />
+    </>
+  )
+}
