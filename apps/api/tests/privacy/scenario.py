@@ -7,6 +7,7 @@ A new public page is a line in `list_public_urls`.
 from urllib.parse import urlsplit
 
 from tests.support.artist import BOOKING_DATE, make_instant
+from tests.support.bridal import create_party, create_project, create_timeline, share_party_link, share_timeline
 from tests.support.documents import create_document, create_sent_document, link_to_booking, record_payment
 from tests.support.forms import (
     SIGNATURE,
@@ -23,9 +24,10 @@ from tests.support.public_page import PublicPage
 MARKER_PREFIX = "zqmarker"
 PRIVATE_FIELDS = {
     "answers": ("allergies", "other"),
-    "bookings": ("notes",),
-    "clients": ("allergies", "preferences", "private_notes", "skin_notes", "skin_type", "undertone"),
+    "bookings": ("access_notes", "notes"),
+    "clients": ("access_notes", "allergies", "preferences", "private_notes", "skin_notes", "skin_type", "undertone"),
     "party_members": ("allergies",),
+    "projects": ("notes",),
 }
 FORM_FIELDS = [
     {"id": "allergies", "label": "Allergies", "type": "text", "profile_field": "allergies", "required": True},
@@ -48,17 +50,20 @@ class Scenario:
         self.page = PublicPage(artist, visitor)
         self.client = artist.create_client(**make_markers("clients"), products_used=[f"{MARKER_PREFIX}-products"])
         self.form_template = create_form_template(artist, fields=FORM_FIELDS)
-        self.booking = artist.create_booking(
+        self.booking = create_party(
+            artist,
             client_id=self.client["id"],
-            kind="party",
+            project_id=create_project(artist, client_id=self.client["id"], **make_markers("projects"))["id"],
             status="requested",
             start_at=make_instant("14:00"),
-            party_members=[{"name": "Elena Reyes", **make_markers("party_members")}],
+            end_at=make_instant("16:30"),
+            party_members=[{"name": name, **make_markers("party_members")} for name in ("Dana Reyes", "Elena Reyes")],
             **make_markers("bookings"),
         )
         self._book_on_page()
         self._complete_paperwork()
         self._pay_invoice()
+        self._share_with_party()
         photo = create_photo(artist, client_id=self.client["id"], booking_id=self.booking["id"])
         create_portfolio_item(artist, photo_id=photo["id"], public=True, consent_confirmed=True)
 
@@ -74,6 +79,8 @@ class Scenario:
             f"{page.path}/details?{service_query}&start_at={make_instant('09:00')}",
             f"{page.path}/portfolio",
             f"{page.path}/portfolio/{look_token}",
+            f"{page.path}/ask",
+            f"{page.path}/ask/sent",
             self.page_booking_url,
             f"{self.page_booking_url}/calendar.ics",
             f"{self.page_booking_url}/move",
@@ -88,6 +95,10 @@ class Scenario:
             self.invoice["public_url"],
             f"{self.invoice['public_url']}/pdf",
             self.artist.get(f"/documents/{self.invoice['id']}/preview").json["url"],
+            self.party_path,
+            f"{self.party_path}/sent",
+            self.timeline_path,
+            f"{self.timeline_path}/pdf",
         ]
 
     def list_artist_pdf_paths(self):
@@ -121,6 +132,12 @@ class Scenario:
         self.submitted_form = artist.get(f"/sent-documents/{self.link['form_id']}").json
         artist.post(f"/sent-documents/{self.link['form_id']}/review", {"applied_fields": ["allergies"]})
         self.open_form = send_template(artist, self.form_template, client_id=self.client["id"])
+
+    def _share_with_party(self):
+        self.timeline_path = share_timeline(self.artist, create_timeline(self.artist, self.booking))
+        self.party_path = share_party_link(self.artist, self.booking)
+        answer = {"name": "Elena Reyes", "answer-allergies": make_markers("answers")["allergies"]}
+        self.responses.append(self.visitor.post(self.party_path, data=answer))
 
     def _pay_invoice(self):
         self.invoice = create_sent_document(self.artist, **link_to_booking(self.booking))
