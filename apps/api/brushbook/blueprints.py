@@ -1,4 +1,5 @@
 from brushbook.accounts import routes as account_routes
+from brushbook.application_plans import routes as application_plan_routes
 from brushbook.availability import routes as availability_routes
 from brushbook.bookings import routes as booking_routes
 from brushbook.businesses import routes as business_routes
@@ -10,8 +11,10 @@ from brushbook.expenses import routes as expense_routes
 from brushbook.exports import routes as export_routes
 from brushbook.forms import routes as form_routes
 from brushbook.inquiries import routes as inquiry_routes
+from brushbook.looks import routes as look_routes
 from brushbook.media import routes as media_routes
 from brushbook.party import routes as party_routes
+from brushbook.patch_tests import routes as patch_test_routes
 from brushbook.payments import routes as payment_routes
 from brushbook.plans import routes as plan_routes
 from brushbook.portfolio import routes as portfolio_routes
@@ -30,6 +33,7 @@ from brushbook.web import health
 API_BLUEPRINTS = (
     account_routes.account_blueprint,
     account_routes.auth_blueprint,
+    application_plan_routes.blueprint,
     availability_routes.blueprint,
     booking_routes.blueprint,
     business_routes.blueprint,
@@ -42,11 +46,13 @@ API_BLUEPRINTS = (
     form_routes.blueprint,
     health.blueprint,
     inquiry_routes.blueprint,
+    look_routes.blueprint,
     media_routes.logo_blueprint,
     media_routes.media_blueprint,
     media_routes.photo_blueprint,
     page_link_routes.blueprint,
     party_routes.blueprint,
+    patch_test_routes.blueprint,
     payment_routes.blueprint,
     plan_routes.notification_blueprint,
     plan_routes.plan_blueprint,

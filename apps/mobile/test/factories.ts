@@ -47,6 +47,8 @@ export function makeBusiness(overrides: Partial<Business> = {}): Business {
     distance_unit: 'mi',
     mileage_rate_cents: 70,
     rebook_interval_weeks: 4,
+    min_turnaround_min: 600,
+    patch_test_validity_months: 6,
     late_cancellation_fee_percent: 50,
     no_show_fee_percent: 100,
     published: false,

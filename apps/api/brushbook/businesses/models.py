@@ -72,6 +72,8 @@ class Business(EditableRecord):
     distance_unit: Mapped[DistanceUnit] = mapped_column(default=DistanceUnit.MILES)
     mileage_rate_cents: Mapped[Cents] = mapped_column(default=70)
     rebook_interval_weeks: Mapped[int] = mapped_column(default=4)
+    min_turnaround_min: Mapped[int] = mapped_column(default=10 * 60)
+    patch_test_validity_months: Mapped[int] = mapped_column(default=6)
     late_cancellation_fee_percent: Mapped[int] = mapped_column(default=50)
     no_show_fee_percent: Mapped[int] = mapped_column(default=100)
 

@@ -54,6 +54,8 @@ class BusinessFieldsSchema(Schema):
     distance_unit = Choice(DistanceUnit)
     mileage_rate_cents = Cents()
     rebook_interval_weeks = Integer(1, 52)
+    min_turnaround_min = Integer(0, 24 * 60)
+    patch_test_validity_months = Integer(1, 60)
     late_cancellation_fee_percent = Integer(0, 100)
     no_show_fee_percent = Integer(0, 100)
 

@@ -19,6 +19,8 @@ from brushbook.documents.models import Document
 from brushbook.documents.statuses import DocumentStatus
 from brushbook.forms.models import PaperworkLink, SentDocument, TemplateType
 from brushbook.forms.operations import select_upcoming_bookings
+from brushbook.patch_tests.checklist import evaluate_bookings
+from brushbook.patch_tests.rules import PatchTestStatus
 from brushbook.payments.deposits import Deposit, calculate_deposits, list_documents_by_booking
 from brushbook.services.models import Service
 from brushbook.sync.edits import Values
@@ -30,6 +32,7 @@ class ItemKind(StrEnum):
     QUOTE = "quote"
     CONTRACT = "contract"
     FORM = "form"
+    PATCH_TEST = "patch_test"
     DEPOSIT = "deposit"
     BALANCE = "balance"
 
@@ -69,6 +72,7 @@ def build_readiness(bookings: Sequence[Booking]) -> list[Readiness]:
     deposits = calculate_deposits(bookings, documents)
     sent_rows = _find_newest_sent_rows(booking_ids)
     ids_needing_form = _find_bookings_needing_form(booking_ids)
+    patch_test_statuses = evaluate_bookings(booking_ids)
     links = db.session.scalars(select(PaperworkLink).where(PaperworkLink.booking_id.in_(booking_ids)))
     link_by_key = {(link.booking_id, link.client_id): link for link in links}
 
@@ -82,6 +86,7 @@ def build_readiness(bookings: Sequence[Booking]) -> list[Readiness]:
             _build_quote_item(documents[booking.id]),
             _build_sent_item(ItemKind.CONTRACT, sent_rows[key].get(TemplateType.CONTRACT), needs_contract),
             _build_sent_item(ItemKind.FORM, sent_rows[key].get(TemplateType.INTAKE), needs_form),
+            _build_patch_test_item(patch_test_statuses.get(booking.id)),
             _build_deposit_item(deposits[booking.id]),
             _build_balance_item(documents[booking.id]),
         ]
@@ -132,6 +137,12 @@ def _build_quote_item(documents: list[Document]) -> ReadinessItem | None:
     quote = documents[-1]
     is_accepted = quote.stored_status is DocumentStatus.ACCEPTED
     return ReadinessItem(ItemKind.QUOTE, is_accepted, quote.status, quote.id, quote.answered_at or quote.sent_at)
+
+
+def _build_patch_test_item(status: PatchTestStatus | None) -> ReadinessItem | None:
+    if status is None:
+        return None
+    return ReadinessItem(ItemKind.PATCH_TEST, status is PatchTestStatus.PASSED, status)
 
 
 def _build_deposit_item(deposit: Deposit) -> ReadinessItem | None:

@@ -57,6 +57,14 @@ class PhotoStage(StrEnum):
     FINISHED = "finished"
 
 
+class PhotoAngle(StrEnum):
+    FRONT = "front"
+    LEFT = "left"
+    RIGHT = "right"
+    BACK = "back"
+    DETAIL = "detail"
+
+
 class Photo(BusinessRecord):
     __tablename__ = "photos"
     __table_args__ = (Index(None, "business_id", "taken_at", "id"), Index(None, "client_id", "taken_at"))
@@ -69,6 +77,8 @@ class Photo(BusinessRecord):
     )
     media_id: Mapped[UUID] = mapped_column(ForeignKey("media.id", ondelete="CASCADE"), index=True)
     stage: Mapped[PhotoStage] = mapped_column(default=PhotoStage.FINISHED)
+    # Set for a continuity photo.
+    angle: Mapped[PhotoAngle | None]
     taken_at: Mapped[datetime] = mapped_column(default=get_now)
 
     media: Mapped[Media] = relationship(lazy="joined", innerjoin=True)

@@ -1,7 +1,7 @@
 from flask_smorest.fields import Upload
 from marshmallow import Schema, fields
 
-from brushbook.media.models import PhotoStage, Rendition
+from brushbook.media.models import PhotoAngle, PhotoStage, Rendition
 from brushbook.web.fields import Choice, Instant
 from brushbook.web.schemas import CreateSchema, PageQuerySchema, PageSchema, RecordSchema, ResponseSchema
 
@@ -28,6 +28,7 @@ class RenditionQuerySchema(Schema):
 
 class PhotoUpdateSchema(Schema):
     stage = Choice(PhotoStage)
+    angle = Choice(PhotoAngle, allow_none=True)
 
 
 class PhotoFieldsSchema(PhotoUpdateSchema):

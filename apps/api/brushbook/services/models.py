@@ -40,6 +40,8 @@ class Service(BusinessRecord):
     deposit_value: Mapped[Cents] = mapped_column(default=0)
     # The form that a visitor fills in when booking this service on the page.
     intake_form_id: Mapped[UUID | None] = mapped_column(ForeignKey("templates.id", ondelete="SET NULL"), index=True)
+    # Hours between a patch test and the booking; null when the service requires no test.
+    patch_test_lead_h: Mapped[int | None]
     offered_at: Mapped[OfferedAt] = mapped_column(default=OfferedAt.BOTH)
     # A visitor can book an add-on only together with another service.
     is_add_on: Mapped[bool] = mapped_column(default=False)

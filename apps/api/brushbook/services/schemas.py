@@ -5,6 +5,7 @@ from brushbook.web.fields import Cents, Choice, Integer, Name, Sort, Text
 from brushbook.web.schemas import CreateSchema, PageSchema, RecordSchema
 
 MINUTES_PER_DAY = 1440
+MAX_PATCH_TEST_LEAD_H = 30 * 24
 
 
 class ServiceUpdateSchema(Schema):
@@ -17,6 +18,7 @@ class ServiceUpdateSchema(Schema):
     deposit_type = Choice(DepositType)
     deposit_value = Cents()
     intake_form_id = fields.UUID(allow_none=True)
+    patch_test_lead_h = Integer(0, MAX_PATCH_TEST_LEAD_H, allow_none=True)
     offered_at = Choice(OfferedAt)
     is_add_on = fields.Boolean()
     visible = fields.Boolean()

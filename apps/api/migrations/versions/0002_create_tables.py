@@ -65,6 +65,8 @@ def upgrade() -> None:
         ),
         sa.Column("mileage_rate_cents", sa.BigInteger(), nullable=False),
         sa.Column("rebook_interval_weeks", sa.Integer(), nullable=False),
+        sa.Column("min_turnaround_min", sa.Integer(), nullable=False),
+        sa.Column("patch_test_validity_months", sa.Integer(), nullable=False),
         sa.Column("late_cancellation_fee_percent", sa.Integer(), nullable=False),
         sa.Column("no_show_fee_percent", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -548,6 +550,40 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_mail_attachments_mail_id"), "mail_attachments", ["mail_id"], unique=False)
     op.create_table(
+        "patch_tests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("member_name", sa.Text(), nullable=False),
+        sa.Column("product", sa.Text(), nullable=False),
+        sa.Column("site", sa.Text(), nullable=False),
+        sa.Column("tested_on", sa.Date(), nullable=False),
+        sa.Column(
+            "result",
+            sa.Enum("pending", "passed", "failed", name="patchtestresult", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("validity_months", sa.Integer(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_patch_tests_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_patch_tests_client_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_patch_tests")),
+    )
+    op.create_index(
+        op.f("ix_patch_tests_business_id_created_at_id"),
+        "patch_tests",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_patch_tests_client_id"), "patch_tests", ["client_id"], unique=False)
+    op.create_table(
         "projects",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -620,6 +656,7 @@ def upgrade() -> None:
         ),
         sa.Column("deposit_value", sa.BigInteger(), nullable=False),
         sa.Column("intake_form_id", sa.Uuid(), nullable=True),
+        sa.Column("patch_test_lead_h", sa.Integer(), nullable=True),
         sa.Column(
             "offered_at",
             sa.Enum("studio", "mobile", "both", name="offeredat", native_enum=False, length=40),
@@ -870,6 +907,36 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_project_attachments_media_id"), "project_attachments", ["media_id"], unique=False)
     op.create_index(op.f("ix_project_attachments_project_id"), "project_attachments", ["project_id"], unique=False)
+    op.create_table(
+        "application_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("on_set_min", sa.Integer(), nullable=False),
+        sa.Column("wrap_min", sa.Integer(), nullable=False),
+        sa.Column("setup_min", sa.Integer(), nullable=False),
+        sa.Column("application_min", sa.Integer(), nullable=False),
+        sa.Column("wardrobe_min", sa.Integer(), nullable=False),
+        sa.Column("removal_min", sa.Integer(), nullable=False),
+        sa.Column("patch_test_lead_h", sa.Integer(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_application_plans_booking_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_application_plans_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_application_plans")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_application_plans_booking_id")),
+    )
+    op.create_index(
+        op.f("ix_application_plans_business_id_created_at_id"),
+        "application_plans",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "document_bookings",
         sa.Column("document_id", sa.Uuid(), nullable=False),
@@ -1276,6 +1343,37 @@ def upgrade() -> None:
     op.create_index(op.f("ix_booking_items_party_member_id"), "booking_items", ["party_member_id"], unique=False)
     op.create_index(op.f("ix_booking_items_service_id"), "booking_items", ["service_id"], unique=False)
     op.create_table(
+        "looks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("party_member_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("face_colors", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("character", sa.Text(), nullable=False),
+        sa.Column("look_number", sa.Text(), nullable=False),
+        sa.Column("scenes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("story_day", sa.Text(), nullable=False),
+        sa.Column("continuity_notes", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["booking_id"], ["bookings.id"], name=op.f("fk_looks_booking_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_looks_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["party_member_id"], ["party_members.id"], name=op.f("fk_looks_party_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_looks")),
+    )
+    op.create_index(op.f("ix_looks_booking_id"), "looks", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_looks_business_id_created_at_id"), "looks", ["business_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_looks_party_member_id"), "looks", ["party_member_id"], unique=False)
+    op.create_table(
         "paperwork_links",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1368,6 +1466,11 @@ def upgrade() -> None:
             sa.Enum("check_in", "check_out", "finished", name="photostage", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column(
+            "angle",
+            sa.Enum("front", "left", "right", "back", "detail", name="photoangle", native_enum=False, length=40),
+            nullable=True,
+        ),
         sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -1391,6 +1494,43 @@ def upgrade() -> None:
     op.create_index(op.f("ix_photos_client_id_taken_at"), "photos", ["client_id", "taken_at"], unique=False)
     op.create_index(op.f("ix_photos_media_id"), "photos", ["media_id"], unique=False)
     op.create_index(op.f("ix_photos_party_member_id"), "photos", ["party_member_id"], unique=False)
+    op.create_table(
+        "look_products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("look_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "area",
+            sa.Enum(
+                "skin",
+                "brows",
+                "eyes",
+                "liner",
+                "cheeks",
+                "contour",
+                "highlight",
+                "lips",
+                "hair",
+                "effects",
+                "other",
+                name="facearea",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("shade", sa.Text(), nullable=False),
+        sa.Column("color", sa.Text(), nullable=True),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["look_id"], ["looks.id"], name=op.f("fk_look_products_look_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_look_products")),
+    )
+    op.create_index(op.f("ix_look_products_look_id"), "look_products", ["look_id"], unique=False)
     op.create_table(
         "portfolio_items",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1431,6 +1571,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_portfolio_items_pair_photo_id"), table_name="portfolio_items")
     op.drop_index(op.f("ix_portfolio_items_business_id_sort"), table_name="portfolio_items")
     op.drop_table("portfolio_items")
+    op.drop_index(op.f("ix_look_products_look_id"), table_name="look_products")
+    op.drop_table("look_products")
     op.drop_index(op.f("ix_photos_party_member_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_media_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_client_id_taken_at"), table_name="photos")
@@ -1446,6 +1588,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_paperwork_links_contract_id"), table_name="paperwork_links")
     op.drop_index(op.f("ix_paperwork_links_client_id"), table_name="paperwork_links")
     op.drop_table("paperwork_links")
+    op.drop_index(op.f("ix_looks_party_member_id"), table_name="looks")
+    op.drop_index(op.f("ix_looks_business_id_created_at_id"), table_name="looks")
+    op.drop_index(op.f("ix_looks_booking_id"), table_name="looks")
+    op.drop_table("looks")
     op.drop_index(op.f("ix_booking_items_service_id"), table_name="booking_items")
     op.drop_index(op.f("ix_booking_items_party_member_id"), table_name="booking_items")
     op.drop_index(op.f("ix_booking_items_booking_id"), table_name="booking_items")
@@ -1502,6 +1648,8 @@ def downgrade() -> None:
     op.drop_table("expenses")
     op.drop_index(op.f("ix_document_bookings_booking_id"), table_name="document_bookings")
     op.drop_table("document_bookings")
+    op.drop_index(op.f("ix_application_plans_business_id_created_at_id"), table_name="application_plans")
+    op.drop_table("application_plans")
     op.drop_index(op.f("ix_project_attachments_project_id"), table_name="project_attachments")
     op.drop_index(op.f("ix_project_attachments_media_id"), table_name="project_attachments")
     op.drop_table("project_attachments")
@@ -1538,6 +1686,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_projects_client_id"), table_name="projects")
     op.drop_index(op.f("ix_projects_business_id_created_at_id"), table_name="projects")
     op.drop_table("projects")
+    op.drop_index(op.f("ix_patch_tests_client_id"), table_name="patch_tests")
+    op.drop_index(op.f("ix_patch_tests_business_id_created_at_id"), table_name="patch_tests")
+    op.drop_table("patch_tests")
     op.drop_index(op.f("ix_mail_attachments_mail_id"), table_name="mail_attachments")
     op.drop_table("mail_attachments")
     op.drop_index(

@@ -3,11 +3,13 @@
 from tests.support.bridal import create_inquiry, create_party, create_party_answer, create_project, create_timeline
 from tests.support.documents import create_document, record_payment
 from tests.support.forms import create_contract_template, create_form_template, send_paperwork, send_template
+from tests.support.looks import create_application_plan, create_look, create_patch_test
 from tests.support.media import create_photo, create_portfolio_item, upload_image
 from tests.support.productions import RATES, create_rate_card
 
 # Path parameter or request field: creates a record for the artist and returns it.
 RECORD_FACTORIES = {
+    "application_plan_id": create_application_plan,
     "blocked_date_id": lambda artist: artist.create("/blocked-dates", {"date": "2027-06-12"}),
     "booking_id": lambda artist: artist.create_booking(allow_conflict=True),
     "bride_service_id": lambda artist: artist.create_service(),
@@ -23,12 +25,14 @@ RECORD_FACTORIES = {
     "intake_form_id": create_form_template,
     "inquiry_id": create_inquiry,
     "logo_media_id": lambda artist: {"id": upload_image(artist)["media_id"]},
+    "look_id": create_look,
     "media_id": lambda artist: {"id": upload_image(artist)["media_id"]},
     "pair_photo_id": create_photo,
     "paperwork_link_id": lambda artist: send_paperwork(artist, artist.create_booking(allow_conflict=True)),
     "party_answer_id": create_party_answer,
     "party_member_id": lambda artist: create_party(artist)["party_members"][0],
     "party_service_id": lambda artist: artist.create_service(),
+    "patch_test_id": create_patch_test,
     "payer_id": lambda artist: artist.create_client(),
     "payment_id": lambda artist: record_payment(artist, create_document(artist), 100),
     "photo_id": create_photo,

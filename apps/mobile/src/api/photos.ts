@@ -7,6 +7,7 @@ import { listPhotos, type Photo, type PhotoCreate, type PhotoUpdate } from './ge
 import { createRecordFields, omitUndefined } from './records'
 
 export type PhotoStage = Photo['stage']
+export type PhotoAngle = NonNullable<Photo['angle']>
 
 /** Where new photos go. It is stored while the camera is open, so it holds plain values. */
 export type PhotoTarget = {
@@ -14,6 +15,7 @@ export type PhotoTarget = {
   bookingId: string | null
   partyMemberId?: string
   stage: PhotoStage
+  angle?: PhotoAngle
   /** Names the photo on the sync screen: 'Check-in photo of Dana Reyes'. */
   label: string
 }
@@ -25,6 +27,7 @@ export function buildPhoto(values: PhotoCreate): Photo {
     booking_id: null,
     party_member_id: null,
     stage: 'finished',
+    angle: null,
     taken_at: new Date().toISOString(),
     url: '',
     width: null,
@@ -69,12 +72,13 @@ export function usePhotoEdits() {
   return {
     /** Rejects if the file is too large or the phone cannot store it. */
     async createPhoto(file: PickedFile, target: PhotoTarget): Promise<Photo> {
-      const { clientId, bookingId, partyMemberId, stage, label } = target
+      const { clientId, bookingId, partyMemberId, stage, angle, label } = target
       const values = {
         media_id: await uploadQueue.add(file, label),
         booking_id: bookingId,
         party_member_id: partyMemberId,
         stage,
+        angle,
       }
       const record = buildPhoto({ ...values, client_id: clientId })
       // The server takes the client from the booking, which stays right after a merge.

@@ -5,9 +5,11 @@ import { getReadiness, listReadiness } from './generated'
 const READINESS_RESOURCE = {
   resourceType: 'readiness',
   invalidatedBy: [
+    'application_plans',
     'bookings',
     'documents',
     'paperwork_links',
+    'patch_tests',
     'payments',
     'sent_documents',
     'services',

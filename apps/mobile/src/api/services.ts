@@ -20,6 +20,7 @@ export function buildService(values: ServiceCreate): Service {
     deposit_type: 'none',
     deposit_value: 0,
     intake_form_id: null,
+    patch_test_lead_h: null,
     offered_at: 'both',
     is_add_on: false,
     visible: true,

@@ -10,6 +10,7 @@ export const ITEM_KINDS: Record<ItemKind, { label: string; missingLabel: string 
   quote: { label: 'Quote', missingLabel: 'Quote not accepted' },
   contract: { label: 'Contract', missingLabel: 'Contract not signed' },
   form: { label: 'Intake form', missingLabel: 'Form not filled in' },
+  patch_test: { label: 'Patch test', missingLabel: 'No valid patch test' },
   deposit: { label: 'Deposit', missingLabel: 'Deposit not paid' },
   balance: { label: 'Balance', missingLabel: null },
 }
@@ -22,6 +23,11 @@ const STATUS_LABELS: Record<string, string> = {
   submitted: 'Submitted',
   accepted: 'Accepted',
   expired: 'Expired',
+  missing: 'Missing',
+  too_recent: 'Too recent',
+  pending: 'Awaiting result',
+  passed: 'Passed',
+  failed: 'Failed',
 }
 
 export function listMissingLabels(items: ReadinessItem[]): string[] {
@@ -46,5 +52,5 @@ export function describeItem(item: ReadinessItem, format: Formatters): string {
 }
 
 export function getOpenItemTone({ status }: ReadinessItem): Tone {
-  return status === 'overdue' || status === 'expired' ? 'danger' : 'warning'
+  return ['overdue', 'expired', 'failed'].includes(status) ? 'danger' : 'warning'
 }
