@@ -23,11 +23,6 @@ def check_consent(item: PortfolioItem, *, is_confirmed: bool) -> None:
         raise ConflictError("consent_required", message, {"client_names": unasked_names})
 
 
-def set_photo_consent(client: Client, photo_consent: bool | None) -> None:
-    apply_changes(client, {"photo_consent": photo_consent}, Edit())
-    unpublish_if_withdrawn(client)
-
-
 def unpublish_if_withdrawn(client: Client) -> None:
     if client.photo_consent is not False:
         return
