@@ -1,0 +1,1 @@
+export { RateCardListScreen as default } from '@/features/rateCards/RateCardListScreen'

@@ -1,0 +1,1 @@
+export { RateCardForm as default } from '@/features/rateCards/RateCardForm'

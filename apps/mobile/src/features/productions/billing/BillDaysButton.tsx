@@ -1,0 +1,27 @@
+import type { ComponentProps } from 'react'
+
+import type { Project } from '@/api/generated'
+import { Button } from '@/components'
+import { useSheetState } from '@/features/availability/useSheetState'
+
+import { BillDaysSheet } from './BillDaysSheet'
+
+type Props = Omit<ComponentProps<typeof Button>, 'onPress'> & { project: Project }
+
+export function BillDaysButton({ project, ...buttonProps }: Props) {
+  const sheet = useSheetState<Project>()
+
+  return (
+    <>
+      <Button icon="receipt-outline" {...buttonProps} onPress={() => sheet.open(project)} />
+      {sheet.subject && (
+        <BillDaysSheet
+          key={sheet.key}
+          project={project}
+          visible={sheet.visible}
+          onClose={sheet.close}
+        />
+      )}
+    </>
+  )
+}

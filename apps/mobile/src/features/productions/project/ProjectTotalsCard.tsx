@@ -1,0 +1,25 @@
+import type { Project } from '@/api/generated'
+import { Card, Divider, Metric } from '@/components'
+import { useFormatters } from '@/formatting/useFormatters'
+
+import { calculateProjectTotals } from '../billing/projectTotals'
+import { useProjectRecords } from '../billing/useProjectRecords'
+
+type Props = { project: Project }
+
+export function ProjectTotalsCard({ project }: Props) {
+  const format = useFormatters()
+  const { documents, expenses, isLoading } = useProjectRecords(project.id)
+  const { quotedCents, invoicedCents, spentCents } = calculateProjectTotals(documents, expenses)
+  const formatTotal = (cents: number) => (isLoading ? '–' : format.formatMoney(cents))
+
+  return (
+    <Card className="flex-row px-2" testID="project-totals">
+      <Metric label="Quoted" value={formatTotal(quotedCents)} />
+      <Divider vertical />
+      <Metric label="Invoiced" value={formatTotal(invoicedCents)} />
+      <Divider vertical />
+      <Metric label="Spent" value={formatTotal(spentCents)} />
+    </Card>
+  )
+}

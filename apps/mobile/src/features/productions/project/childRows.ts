@@ -1,0 +1,3 @@
+export function getNextSort(rows: { sort: number }[]): number {
+  return Math.max(-1, ...rows.map(({ sort }) => sort)) + 1
+}
