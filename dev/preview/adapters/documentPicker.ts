@@ -8,7 +8,16 @@ export const documentPicker: DocumentPicker = {
       input.oncancel = () => resolve(null)
       input.onchange = () => {
         const file = input.files?.[0]
-        resolve(file ? { name: file.name, sizeBytes: file.size, formPart: file } : null)
+        resolve(
+          file
+            ? {
+                uri: URL.createObjectURL(file),
+                name: file.name,
+                sizeBytes: file.size,
+                formPart: file,
+              }
+            : null,
+        )
       }
       input.click()
     }),

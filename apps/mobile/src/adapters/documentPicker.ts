@@ -1,4 +1,5 @@
 export type PickedDocument = {
+  uri: string
   name: string
   sizeBytes: number
   /** The value that `FormData.append` takes for the file. */

@@ -73,11 +73,16 @@ export function isOverlapping(left: Interval, right: Interval): boolean {
   return left.startMs < right.endMs && right.startMs < left.endMs
 }
 
+export function isHold({ status, hold_rank }: Pick<Booking, 'status' | 'hold_rank'>): boolean {
+  return status === 'requested' && hold_rank !== null
+}
+
+export function isReleasedHold({ status, previous_status, hold_rank }: Booking): boolean {
+  return status === 'cancelled' && previous_status === 'requested' && hold_rank !== null
+}
+
 function areRankedHolds(left: BookingClaim, right: BookingClaim): boolean {
-  const areHolds = [left, right].every(
-    (booking) => booking.status === 'requested' && booking.hold_rank !== null,
-  )
-  return areHolds && left.hold_rank !== right.hold_rank
+  return isHold(left) && isHold(right) && left.hold_rank !== right.hold_rank
 }
 
 /** Lists the bookings of `others` that `booking` conflicts with. */

@@ -19,7 +19,7 @@ type DepositInput = {
 const QTY_DECIMAL_COUNT = 3
 
 /** Returns `cents × numerator ÷ denominator`, exact and rounded half away from zero. */
-function scaleCents(cents: number, numerator: number, denominator: number): number {
+export function scaleCents(cents: number, numerator: number, denominator: number): number {
   const doubledProduct = 2n * BigInt(Math.abs(cents)) * BigInt(numerator)
   const magnitude = Number((doubledProduct + BigInt(denominator)) / (2n * BigInt(denominator)))
   return cents < 0 ? -magnitude : magnitude

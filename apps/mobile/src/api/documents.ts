@@ -84,6 +84,17 @@ export function useBookingDocumentsQuery(bookingId: string | undefined) {
   })
 }
 
+/** The documents of the project's bookings, which `bookingIds` lists. */
+export function useProjectDocumentsQuery(projectId: string, bookingIds: string[]) {
+  return useListQuery({
+    ...DOCUMENT_RESOURCE,
+    params: { project_id: projectId, bookingIds },
+    fetchPage: (page) => listDocuments({ query: { project_id: projectId, ...page } }),
+    filter: (document) => document.booking_ids.some((id) => bookingIds.includes(id)),
+    compare: compareNewestFirst,
+  })
+}
+
 export function useClientDocumentsQuery(clientId: string) {
   return useListQuery({
     ...DOCUMENT_RESOURCE,

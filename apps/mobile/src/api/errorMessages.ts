@@ -29,6 +29,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   file_not_saved: 'This phone couldn’t store the file. Free up some space and try again.',
   file_too_large: 'This file is larger than 40 MB.',
   form_not_submitted: 'This form hasn’t been filled in yet.',
+  hold_not_challenged: 'This hold was confirmed or released, or its challenge has ended.',
   import_empty: 'There are no clients in that file.',
   import_no_name_column: 'Choose the column that holds names.',
   import_too_many_rows: 'That file has over 20,000 rows. Split it and import each part.',

@@ -1,6 +1,7 @@
 import { addDaysToDate } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 
+import { useAttachmentPrefetch } from './attachments'
 import { useAvailabilityWindowsQuery } from './availabilityWindows'
 import { useBlockedDatesQuery } from './blockedDates'
 import { useBookingsByStatusQuery, useBookingsInRangeQuery } from './bookings'
@@ -15,6 +16,7 @@ import { useUpcomingPartyAnswersQuery } from './partyAnswers'
 import { useRecentPaymentsQuery } from './payments'
 import { useEntitlementSync } from './plan'
 import { useUpcomingProjectsQuery } from './projects'
+import { useRateCardsQuery } from './rateCards'
 import { useUpcomingReadinessQuery } from './readiness'
 import { useUpcomingSentDocumentsQuery } from './sentDocuments'
 import { useSeriesBookingsQuery, useSeriesListQuery } from './series'
@@ -69,7 +71,8 @@ export function Prefetcher(): null {
   useTravelZonesQuery()
   useSeriesListQuery()
   useSeriesBookingsQuery()
-  useUpcomingProjectsQuery()
+  useAttachmentPrefetch(useUpcomingProjectsQuery().data ?? [])
+  useRateCardsQuery()
   useTemplatesQuery()
   useStarterTemplatesQuery()
   useUpcomingSentDocumentsQuery()

@@ -31,7 +31,10 @@ export function useRateCardQuery(id: string) {
 }
 
 export function useRateCardEdits() {
-  const edits = useRecordEdits<RateCard, RateCardCreate, RateCardUpdate>('rate_cards', '/rate-cards')
+  const edits = useRecordEdits<RateCard, RateCardCreate, RateCardUpdate>(
+    'rate_cards',
+    '/rate-cards',
+  )
   return {
     createRateCard(values: RateCardCreate) {
       edits.create({ body: values, record: buildRateCard(values), label: `Add ${values.name}` })

@@ -9,6 +9,11 @@ export const documentPicker: DocumentPicker = {
     if (!asset) return null
     // React Native's FormData streams the file at `uri`; the DOM typings do not describe that.
     const formPart = { uri: asset.uri, name: 'upload', type: 'application/octet-stream' }
-    return { name: asset.name, sizeBytes: asset.size ?? 0, formPart: formPart as unknown as Blob }
+    return {
+      uri: asset.uri,
+      name: asset.name,
+      sizeBytes: asset.size ?? 0,
+      formPart: formPart as unknown as Blob,
+    }
   },
 }

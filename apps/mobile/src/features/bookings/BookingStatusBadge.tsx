@@ -1,8 +1,9 @@
+import { isHold } from '@/api/bookingRules'
 import type { Booking } from '@/api/generated'
 import { Badge, type IconName } from '@/components'
 import type { Tone } from '@/theme'
 
-import { STATUS_LABELS } from './bookingText'
+import { describeStatus } from './bookingText'
 
 const STATUS_STYLES: Record<Booking['status'], { tone: Tone; icon: IconName }> = {
   requested: { tone: 'warning', icon: 'time' },
@@ -13,8 +14,11 @@ const STATUS_STYLES: Record<Booking['status'], { tone: Tone; icon: IconName }> =
   no_show: { tone: 'danger', icon: 'close-circle' },
 }
 
+const HOLD_STYLE = { tone: 'info', icon: 'bookmark' } as const
+
 type Props = { booking: Booking }
 
 export function BookingStatusBadge({ booking }: Props) {
-  return <Badge label={STATUS_LABELS[booking.status]} {...STATUS_STYLES[booking.status]} />
+  const style = isHold(booking) ? HOLD_STYLE : STATUS_STYLES[booking.status]
+  return <Badge label={describeStatus(booking)} {...style} />
 }

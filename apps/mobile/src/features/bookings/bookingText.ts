@@ -1,4 +1,6 @@
+import { isHold, isReleasedHold } from '@/api/bookingRules'
 import type { Booking, BookingItem } from '@/api/generated'
+import { describeRank } from '@/features/holds/holdText'
 import { formatDuration } from '@/formatting/time'
 import type { Formatters } from '@/formatting/useFormatters'
 
@@ -15,6 +17,13 @@ export const KIND_LABELS: Record<Booking['kind'], string> = {
   single: 'Appointment',
   party: 'Bridal party',
   production: 'Production day',
+}
+
+export const DAY_TYPE_LABELS: Record<Booking['day_type'], string> = {
+  shoot: 'Shoot day',
+  half: 'Half day',
+  prep: 'Prep day',
+  travel: 'Travel day',
 }
 
 export const LOCATION_LABELS: Record<Booking['location_type'], string> = {
@@ -73,8 +82,14 @@ export function describeHeadcount(memberCount: number): string {
   return memberCount === 1 ? '1 person' : `${memberCount} people`
 }
 
-export function describeKind({ kind, title, party_members }: Booking): string {
+export function describeStatus(booking: Booking): string {
+  if (isHold(booking)) return describeRank(booking.hold_rank)
+  return isReleasedHold(booking) ? 'Released' : STATUS_LABELS[booking.status]
+}
+
+export function describeKind({ kind, title, day_type, party_members }: Booking): string {
   if (title) return title
+  if (kind === 'production') return DAY_TYPE_LABELS[day_type]
   const hasHeadcount = kind === 'party' && party_members.length > 1
   return hasHeadcount ? `${KIND_LABELS.party} of ${party_members.length}` : KIND_LABELS[kind]
 }

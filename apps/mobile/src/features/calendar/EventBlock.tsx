@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 
+import { isHold } from '@/api/bookingRules'
 import { AvatarGroup, Badge, Icon, Text, type IconName } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 import type { ColorName } from '@/theme'
@@ -63,6 +64,11 @@ function NarrowContent({ entry, palette, height }: ContentProps) {
           ? entry.booking.client.name.slice(0, 1)
           : entry.booking.client.name.split(' ')[0]}
       </Text>
+      {height >= TWO_LINE_HEIGHT && isHold(entry.booking) && (
+        <Text variant="tabLabel" color={palette.overline} maxFontSizeMultiplier={1}>
+          {entry.booking.hold_rank}
+        </Text>
+      )}
       {height >= TWO_LINE_HEIGHT && <WarningIcons entry={entry} color={palette.warning} />}
     </View>
   )

@@ -1,5 +1,6 @@
-import { findConflicts, getBusyInterval } from '@/api/bookingRules'
+import { findConflicts, getBusyInterval, isHold } from '@/api/bookingRules'
 import type { BlockedDate, Booking } from '@/api/generated'
+import { compareRanks } from '@/features/holds/holdRules'
 import { addMinutesToInstant, toWallClock, type Instant } from '@/formatting/time'
 
 export const MINUTES_PER_DAY = 1440
@@ -95,8 +96,22 @@ function assignColumns(entries: DayEntry[]): DayEntry[] {
     group.entries.push({ ...entry, columnIndex })
   }
   return groups.flatMap((group) =>
-    group.entries.map((entry) => ({ ...entry, columnCount: group.columnEndMins.length })),
+    orderHoldsByRank(group.entries).map((entry) => ({
+      ...entry,
+      columnCount: group.columnEndMins.length,
+    })),
   )
+}
+
+/** When each entry of a group is a hold with a column of its own, the first hold is leftmost. */
+function orderHoldsByRank(entries: DayEntry[]): DayEntry[] {
+  const areRanked = entries.every(
+    (entry, index) => isHold(entry.booking) && entry.columnIndex === index,
+  )
+  if (!areRanked) return entries
+  return [...entries]
+    .sort((left, right) => compareRanks(left.booking, right.booking))
+    .map((entry, columnIndex) => ({ ...entry, columnIndex }))
 }
 
 function listTimeOff(date: string, blockedDates: BlockedDate[]): TimeOff[] {

@@ -1,4 +1,4 @@
-import { describeLocation, STATUS_LABELS, describeWork } from '@/features/bookings/bookingText'
+import { describeLocation, describeStatus, describeWork } from '@/features/bookings/bookingText'
 import type { Formatters } from '@/formatting/useFormatters'
 import type { ColorName } from '@/theme'
 
@@ -45,7 +45,7 @@ export function getEntryPalette({ booking, hasConflict }: DayEntry): EntryPalett
 export function describeEntry({ booking, hasConflict }: DayEntry, format: Formatters) {
   const timeRange = format.formatTimeRange(booking.start_at, booking.end_at)
   const summary = describeWork(booking)
-  const note = booking.status === 'confirmed' ? null : STATUS_LABELS[booking.status]
+  const note = booking.status === 'confirmed' ? null : describeStatus(booking)
   const labelParts = [
     booking.client.name,
     timeRange,

@@ -47,7 +47,12 @@ export function ChallengeSheet({ hold, visible, onClose, onSendMail }: Props) {
         release it.
       </Text>
       <View className="flex-row gap-3">
-        <FormDateField name="date" label="Answer by" minDate={format.getToday()} className="flex-1" />
+        <FormDateField
+          name="date"
+          label="Answer by"
+          minDate={format.getToday()}
+          className="flex-1"
+        />
         <FormTimeField name="minuteOfDay" label="Time" className="flex-1" />
       </View>
       {email && isOnline ? (

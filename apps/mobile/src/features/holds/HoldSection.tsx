@@ -69,7 +69,11 @@ function RankRow({ hold, isCurrent }: { hold: Booking; isCurrent: boolean }) {
         <View
           className={`h-9 w-9 items-center justify-center rounded-full ${isCurrent ? 'bg-info' : 'bg-infoSoft'}`}
         >
-          <Text variant="title3" color={isCurrent ? 'onPrimary' : 'info'} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="title3"
+            color={isCurrent ? 'onPrimary' : 'info'}
+            maxFontSizeMultiplier={1.3}
+          >
             {hold.hold_rank}
           </Text>
         </View>

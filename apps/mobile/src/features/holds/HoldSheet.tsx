@@ -22,7 +22,8 @@ export function HoldSheet({ booking, visible, onClose }: Props) {
   const holds = useHolds()
   const { changeRank } = useHoldActions()
   const { updateBooking } = useBookingEdits()
-  const savedExpiryDate = booking.hold_expires_at && format.toWallClock(booking.hold_expires_at).date
+  const savedExpiryDate =
+    booking.hold_expires_at && format.toWallClock(booking.hold_expires_at).date
   const formik = useFormik({
     initialValues: {
       rank: booking.hold_rank ?? findFreeRank(booking, holds) ?? HOLD_RANKS.length,

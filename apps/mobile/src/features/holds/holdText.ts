@@ -28,7 +28,8 @@ export function describeDeadline({ type, dueAt }: HoldDeadline, now: Date, forma
   const minuteCount = getMinutesBetween(now, dueAt)
   const isPassed = minuteCount <= 0
   const timeLeft = describeTimeLeft(minuteCount)
-  const countdown = type === 'challenge' ? `${pending} · ${timeLeft} left` : `${pending} in ${timeLeft}`
+  const countdown =
+    type === 'challenge' ? `${pending} · ${timeLeft} left` : `${pending} in ${timeLeft}`
   const pendingTone: Tone =
     type === 'challenge' || minuteCount <= MINUTES_PER_DAY ? 'warning' : 'info'
   return {

@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import { useBusiness } from '@/api/business'
 import { IconButton, ScreenLayout, SearchButton } from '@/components'
 import { UnpaidInvoicesSection } from '@/features/documents/UnpaidInvoicesSection'
+import { HomeHoldsSection } from '@/features/holds/HomeHoldsSection'
 import { MissingPaperworkSection } from '@/features/paperwork/readiness/MissingPaperworkSection'
 import { InquiriesSection } from '@/features/inquiries/InquiriesSection'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -50,6 +51,7 @@ export function HomeScreen() {
       <RequestsSection />
       <InquiriesSection />
       <TodaySection />
+      <HomeHoldsSection />
       <MissingPaperworkSection />
       <UnpaidInvoicesSection />
       <SetupSection />

@@ -9,14 +9,15 @@ import { useDocumentEdits } from '@/api/documents'
 import type { Booking, Inquiry, InvoiceSettings } from '@/api/generated'
 import { useInquiryEdits } from '@/api/inquiries'
 import { useInvoiceSettingsQuery } from '@/api/invoiceSettings'
-import { useProjectEdits } from '@/api/projects'
+import { buildProject, useProjectEdits } from '@/api/projects'
+import { useRateCardsQuery } from '@/api/rateCards'
 import { useTimelineEdits } from '@/api/timelines'
 import { useToast } from '@/components'
 import { useConflictCheck } from '@/features/bookings/conflicts/ConflictProvider'
 import { useClientLimit } from '@/features/clients/useClientLimit'
 import { toDocumentBody, toFormValues } from '@/features/documents/editor/documentFormValues'
 import { buildNewDraft } from '@/features/documents/editor/newDraft'
-import { getPartyTerms, type JobTerms } from '@/features/party/jobTerms'
+import { getPartyTerms, getProjectTerms, type JobTerms } from '@/features/party/jobTerms'
 import { getDefaultProjectTitle } from '@/features/projects/projectText'
 import { foldText } from '@/formatting/textMatching'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -51,11 +52,13 @@ function useCreateQuote() {
  */
 export function useAcceptInquiry(inquiry: Inquiry) {
   const { artist_name: artistName } = useBusiness()
-  const { timeZone, getToday } = useFormatters()
+  const format = useFormatters()
+  const { timeZone, getToday } = format
   const related = useRelatedRecords()
   const clients = useClientsQuery().data
   const settings = useBridalSettingsQuery().data
   const invoiceSettings = useInvoiceSettingsQuery().data
+  const rateCards = useRateCardsQuery().data
   const clientLimit = useClientLimit()
   const checkConflicts = useConflictCheck()
   const showToast = useToast()
@@ -80,7 +83,9 @@ export function useAcceptInquiry(inquiry: Inquiry) {
     if (!resolution) return
 
     if (!client) createClient({ id: client_id, name, email, phone: phone || null })
-    const project_id = createProject({ client_id, kind, title: getDefaultProjectTitle(kind, name) })
+    const rates = kind === 'production' ? rateCards?.[0]?.rates : undefined
+    const projectValues = { client_id, kind, rates, title: getDefaultProjectTitle(kind, name) }
+    const project_id = createProject(projectValues)
     const body = { ...proposal.body, ...resolution, project_id }
     const booking = buildBooking(body, related)
     const { timeline } = proposal
@@ -91,7 +96,7 @@ export function useAcceptInquiry(inquiry: Inquiry) {
     const isDepositExempt = client?.is_deposit_exempt ?? false
     const terms = timeline
       ? getPartyTerms(booking, { settings, timeline, timeZone }, getToday(), isDepositExempt)
-      : {}
+      : getProjectTerms(booking, buildProject(projectValues), format)
     const quoteId = createQuote(booking, terms, invoiceSettings)
     router.replace(`/bookings/${booking.id}`)
     showToast({

@@ -31,7 +31,8 @@ export function PartySection({ booking }: Props) {
             title={member.name}
             subtitle={[
               member.role,
-              describeItems(listMemberItems(booking, member)) || 'No service yet',
+              describeItems(listMemberItems(booking, member)) ||
+                (kind === 'party' && 'No service yet'),
             ]
               .filter(Boolean)
               .join(' · ')}

@@ -24,7 +24,10 @@ const EVENT_TYPES: Record<Project['kind'], EventType[]> = {
     { label: 'Another event', icon: 'calendar-outline', title: '', kind: 'single' },
   ],
   production: [
-    { label: 'Production day', icon: 'videocam-outline', title: '', kind: 'production' },
+    { label: 'Production days', icon: 'videocam-outline', title: '', kind: 'production' },
+    { label: 'Lifecast', icon: 'happy-outline', title: 'Lifecast', kind: 'single' },
+    { label: 'Sculpt', icon: 'hand-left-outline', title: 'Sculpt', kind: 'single' },
+    { label: 'Makeup test', icon: 'brush-outline', title: 'Makeup test', kind: 'single' },
     { label: 'Another session', icon: 'calendar-outline', title: '', kind: 'single' },
   ],
 }
@@ -37,13 +40,13 @@ export function EventsSection({ project }: Props) {
 
   function openNewBooking({ title, kind }: EventType) {
     const params = { client_id: project.client_id, project_id: project.id, title, kind }
-    router.push({ pathname: '/bookings/new', params })
+    router.push({ pathname: kind === 'production' ? '/productions/new' : '/bookings/new', params })
   }
 
   return (
     <>
       <SectionHeader
-        title="Events"
+        title={project.kind === 'production' ? 'Days and sessions' : 'Events'}
         action={{ label: 'Add', accessibilityLabel: 'Add event', onPress: () => setIsAdding(true) }}
       />
       <QueryBoundary compact query={bookingsQuery} skeleton={<ListSkeleton rowCount={2} />}>

@@ -14,9 +14,8 @@ export function PeopleSection({ project }: Props) {
       <SectionHeader title="People" />
       <ListCard>
         <PersonRow clientId={client_id} subtitle="Client" />
-        {payer_id ? (
-          <PersonRow clientId={payer_id} subtitle="Gets the quotes and invoices" />
-        ) : (
+        {payer_id && <PersonRow clientId={payer_id} subtitle="Gets the quotes and invoices" />}
+        {!payer_id && project.kind === 'wedding' && (
           <ListItem
             icon="card-outline"
             title="Someone else is paying"

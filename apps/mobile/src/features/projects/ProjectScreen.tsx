@@ -1,5 +1,10 @@
 import type { Project } from '@/api/generated'
 import { ScreenLayout } from '@/components'
+import { ExpensesSection } from '@/features/expenses/ExpensesSection'
+import { BillDaysButton } from '@/features/productions/billing/BillDaysButton'
+import { ProductionSections } from '@/features/productions/project/ProductionSections'
+import { ProjectDocumentsSection } from '@/features/productions/project/ProjectDocumentsSection'
+import { ProjectTotalsCard } from '@/features/productions/project/ProjectTotalsCard'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
 import { EventsSection } from './EventsSection'
@@ -24,14 +29,24 @@ function ProjectDetail({ project }: { project: Project }) {
 
   return (
     <ScreenLayout
+      overlap
       navigation="back"
       navigationTitle="Project"
       overline={PROJECT_KIND_LABELS[project.kind]}
       title={project.title}
       actions={<ProjectMenu project={project} />}
+      footer={
+        project.kind === 'production' && (
+          <BillDaysButton project={project} label="Invoice or quote" />
+        )
+      }
       onRefresh={refreshScreen}
     >
+      <ProjectTotalsCard project={project} />
       <EventsSection project={project} />
+      <ProjectDocumentsSection project={project} />
+      <ProductionSections project={project} />
+      <ExpensesSection project={project} />
       <PeopleSection project={project} />
       <ProjectNotesSection project={project} />
     </ScreenLayout>

@@ -85,7 +85,9 @@ function TierCard({ index }: { index: number }) {
       <FormStepper
         name={`overtime_tiers.${index}.rate_percent`}
         label={`Tier ${index + 1} rate`}
-        subtitle={hourlyCents ? `${format.formatMoney(hourlyCents)} an hour` : 'Of your hourly rate'}
+        subtitle={
+          hourlyCents ? `${format.formatMoney(hourlyCents)} an hour` : 'Of your hourly rate'
+        }
         min={100}
         max={500}
         step={25}

@@ -18,7 +18,9 @@ export function describeDayRate(rates: Rates, format: Formatters): string {
 }
 
 export function describeExtras(rates: Rates, format: Formatters): string {
-  const multipliers = rates.overtime_tiers.map((tier) => formatMultiplier(tier.rate_percent, format))
+  const multipliers = rates.overtime_tiers.map((tier) =>
+    formatMultiplier(tier.rate_percent, format),
+  )
   return [
     multipliers.length > 0 ? `Overtime ${multipliers.join(', ')}` : 'No overtime',
     rates.kit_fee_cents > 0 && `kit ${format.formatMoney(rates.kit_fee_cents)}`,

@@ -5,6 +5,7 @@ import { useMediaUriQuery } from '@/api/media'
 import { IconButton, ListCard, ScreenLayout, SectionHeader } from '@/components'
 import { BusinessAvatar } from '@/features/businessProfile/BusinessAvatar'
 import { PlanRow } from '@/features/plan/PlanRow'
+import { useSellsDays } from '@/features/rateCards/useSellsDays'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
 import { BookingPageCard } from './BookingPageCard'
@@ -14,6 +15,7 @@ import { StudioRow } from './StudioRow'
 export function StudioScreen() {
   const business = useBusiness()
   const logoUri = useMediaUriQuery(business.logo_media_id, 'thumbnail').data
+  const sellsDays = useSellsDays()
   const refreshScreen = useRefreshScreen()
 
   return (
@@ -44,6 +46,14 @@ export function StudioScreen() {
       <SectionHeader title="Your work" />
       <ListCard>
         <ServicesRow />
+        {sellsDays && (
+          <StudioRow
+            icon="pricetags-outline"
+            title="Rate cards"
+            subtitle="Day rates, overtime and kit fees"
+            href="/rate-cards"
+          />
+        )}
         <AvailabilityRow />
         <StudioRow
           icon="heart-outline"

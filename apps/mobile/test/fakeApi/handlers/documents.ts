@@ -165,7 +165,11 @@ function createPayment(body: PaymentCreate, api: FakeApi): Payment {
   })
 }
 
-function matchesQuery(document: Document, query: URLSearchParams): boolean {
+function matchesQuery(document: Document, query: URLSearchParams, api: FakeApi): boolean {
+  const projectIds = api
+    .list('bookings')
+    .filter(({ id }) => document.booking_ids.includes(id))
+    .map(({ project_id }) => project_id ?? '')
   const isAccepted = (name: string, values: string[]) =>
     !query.has(name) || query.getAll(name).some((value) => values.includes(value))
   return (
@@ -173,6 +177,7 @@ function matchesQuery(document: Document, query: URLSearchParams): boolean {
     isAccepted('status', [document.status]) &&
     isAccepted('client_id', [document.client_id]) &&
     isAccepted('booking_id', document.booking_ids) &&
+    isAccepted('project_id', projectIds) &&
     (query.get('unpaid') !== 'true' || isUnpaidInvoice(document))
   )
 }
@@ -188,7 +193,7 @@ export const documentRoutes: Routes = {
 
   'GET /documents': ({ query }, api) =>
     paginate(
-      listDocuments(api).filter((document) => matchesQuery(document, query)),
+      listDocuments(api).filter((document) => matchesQuery(document, query, api)),
       query,
     ),
   'GET /documents/unpaid-summary': (_request, api) => {

@@ -12,6 +12,7 @@ import { mediaRoutes } from './media'
 import { planRoutes } from './plan'
 import { projectRoutes } from './projects'
 import { paperworkRoutes } from './paperwork'
+import { rateCardRoutes } from './rateCards'
 import { searchRoutes } from './search'
 import { seriesRoutes } from './series'
 import { serviceRoutes } from './services'
@@ -31,6 +32,7 @@ export const routes: Routes = {
   ...planRoutes,
   ...projectRoutes,
   ...paperworkRoutes,
+  ...rateCardRoutes,
   ...searchRoutes,
   ...seriesRoutes,
   ...serviceRoutes,

@@ -9,6 +9,7 @@ import { HeadcountNotice } from '@/features/party/HeadcountNotice'
 import { PartyAllergyAlerts } from '@/features/party/PartyAllergyAlerts'
 import { PartySection } from '@/features/party/PartySection'
 import { BookingPhotosSection } from '@/features/photos/BookingPhotosSection'
+import { ProductionDayScreen } from '@/features/productions/day/ProductionDayScreen'
 import { BookingProjectSection } from '@/features/projects/BookingProjectSection'
 import { SeriesSection } from '@/features/series/SeriesSection'
 import { TripSection } from '@/features/travel/TripSection'
@@ -36,7 +37,13 @@ export function BookingDetailScreen({ bookingId }: Props) {
 
   return (
     <BookingBoundary query={bookingQuery} navigationTitle="Booking">
-      {(booking) => <BookingDetail booking={booking} />}
+      {(booking) =>
+        booking.kind === 'production' ? (
+          <ProductionDayScreen booking={booking} />
+        ) : (
+          <BookingDetail booking={booking} />
+        )
+      }
     </BookingBoundary>
   )
 }

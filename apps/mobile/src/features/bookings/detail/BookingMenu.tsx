@@ -1,14 +1,14 @@
 import { useState } from 'react'
 
 import type { Booking } from '@/api/generated'
-import { ActionSheet, IconButton } from '@/components'
+import { ActionSheet, IconButton, type SheetAction } from '@/components'
 import { RebookSheet } from '@/features/series/RebookSheet'
 
 import { useBookingMenuActions } from './useBookingMenuActions'
 
-type Props = { booking: Booking }
+type Props = { booking: Booking; leadingActions?: SheetAction[] }
 
-export function BookingMenu({ booking }: Props) {
+export function BookingMenu({ booking, leadingActions = [] }: Props) {
   const [isOpen, setIsOpen] = useState(false)
   const [isRebooking, setIsRebooking] = useState(false)
   const actions = useBookingMenuActions(booking, () => setIsRebooking(true))
@@ -25,7 +25,7 @@ export function BookingMenu({ booking }: Props) {
         visible={isOpen}
         onClose={() => setIsOpen(false)}
         title={booking.client.name}
-        actions={actions}
+        actions={[...leadingActions, ...actions]}
       />
       <RebookSheet booking={booking} visible={isRebooking} onClose={() => setIsRebooking(false)} />
     </>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 
-import { isTransitionAllowed } from '@/api/bookingRules'
+import { isHold, isReleasedHold, isTransitionAllowed } from '@/api/bookingRules'
 import type { Booking } from '@/api/generated'
 import type { SheetAction } from '@/components'
 import { openNewExpense } from '@/features/expenses/openNewExpense'
@@ -21,6 +21,7 @@ export function useBookingMenuActions(booking: Booking, onRebook: () => void): S
   const { cancelBooking, markNoShow, undoLastTransition } = useBookingTransitions()
   const { repeatAction, cancelFollowingAction } = useSeriesMenuActions(booking)
   const { id, status } = booking
+  const isProductionDay = booking.kind === 'production'
 
   const actions: (SheetAction | false)[] = [
     {
@@ -49,23 +50,26 @@ export function useBookingMenuActions(booking: Booking, onRebook: () => void): S
       icon: 'albums-outline',
       onPress: () => router.push(`/bookings/${id}/project`),
     },
-    booking.previous_status !== null && {
-      label: UNDO_LABELS[status],
-      icon: 'arrow-undo-outline',
-      onPress: () => void undoLastTransition(booking),
-    },
+    booking.previous_status !== null &&
+      !(isProductionDay && isReleasedHold(booking)) && {
+        label: UNDO_LABELS[status],
+        icon: 'arrow-undo-outline',
+        onPress: () => void undoLastTransition(booking),
+      },
     isTransitionAllowed(status, 'no_show') && {
       label: 'Mark as no-show',
       icon: 'person-remove-outline',
       destructive: true,
       onPress: () => markNoShow(booking),
     },
-    isTransitionAllowed(status, 'cancelled') && {
-      label: status === 'requested' ? 'Decline request' : 'Cancel booking',
-      icon: 'close-circle-outline',
-      destructive: true,
-      onPress: () => void cancelBooking(booking),
-    },
+    // A production day's footer releases and restores its hold, which also ranks the others.
+    isTransitionAllowed(status, 'cancelled') &&
+      !(isProductionDay && isHold(booking)) && {
+        label: status === 'requested' ? 'Decline request' : 'Cancel booking',
+        icon: 'close-circle-outline',
+        destructive: true,
+        onPress: () => void cancelBooking(booking),
+      },
     cancelFollowingAction,
   ]
   return actions.filter((action) => action !== false)

@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik'
 
 import type { Booking } from '@/api/generated'
-import { Button, FormTextField, ScreenLayout } from '@/components'
+import { Banner, Button, FormTextField, ScreenLayout } from '@/components'
 import { EventTitleField } from '@/features/projects/EventTitleField'
 
 import { ClientFields } from './ClientFields'
@@ -15,9 +15,11 @@ type Props = {
   /** The booking as the form's current values would save it. */
   draft: Booking
   isNew?: boolean
+  /** Offers the planner for several days or a hold. */
+  onPlanProduction?: () => void
 }
 
-export function BookingForm({ draft, isNew = false }: Props) {
+export function BookingForm({ draft, isNew = false, onPlanProduction }: Props) {
   const { submitForm, isSubmitting } = useFormikContext()
 
   return (
@@ -29,6 +31,15 @@ export function BookingForm({ draft, isNew = false }: Props) {
       }
     >
       <KindField />
+      {onPlanProduction && draft.kind === 'production' && (
+        <Banner
+          tone="info"
+          icon="bookmark-outline"
+          title="Plan a production"
+          message="Pick several dates, hold them, and use your rate card."
+          onPress={onPlanProduction}
+        />
+      )}
       <ClientFields draft={draft} />
       <EventTitleField />
       <ServiceFields draft={draft} />

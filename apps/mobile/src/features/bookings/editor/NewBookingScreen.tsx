@@ -66,9 +66,18 @@ export function NewBookingScreen({ params }: Props) {
     leaveScreen(() => router.replace(`/bookings/${id}`))
   }
 
+  function planProduction() {
+    const { client_id, project_id, date, notes } = formik.values
+    const params = { client_id, project_id: project_id ?? '', date: date ?? '' }
+    const openPlanner = () => router.replace({ pathname: '/productions/new', params })
+    // The planner has no notes, so the unsaved-changes guard asks before they are dropped.
+    if (notes.trim()) openPlanner()
+    else leaveScreen(openPlanner)
+  }
+
   return (
     <FormikProvider value={formik}>
-      <BookingForm isNew draft={draft} />
+      <BookingForm isNew draft={draft} onPlanProduction={planProduction} />
     </FormikProvider>
   )
 }

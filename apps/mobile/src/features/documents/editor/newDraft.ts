@@ -10,6 +10,7 @@ import type {
 } from '@/api/generated'
 import { listUnbilledLines } from '@/features/expenses/expenseAmounts'
 import type { JobTerms } from '@/features/party/jobTerms'
+import { findBookingInvoice, omitCoveredLines } from '@/features/productions/billing/dayLines'
 import { addDaysToDate } from '@/formatting/time'
 
 import { listBookingLines, listStandingInvoices, subtractInvoicedLines } from './bookingLines'
@@ -34,19 +35,30 @@ type DraftSource = {
   bookingRecords?: BookingRecords
 }
 
+export function getQuoteExpiryDate(today: string): string {
+  return addDaysToDate(today, QUOTE_VALIDITY_DAYS)
+}
+
 function getBookingFields({ booking, terms = {}, expenses, documents }: BookingRecords) {
   const invoices = listStandingInvoices(documents)
-  const lines = [...listBookingLines(booking), ...(terms.feeLines ?? [])]
+  const { rateLines = [] } = terms
+  const lines = [
+    ...omitCoveredLines(listBookingLines(booking), rateLines),
+    ...(terms.feeLines ?? []),
+  ]
   const hasDeposit = invoices.length > 0 || booking.deposit_cents > 0
   return {
     client_id: terms.payerId ?? booking.client_id,
     booking_ids: [booking.id],
+    po_number: terms.poNumber,
     line_items: [
+      ...(findBookingInvoice(booking, documents) ? [] : rateLines),
       ...subtractInvoicedLines(lines, invoices),
       ...listUnbilledLines(expenses, documents),
     ],
     deposit_cents: invoices.length > 0 ? 0 : booking.deposit_cents,
     deposit_percent: hasDeposit ? null : terms.depositPercent || null,
+    ...(terms.netDays !== undefined && { net_days: terms.netDays }),
     ...(terms.dueDate && { due_date: terms.dueDate, net_days: null }),
   }
 }
@@ -65,7 +77,7 @@ export function buildNewDraft(source: DraftSource): Document {
       tax_rate_bp: business.tax_rate_bp,
       net_days: settings.default_net_days,
       notes: settings.default_notes,
-      expiry_date: type === 'quote' ? addDaysToDate(today, QUOTE_VALIDITY_DAYS) : null,
+      expiry_date: type === 'quote' ? getQuoteExpiryDate(today) : null,
       ...(bookingRecords && getBookingFields(bookingRecords)),
     },
     { client: NO_CLIENT, currency: business.currency, paidCents },

@@ -68,12 +68,17 @@ export function BillDaysSheet({ project, visible, onClose }: Props) {
   }
 
   const chosenRows = openRows.filter(({ booking }) => isChosen(booking))
-  const skippedIds = openRows.filter((row) => !chosenRows.includes(row)).map((row) => row.booking.id)
+  const skippedIds = openRows
+    .filter((row) => !chosenRows.includes(row))
+    .map((row) => row.booking.id)
   const expenseLines = listUnbilledLines(
     expenses.filter(({ booking_id }) => !booking_id || !skippedIds.includes(booking_id)),
     documents,
   )
-  const lines = [...chosenRows.flatMap((row) => row.lines), ...(includesExpenses ? expenseLines : [])]
+  const lines = [
+    ...chosenRows.flatMap((row) => row.lines),
+    ...(includesExpenses ? expenseLines : []),
+  ]
   const [firstBooking, ...otherBookings] = chosenRows.map(({ booking }) => booking)
 
   function createDraft() {
@@ -124,7 +129,9 @@ export function BillDaysSheet({ project, visible, onClose }: Props) {
           motif="done"
           title="No days left to bill"
           message={
-            project.rates ? 'Every day is on an invoice.' : 'Add rates to this job to price its days.'
+            project.rates
+              ? 'Every day is on an invoice.'
+              : 'Add rates to this job to price its days.'
           }
         />
       )}

@@ -18,6 +18,7 @@ import {
 import { FormSheet } from '@/features/availability/FormSheet'
 import { useSheetState } from '@/features/availability/useSheetState'
 import { ClientPicker } from '@/features/bookings/pickers/ClientPicker'
+import { describeNetDays } from '@/features/documents/documentText'
 import { diffValues } from '@/offline/patches'
 
 const formSchema = z.object({
@@ -25,21 +26,20 @@ const formSchema = z.object({
   net_days: z.number().max(365, 'Enter 365 or less').nullable(),
 })
 
-function describeTerms(netDays: number | undefined): string | undefined {
-  if (netDays === undefined) return undefined
-  return netDays === 0 ? 'Due on receipt' : `Net ${netDays}`
-}
-
 type Props = { project: Project }
 
 export function BillToSection({ project }: Props) {
   const sheet = useSheetState<null>()
   const payer = useClientQuery(project.payer_id ?? project.client_id).data
   const defaultNetDays = useInvoiceSettingsQuery().data?.default_net_days
+  const netDays = project.net_days ?? defaultNetDays
 
   return (
     <>
-      <SectionHeader title="Bill to" detail={describeTerms(project.net_days ?? defaultNetDays)} />
+      <SectionHeader
+        title="Bill to"
+        detail={netDays === undefined ? undefined : describeNetDays(netDays)}
+      />
       <ListCard>
         <ListItem
           title={payer?.name ?? 'Client'}
@@ -49,7 +49,11 @@ export function BillToSection({ project }: Props) {
               <Text variant="caption" color="textSecondary">
                 PO number
               </Text>
-              <Text variant="bodyStrong" color={project.po_number ? 'text' : 'primary'} numberOfLines={1}>
+              <Text
+                variant="bodyStrong"
+                color={project.po_number ? 'text' : 'primary'}
+                numberOfLines={1}
+              >
                 {project.po_number || 'Add'}
               </Text>
             </View>

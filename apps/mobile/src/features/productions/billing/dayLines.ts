@@ -56,6 +56,11 @@ export function listRateLines(day: Booking, project: Project, format: Formatters
   )
 }
 
+/** A day rate covers the day's unpriced services, so they get no line. */
+export function omitCoveredLines(serviceLines: Line[], rateLines: Line[]): Line[] {
+  return rateLines.length > 0 ? serviceLines.filter((line) => line.unit_cents > 0) : serviceLines
+}
+
 /** The rate lines and services of `booking` that are on none of `documents`' invoices. */
 export function listOpenLines(
   booking: Booking,
@@ -76,5 +81,5 @@ export function listOpenLines(
   const serviceLines = subtractInvoicedLines(listBookingLines(booking), ownInvoices).map(
     (line): Line => ({ ...line, source_type: 'booking', source_id: booking.id }),
   )
-  return [...rateLines, ...serviceLines]
+  return [...rateLines, ...omitCoveredLines(serviceLines, rateLines)]
 }

@@ -31,11 +31,15 @@ export function ActualTimesSheet({ booking, rates, visible, onClose }: Props) {
 
   // Keeps a recorded instant that reads the same, because a DST change repeats an hour.
   function preferRecorded(recordedAt: string | null, enteredAt: string): string {
-    const isSame = recordedAt && format.formatDateTime(recordedAt) === format.formatDateTime(enteredAt)
+    const isSame =
+      recordedAt && format.formatDateTime(recordedAt) === format.formatDateTime(enteredAt)
     return isSame ? recordedAt : enteredAt
   }
 
-  const callAt = preferRecorded(actual.callAt, resolveCall(booking.start_at, call_min, format.timeZone))
+  const callAt = preferRecorded(
+    actual.callAt,
+    resolveCall(booking.start_at, call_min, format.timeZone),
+  )
   const wrapAt =
     wrap_min === null
       ? null

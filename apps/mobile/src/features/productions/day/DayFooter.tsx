@@ -41,7 +41,8 @@ export function DayFooter({ booking, project }: Props) {
       />
     )
   }
-  if (status === 'confirmed' || status === 'checked_in') return <TimeClockButton booking={booking} />
+  if (status === 'confirmed' || status === 'checked_in')
+    return <TimeClockButton booking={booking} />
   if (status === 'requested') return <BookingFooter booking={booking} />
   if (invoice) {
     return (

@@ -26,12 +26,19 @@ export function DayMenu({ booking }: Props) {
       icon: 'bookmark-outline',
       onPress: () => holdSheet.open(null),
     },
-    { label: 'Change type of day', icon: 'videocam-outline', onPress: () => setIsChoosingType(true) },
+    {
+      label: 'Change type of day',
+      icon: 'videocam-outline',
+      onPress: () => setIsChoosingType(true),
+    },
   ]
 
   return (
     <>
-      <BookingMenu booking={booking} leadingActions={actions.filter((action) => action !== false)} />
+      <BookingMenu
+        booking={booking}
+        leadingActions={actions.filter((action) => action !== false)}
+      />
       <HoldSheet
         key={holdSheet.key}
         booking={booking}

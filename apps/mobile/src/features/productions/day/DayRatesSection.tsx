@@ -44,7 +44,8 @@ export function DayRatesSection({ booking, project }: Props) {
     router.push(`/projects/${projectId}/rates`)
   }
 
-  if (isCalledOff(booking)) return rates ? <CancellationFee booking={booking} rates={rates} /> : null
+  if (isCalledOff(booking))
+    return rates ? <CancellationFee booking={booking} rates={rates} /> : null
   if (booking.project_id && !project) return null
   if (!rates) {
     return (

@@ -38,7 +38,9 @@ export function DayTimesCard({ booking, rates }: Props) {
         <TimeFigure label={actual.callAt ? 'Actual call' : 'Call'} instant={callAt} />
         <TimeFigure
           isTrailing
-          label={isOvernight ? `${wrapLabel} · ${format.formatDate(wrapAt, 'weekdayShort')}` : wrapLabel}
+          label={
+            isOvernight ? `${wrapLabel} · ${format.formatDate(wrapAt, 'weekdayShort')}` : wrapLabel
+          }
           instant={wrapAt}
         />
       </View>

@@ -19,7 +19,9 @@ export function HoursBar({ booking, rates, now }: Props) {
   const price = rates && calculateDayPrice(booking, rates, times)
   const overtimeMin = price ? sumOvertimeMin(price) : 0
   const regularLimitMin =
-    price?.includedMin && rates?.overtime_tiers.length ? price.includedMin + price.mealBreakMin : null
+    price?.includedMin && rates?.overtime_tiers.length
+      ? price.includedMin + price.mealBreakMin
+      : null
 
   function describeHours(): string {
     if (isUnderWay(booking)) return `${formatDuration(elapsedMin)} so far`

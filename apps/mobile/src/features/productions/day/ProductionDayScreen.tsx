@@ -8,13 +8,14 @@ import { ActivitySection } from '@/features/bookings/detail/ActivitySection'
 import { ClientSection } from '@/features/bookings/detail/ClientSection'
 import { ConflictSection } from '@/features/bookings/detail/ConflictSection'
 import { NotesSection } from '@/features/bookings/detail/NotesSection'
-import { PartySection } from '@/features/bookings/detail/PartySection'
 import { ServicesSection } from '@/features/bookings/detail/ServicesSection'
 import { CancellationFeeSection } from '@/features/cancellations/CancellationFeeSection'
 import { BookingMoneySection } from '@/features/documents/BookingMoneySection'
 import { ExpensesSection } from '@/features/expenses/ExpensesSection'
 import { HoldSection } from '@/features/holds/HoldSection'
 import { ReadinessSection } from '@/features/paperwork/readiness/ReadinessSection'
+import { PartyAllergyAlerts } from '@/features/party/PartyAllergyAlerts'
+import { PartySection } from '@/features/party/PartySection'
 import { BookingPhotosSection } from '@/features/photos/BookingPhotosSection'
 import { BookingProjectSection } from '@/features/projects/BookingProjectSection'
 import { SeriesSection } from '@/features/series/SeriesSection'
@@ -52,6 +53,7 @@ export function ProductionDayScreen({ booking }: Props) {
       <DayTimesCard booking={booking} rates={project?.rates ?? null} />
       <ConflictSection booking={booking} />
       <AllergyAlert allergies={booking.client.allergies} />
+      <PartyAllergyAlerts booking={booking} />
       <HoldSection booking={booking} />
       <DayRatesSection booking={booking} project={project} />
       {!project?.rates && <CancellationFeeSection booking={booking} />}

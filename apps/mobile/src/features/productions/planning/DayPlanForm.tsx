@@ -50,7 +50,10 @@ export function DayPlanForm({ initialValues, project, previousDay }: Props) {
   const dates = [...values.dates].sort()
   const firstDate = dates[0] ?? format.getToday()
   // A wrap can fall on the date after the last one.
-  const bookingsQuery = useBookingsInRangeQuery(firstDate, addDaysToDate(dates.at(-1) ?? firstDate, 1))
+  const bookingsQuery = useBookingsInRangeQuery(
+    firstDate,
+    addDaysToDate(dates.at(-1) ?? firstDate, 1),
+  )
   const prefetchedBookings = usePrefetchedBookingsQuery().data ?? []
   const bookings = bookingsQuery.data ?? prefetchedBookings
   const days = planDays(values, { bookings, previousDay, related, format })

@@ -49,7 +49,11 @@ function NewProduction({ clientId, date }: { clientId: string; date: string | nu
   const { data: cards, isPending, isFetching } = useRateCardsQuery()
   if (isPending && isFetching) return <LoadingForm title="New production" />
 
-  const values = { client_id: clientId, dates: date ? [date] : [], rate_card_id: cards?.[0]?.id ?? null }
+  const values = {
+    client_id: clientId,
+    dates: date ? [date] : [],
+    rate_card_id: cards?.[0]?.id ?? null,
+  }
   return <DayPlanForm initialValues={{ ...DEFAULT_VALUES, ...values }} />
 }
 

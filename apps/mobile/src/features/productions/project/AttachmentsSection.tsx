@@ -26,7 +26,11 @@ export function AttachmentsSection({ project }: Props) {
             onRemove={() => void removeAttachment(attachment)}
           />
         ))}
-        <ListItem icon="add" title="Add a call sheet or deal memo" onPress={() => setIsAdding(true)} />
+        <ListItem
+          icon="add"
+          title="Add a call sheet or deal memo"
+          onPress={() => setIsAdding(true)}
+        />
       </ListCard>
       <ActionSheet
         visible={isAdding}
@@ -38,7 +42,11 @@ export function AttachmentsSection({ project }: Props) {
             icon: 'document-outline',
             onPress: () => void attachDocument(),
           },
-          { label: 'Take a photo', icon: 'camera-outline', onPress: () => void attachPhoto('camera') },
+          {
+            label: 'Take a photo',
+            icon: 'camera-outline',
+            onPress: () => void attachPhoto('camera'),
+          },
           {
             label: 'Choose from library',
             icon: 'images-outline',

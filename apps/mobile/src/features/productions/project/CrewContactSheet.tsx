@@ -55,7 +55,10 @@ export function CrewContactSheet({ project, contact, visible, onClose }: Props) 
     onClose()
     showToast({
       message: `${removed.name} removed`,
-      action: { label: 'Undo', onPress: () => updateProject(project, { crew_contacts: [removed] }) },
+      action: {
+        label: 'Undo',
+        onPress: () => updateProject(project, { crew_contacts: [removed] }),
+      },
     })
   }
 
@@ -72,7 +75,12 @@ export function CrewContactSheet({ project, contact, visible, onClose }: Props) 
       <FormTextField name="name" label="Name" autoCapitalize="words" />
       <FormTextField name="role" label="Role" placeholder="Producer, 1st AD, photographer…" />
       <FormTextField name="phone" label="Phone" keyboardType="phone-pad" />
-      <FormTextField name="email" label="Email" keyboardType="email-address" autoCapitalize="none" />
+      <FormTextField
+        name="email"
+        label="Email"
+        keyboardType="email-address"
+        autoCapitalize="none"
+      />
     </FormSheet>
   )
 }
