@@ -1,8 +1,10 @@
 from brushbook.accounts import routes as account_routes
+from brushbook.activity import routes as activity_routes
 from brushbook.application_plans import routes as application_plan_routes
 from brushbook.availability import routes as availability_routes
 from brushbook.bookings import routes as booking_routes
 from brushbook.businesses import routes as business_routes
+from brushbook.calendar_feed import routes as calendar_feed_routes
 from brushbook.cancellations import routes as cancellation_routes
 from brushbook.clients import routes as client_routes
 from brushbook.clients.importing import routes as client_import_routes
@@ -23,6 +25,7 @@ from brushbook.projects import routes as project_routes
 from brushbook.public import link_routes as page_link_routes
 from brushbook.public import routes as public_routes
 from brushbook.rate_cards import routes as rate_card_routes
+from brushbook.reminders import routes as reminder_routes
 from brushbook.search import routes as search_routes
 from brushbook.series import routes as series_routes
 from brushbook.services import routes as service_routes
@@ -34,9 +37,12 @@ API_BLUEPRINTS = (
     account_routes.account_blueprint,
     account_routes.auth_blueprint,
     application_plan_routes.blueprint,
+    activity_routes.blueprint,
     availability_routes.blueprint,
     booking_routes.blueprint,
     business_routes.blueprint,
+    calendar_feed_routes.feed_blueprint,
+    calendar_feed_routes.settings_blueprint,
     cancellation_routes.blueprint,
     client_import_routes.blueprint,
     client_routes.blueprint,
@@ -62,6 +68,7 @@ API_BLUEPRINTS = (
     project_routes.blueprint,
     public_routes.blueprint,
     rate_card_routes.blueprint,
+    reminder_routes.blueprint,
     search_routes.blueprint,
     series_routes.blueprint,
     service_routes.blueprint,

@@ -13,6 +13,7 @@ PUBLIC_SEGMENTS = {
     "auth",
     "book",
     "delete-account",
+    "feeds",
     "health",
     "logos",
     "manage",

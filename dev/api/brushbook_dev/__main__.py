@@ -15,7 +15,7 @@ from brushbook.businesses.models import Business
 from brushbook.config import Config
 from brushbook.database.session import db
 from brushbook.live.server import attach_socket_server
-from brushbook.notifications.outbox import send_due_mail
+from brushbook.notifications.delivery import send_due_mail
 from brushbook_dev import databases, environment
 from brushbook_dev.accounts import DEV_PASSWORD
 from brushbook_dev.app import create_dev_app

@@ -1,6 +1,7 @@
 """A booking as its client may see it, on a page, in mail or in a calendar file. Nothing here is private."""
 
 from collections import Counter
+from collections.abc import Iterable
 
 from brushbook.bookings.models import Booking, BookingSource, LocationType
 from brushbook.bookings.statuses import BookingStatus
@@ -15,8 +16,12 @@ ADDRESS_VISIBLE_STATUSES = (BookingStatus.CONFIRMED, BookingStatus.CHECKED_IN)
 
 
 def describe_services(booking: Booking) -> str:
+    return describe_item_names(item.name for item in booking.items)
+
+
+def describe_item_names(names: Iterable[str]) -> str:
     """Return "Bridal makeup, Party makeup × 6"."""
-    counts = Counter(item.name for item in booking.items)
+    counts = Counter(names)
     return ", ".join(name if count == 1 else f"{name} × {count}" for name, count in counts.items()) or "Makeup"
 
 

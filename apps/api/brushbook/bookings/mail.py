@@ -1,5 +1,6 @@
 """Mails a booking's events to its client and artist, with the calendar file."""
 
+from brushbook.activity.recording import record_booking_activity
 from brushbook.bookings import calendar_file
 from brushbook.bookings.descriptions import list_booking_details
 from brushbook.bookings.events import Actor, BookingEvent, find_event
@@ -19,16 +20,18 @@ def notify_status_change(booking: Booking, previous_status: BookingStatus | None
     event = find_event(previous_status, booking.status, actor)
     is_hold = booking.hold_rank is not None and BookingStatus.CONFIRMED not in (previous_status, booking.status)
     if event is not None and not is_hold:
-        _send_mail(booking, event, actor)
+        _report_event(booking, event, actor)
 
 
 def notify_details_change(booking: Booking, actor: Actor) -> None:
     is_request = booking.status is BookingStatus.REQUESTED and booking.hold_rank is None
     if is_request or booking.status is BookingStatus.CONFIRMED:
-        _send_mail(booking, BookingEvent.CHANGED, actor)
+        _report_event(booking, BookingEvent.CHANGED, actor)
 
 
-def _send_mail(booking: Booking, event: BookingEvent, actor: Actor) -> None:
+def _report_event(booking: Booking, event: BookingEvent, actor: Actor) -> None:
+    if actor is Actor.CLIENT:
+        record_booking_activity(booking, event)
     if booking.start_at <= get_now():
         return
     if booking.client.email:

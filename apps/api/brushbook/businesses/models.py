@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
@@ -76,6 +76,9 @@ class Business(EditableRecord):
     patch_test_validity_months: Mapped[int] = mapped_column(default=6)
     late_cancellation_fee_percent: Mapped[int] = mapped_column(default=50)
     no_show_fee_percent: Mapped[int] = mapped_column(default=100)
+
+    # When the worker next looks for due reminders.
+    reminder_check_at: Mapped[datetime] = mapped_column(default=get_now, index=True)
 
     owner: Mapped[User] = relationship()
     logo: Mapped[Media | None] = relationship(primaryjoin="foreign(Business.logo_media_id) == Media.id")

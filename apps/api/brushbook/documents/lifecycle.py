@@ -2,6 +2,8 @@
 
 from sqlalchemy import select
 
+from brushbook.activity.models import ActivityKind
+from brushbook.activity.recording import record_document_activity
 from brushbook.clock import get_now
 from brushbook.database.session import db
 from brushbook.documents import content
@@ -97,6 +99,7 @@ def answer_quote(quote: Document, answer: DocumentStatus, reason: str = "") -> N
     quote.stored_status = answer
     quote.answered_at = get_now()
     mail_quote_answer(quote, reason)
+    record_document_activity(quote, ActivityKind(answer))
 
 
 def revoke_link(document: Document) -> Document:
@@ -120,6 +123,7 @@ def get_document_by_token_or_404(token: str) -> Document:
 def mark_viewed(document: Document) -> None:
     if document.viewed_at is None:
         document.viewed_at = get_now()
+        record_document_activity(document, ActivityKind.VIEWED)
 
 
 def _check_is_quote(document: Document) -> None:

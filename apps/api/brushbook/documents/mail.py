@@ -21,6 +21,7 @@ def mail_document(document: Document, recipient: str, message: str, *, attach_pd
         footnote=describe_due_deposit(document),
     )
     mail = build_client_mail(document.business, recipient, content)
+    mail.document_id = document.id
     if attach_pdf:
         attachment = MailAttachment(
             filename=get_pdf_filename(document), content_type=PDF_TYPE, content=render_document_pdf(document)

@@ -10,7 +10,7 @@ from brushbook.database.base import Base
 INTERNAL_TABLES = frozenset(
     {"auth_sessions", "exports", "idempotency_records", "login_codes", "mail_attachments", "outbound_mail"}
 )
-INTERNAL_COLUMNS = frozenset({"field_versions", "normalized_name"})
+INTERNAL_COLUMNS = frozenset({"reminder_check_at", "field_versions", "normalized_name"})
 SECRET_COLUMN_SUFFIXES = ("password_hash", "secret", "token")
 
 

@@ -6,6 +6,8 @@ from typing import Any
 
 from sqlalchemy import select, update
 
+from brushbook.activity.models import ActivityKind
+from brushbook.activity.recording import record_paperwork_activity
 from brushbook.bookings.conflicts import can_confirm_automatically
 from brushbook.bookings.models import Booking
 from brushbook.bookings.statuses import BookingStatus
@@ -44,12 +46,15 @@ def mark_viewed(document: SentDocument) -> None:
     if document.status is not SentDocumentStatus.SENT:
         return
     # A view holds no lock, so the condition keeps it from overwriting a concurrent signature.
-    db.session.execute(
+    viewed_id = db.session.scalar(
         update(SentDocument)
         .where(SentDocument.id == document.id, SentDocument.status == SentDocumentStatus.SENT)
         .values(status=SentDocumentStatus.VIEWED, viewed_at=get_now())
+        .returning(SentDocument.id)
     )
-    record_change(document.business_id, SentDocument.__tablename__, document.id)
+    if viewed_id is not None:
+        record_change(document.business_id, SentDocument.__tablename__, document.id)
+        record_paperwork_activity(document, ActivityKind.VIEWED)
 
 
 def sign_contract(contract: SentDocument, signature: Signature) -> None:
@@ -63,6 +68,7 @@ def sign_contract(contract: SentDocument, signature: Signature) -> None:
     contract.signer_ip = signature.ip
     contract.signer_user_agent = signature.user_agent
     contract.consent_text = CONSENT_TEXT
+    record_paperwork_activity(contract, ActivityKind.SIGNED)
     link = db.session.scalar(select(PaperworkLink).where(PaperworkLink.contract_id == contract.id))
     if link is not None and link.booking.client_id == contract.client_id:
         _confirm_unless_deposit_due(link.booking)
@@ -74,6 +80,7 @@ def submit_form(form: SentDocument, raw_answers: Mapping[str, Any]) -> None:
         return
     store_answers(form, load_answers(form.fields, raw_answers))
     mail_submission_notice(form)
+    record_paperwork_activity(form, ActivityKind.SUBMITTED)
 
 
 def store_answers(form: SentDocument, answers: dict[str, Answer]) -> None:

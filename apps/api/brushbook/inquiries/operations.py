@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from brushbook.activity.recording import record_inquiry_activity
 from brushbook.bookings.models import Booking
 from brushbook.businesses.models import Business
 from brushbook.database.pagination import Page, paginate
@@ -29,6 +30,7 @@ def submit_inquiry(business: Business, values: Values) -> Inquiry:
         return previous_inquiry
     inquiry = add_record(business, Inquiry(**values))
     mail_new_inquiry(business, inquiry)
+    record_inquiry_activity(business, inquiry)
     return inquiry
 
 

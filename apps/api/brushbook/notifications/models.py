@@ -32,5 +32,9 @@ class OutboundMail(Record):
     send_at: Mapped[datetime] = mapped_column(default=get_now, index=True)
     expires_at: Mapped[datetime | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # Set on a reminder, which is checked against the current records before each attempt.
+    reminder_key: Mapped[str | None]
+    # The quote or invoice that the artist opens if the mail is undeliverable. Not a foreign key: the mail outlives it.
+    document_id: Mapped[UUID | None]
 
     attachments: Mapped[list[MailAttachment]] = relationship(cascade="all, delete-orphan", passive_deletes=True)

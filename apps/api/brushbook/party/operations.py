@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from brushbook.activity.recording import record_party_answer_activity
 from brushbook.bookings.members import check_is_member
 from brushbook.bookings.models import Booking
 from brushbook.bookings.statuses import BookingStatus
@@ -63,6 +64,7 @@ def submit_answer(link: PartyLink, name: str, phone: str, answers: dict[str, Ans
         answers=answers,
         allergies=find_allergy_answer(fields, answers) or "",
     )
+    record_party_answer_activity(link.booking, name)
     return add_record(link.booking.business, answer)
 
 

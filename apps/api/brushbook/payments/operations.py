@@ -3,6 +3,7 @@
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
+from brushbook.activity.recording import delete_payment_activity, record_payment_activity
 from brushbook.bookings.models import Booking
 from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
@@ -62,6 +63,7 @@ def record_succeeded_payment(payment: Payment, *, send_receipt: bool = True) -> 
         accept_quote(payment.quote)
     payment.status = PaymentStatus.SUCCEEDED
     allocate_payment(payment)
+    record_payment_activity(payment)
     for booking in _list_covered_bookings(payment):
         confirm_booking_if_deposit_paid(booking)
     if send_receipt:
@@ -84,6 +86,7 @@ def reverse_payment(payment: Payment) -> Payment:
     _check_is_manual(payment)
     _check_is_received(payment)
     payment.status = PaymentStatus.REVERSED
+    delete_payment_activity(payment)
     update_affected_balances(payment)
     return payment
 

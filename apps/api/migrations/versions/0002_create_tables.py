@@ -69,6 +69,7 @@ def upgrade() -> None:
         sa.Column("patch_test_validity_months", sa.Integer(), nullable=False),
         sa.Column("late_cancellation_fee_percent", sa.Integer(), nullable=False),
         sa.Column("no_show_fee_percent", sa.Integer(), nullable=False),
+        sa.Column("reminder_check_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_businesses_owner_id"), ondelete="CASCADE"),
@@ -76,6 +77,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_id", name=op.f("uq_businesses_owner_id")),
         sa.UniqueConstraint("slug", name=op.f("uq_businesses_slug")),
     )
+    op.create_index(op.f("ix_businesses_reminder_check_at"), "businesses", ["reminder_check_at"], unique=False)
     op.create_table(
         "login_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -139,6 +141,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_blocked_dates")),
     )
     op.create_index(op.f("ix_blocked_dates_business_id_date"), "blocked_dates", ["business_id", "date"], unique=False)
+    op.create_table(
+        "calendar_feeds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("public_token", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_calendar_feeds_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_feeds")),
+        sa.UniqueConstraint("public_token", name=op.f("uq_calendar_feeds_public_token")),
+    )
     op.create_table(
         "clients",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -328,6 +344,8 @@ def upgrade() -> None:
         sa.Column("send_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("reminder_key", sa.Text(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_outbound_mail_business_id"), ondelete="CASCADE"
         ),
@@ -380,6 +398,56 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_rate_cards_business_id_created_at_id"), "rate_cards", ["business_id", "created_at", "id"], unique=False
     )
+    op.create_table(
+        "reminder_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("send_hour", sa.Integer(), nullable=False),
+        sa.Column("appointment_enabled", sa.Boolean(), nullable=False),
+        sa.Column("appointment_days", sa.Integer(), nullable=False),
+        sa.Column("paperwork_enabled", sa.Boolean(), nullable=False),
+        sa.Column("paperwork_days", sa.Integer(), nullable=False),
+        sa.Column("payment_enabled", sa.Boolean(), nullable=False),
+        sa.Column("payment_days", sa.Integer(), nullable=False),
+        sa.Column("overdue_enabled", sa.Boolean(), nullable=False),
+        sa.Column("overdue_days", sa.Integer(), nullable=False),
+        sa.Column("summary_enabled", sa.Boolean(), nullable=False),
+        sa.Column("summary_hour", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_reminder_settings_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reminder_settings")),
+    )
+    op.create_table(
+        "sent_reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "appointment",
+                "paperwork",
+                "payment",
+                "overdue",
+                "summary",
+                name="reminderkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_sent_reminders_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sent_reminders")),
+        sa.UniqueConstraint("business_id", "key", name=op.f("uq_sent_reminders_business_id_key")),
+    )
+    op.create_index(op.f("ix_sent_reminders_created_at"), "sent_reminders", ["created_at"], unique=False)
     op.create_table(
         "templates",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1309,6 +1377,85 @@ def upgrade() -> None:
         op.f("ix_timelines_business_id_created_at_id"), "timelines", ["business_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "activities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "requested",
+                "booked",
+                "moved",
+                "cancelled",
+                "viewed",
+                "signed",
+                "submitted",
+                "accepted",
+                "declined",
+                "paid",
+                "inquired",
+                "undeliverable",
+                name="activitykind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_document_id", sa.Uuid(), nullable=True),
+        sa.Column("inquiry_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_activities_booking_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_activities_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_activities_client_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_activities_document_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["inquiry_id"], ["inquiries.id"], name=op.f("fk_activities_inquiry_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_activities_payment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sent_document_id"], ["sent_documents.id"], name=op.f("fk_activities_sent_document_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
+    )
+    op.create_index(op.f("ix_activities_booking_id"), "activities", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_activities_business_id_created_at_id"), "activities", ["business_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_activities_client_id"), "activities", ["client_id"], unique=False)
+    op.create_index(op.f("ix_activities_created_at"), "activities", ["created_at"], unique=False)
+    op.create_index(op.f("ix_activities_document_id"), "activities", ["document_id"], unique=False)
+    op.create_index(op.f("ix_activities_inquiry_id"), "activities", ["inquiry_id"], unique=False)
+    op.create_index(op.f("ix_activities_payment_id"), "activities", ["payment_id"], unique=False)
+    op.create_index(op.f("ix_activities_sent_document_id"), "activities", ["sent_document_id"], unique=False)
+    op.create_index(
+        "ix_activities_unread",
+        "activities",
+        ["business_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.create_table(
         "booking_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1596,6 +1743,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_booking_items_party_member_id"), table_name="booking_items")
     op.drop_index(op.f("ix_booking_items_booking_id"), table_name="booking_items")
     op.drop_table("booking_items")
+    op.drop_index("ix_activities_unread", table_name="activities", postgresql_where=sa.text("NOT is_read"))
+    op.drop_index(op.f("ix_activities_sent_document_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_payment_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_inquiry_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_document_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_created_at"), table_name="activities")
+    op.drop_index(op.f("ix_activities_client_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_business_id_created_at_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_booking_id"), table_name="activities")
+    op.drop_table("activities")
     op.drop_index(op.f("ix_timelines_business_id_created_at_id"), table_name="timelines")
     op.drop_table("timelines")
     op.drop_index(op.f("ix_sent_documents_template_id"), table_name="sent_documents")
@@ -1714,6 +1871,9 @@ def downgrade() -> None:
     op.drop_table("travel_zones")
     op.drop_index(op.f("ix_templates_business_id_created_at_id"), table_name="templates")
     op.drop_table("templates")
+    op.drop_index(op.f("ix_sent_reminders_created_at"), table_name="sent_reminders")
+    op.drop_table("sent_reminders")
+    op.drop_table("reminder_settings")
     op.drop_index(op.f("ix_rate_cards_business_id_created_at_id"), table_name="rate_cards")
     op.drop_table("rate_cards")
     op.drop_index(op.f("ix_purchases_stated_at"), table_name="purchases")
@@ -1751,12 +1911,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_clients_business_id_email"), table_name="clients")
     op.drop_index("ix_clients_booking_blocked", table_name="clients", postgresql_where="is_booking_blocked")
     op.drop_table("clients")
+    op.drop_table("calendar_feeds")
     op.drop_index(op.f("ix_blocked_dates_business_id_date"), table_name="blocked_dates")
     op.drop_table("blocked_dates")
     op.drop_index(op.f("ix_availability_windows_business_id"), table_name="availability_windows")
     op.drop_table("availability_windows")
     op.drop_index(op.f("ix_login_codes_user_id"), table_name="login_codes")
     op.drop_table("login_codes")
+    op.drop_index(op.f("ix_businesses_reminder_check_at"), table_name="businesses")
     op.drop_table("businesses")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")

@@ -1,6 +1,6 @@
 import re
 
-from brushbook.notifications.outbox import send_due_mail
+from brushbook.notifications.delivery import send_due_mail
 
 
 class RecordingMailer:

@@ -1,5 +1,6 @@
 """What test_isolation.py needs to call every route with valid input."""
 
+from tests.support.activity import create_activity
 from tests.support.bridal import create_inquiry, create_party, create_party_answer, create_project, create_timeline
 from tests.support.documents import create_document, record_payment
 from tests.support.forms import create_contract_template, create_form_template, send_paperwork, send_template
@@ -10,6 +11,7 @@ from tests.support.productions import RATES, create_rate_card
 # Path parameter or request field: creates a record for the artist and returns it.
 RECORD_FACTORIES = {
     "application_plan_id": create_application_plan,
+    "activity_id": create_activity,
     "blocked_date_id": lambda artist: artist.create("/blocked-dates", {"date": "2027-06-12"}),
     "booking_id": lambda artist: artist.create_booking(allow_conflict=True),
     "bride_service_id": lambda artist: artist.create_service(),
