@@ -8,6 +8,7 @@ from urllib.parse import urlsplit
 
 from tests.support.artist import BOOKING_DATE, make_instant
 from tests.support.bridal import create_party, create_project, create_timeline, share_party_link, share_timeline
+from tests.support.calendar_feed import create_feed_url
 from tests.support.documents import create_document, create_sent_document, link_to_booking, record_payment
 from tests.support.forms import (
     SIGNATURE,
@@ -81,6 +82,7 @@ class Scenario:
             f"{page.path}/portfolio/{look_token}",
             f"{page.path}/ask",
             f"{page.path}/ask/sent",
+            create_feed_url(self.artist),
             self.page_booking_url,
             f"{self.page_booking_url}/calendar.ics",
             f"{self.page_booking_url}/move",

@@ -8,6 +8,7 @@ from brushbook.forms.mail import mail_signed_copies
 from brushbook.web.artist import ArtistBlueprint
 from tests.privacy.scenario import MARKER_PREFIX, PRIVATE_FIELDS, Scenario, make_markers
 from tests.support.documents import read_pdf_pages
+from tests.support.reminders import ReminderWorker
 
 # First path segments of the public routes that serve nothing about a client.
 UNRELATED_SEGMENTS = {"auth", "delete-account", "health", "logos", "open", "portfolio-images", "static"}
@@ -82,6 +83,28 @@ def test_no_mail_or_attachment_has_a_marker(app, scenario, mailbox):
     assert {attachment.filename.split(".")[-1] for attachment in attachments} == {"ics", "pdf"}
     assert [mail.subject for mail in mails if find_markers(f"{mail.subject} {mail.text} {mail.html}")] == []
     assert [attachment.filename for attachment in attachments if find_markers(read_text(attachment.content))] == []
+
+
+def test_no_reminder_has_a_marker(app, clock, artist, scenario, mailbox):
+    worker = ReminderWorker(app, clock, artist, mailbox)
+
+    mails = [mail for day in range(2, 21) for mail in worker.run_at(f"2027-06-{day:02d} 18:00")]
+
+    assert {mail.reminder_key.split(":")[0] for mail in mails} >= {
+        "appointment",
+        "balance",
+        "overdue",
+        "paperwork",
+        "summary",
+    }
+    assert [mail.subject for mail in mails if find_markers(f"{mail.subject} {mail.text} {mail.html}")] == []
+
+
+def test_no_activity_has_a_marker(artist, scenario):
+    response = artist.get("/activities")
+
+    assert "submitted" in {activity["kind"] for activity in response.json["items"]}
+    assert find_markers(response.text) == []
 
 
 def test_no_socket_event_has_a_marker(scenario, socket_events):
