@@ -7,7 +7,18 @@ from sqlalchemy import select
 from brushbook.accounts.models import User
 from brushbook.businesses.models import Business
 from brushbook.database.session import db
-from brushbook_dev.demo import availability, bookings, bridal, business, clients, documents, paperwork, photos, services
+from brushbook_dev.demo import (
+    availability,
+    bookings,
+    bridal,
+    business,
+    clients,
+    documents,
+    paperwork,
+    photos,
+    services,
+    travel,
+)
 from brushbook_dev.demo.context import Demo
 
 # In order: a step may use the records of the steps before it.
@@ -21,6 +32,7 @@ SEED_STEPS: tuple[Callable[[Demo], None], ...] = (
     photos.seed_photos,
     documents.seed_documents,
     paperwork.seed_paperwork,
+    travel.seed_travel,
 )
 
 

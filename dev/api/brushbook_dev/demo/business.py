@@ -32,7 +32,7 @@ BUSINESS_VALUES = {
     ),
     "deposit_policy": "A 30% deposit holds your date. The balance is due on the day.",
     "travel_policy": (
-        "I travel anywhere within 40 miles of Hudson for a flat $60. For venues further away, ask me for a quote."
+        "I travel up to 50 miles from Hudson, for a flat fee by area. For venues further away, ask me for a quote."
     ),
     "policies": "Please arrive with clean, moisturized skin, and tell me about any allergies before the day.",
 }

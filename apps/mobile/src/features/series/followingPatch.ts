@@ -5,6 +5,8 @@ import { createId } from '@/offline/ids'
 
 import { shiftDate } from './recurrence'
 
+type ZoneConverter = Pick<Formatters, 'toWallClock' | 'toInstant'>
+
 /** An edit of one booking of a series: `patch` turns `original` into `edited`. */
 export type SeriesEdit = {
   series: Series
@@ -18,7 +20,7 @@ export function canApplyToFollowing({ edited, patch }: SeriesEdit): boolean {
   return Object.keys(patch).length > 0 && patch.client_id === undefined && edited.kind === 'single'
 }
 
-function shiftStart(booking: Booking, edit: SeriesEdit, format: Formatters): string {
+function shiftStart(booking: Booking, edit: SeriesEdit, format: ZoneConverter): string {
   const oldStart = format.toWallClock(edit.original.start_at)
   const newStart = format.toWallClock(edit.edited.start_at)
   const { date } = format.toWallClock(booking.start_at)
@@ -39,7 +41,7 @@ function replaceItems(booking: Booking, edited: Booking) {
 export function buildFollowingPatch(
   booking: Booking,
   edit: SeriesEdit,
-  format: Formatters,
+  format: ZoneConverter,
 ): BookingUpdate {
   const { start_at, items, party_members, end_at, kind, ...fields } = edit.patch
   return {
