@@ -10,6 +10,7 @@ from tests.support.artist import BOOKING_DATE, make_instant
 from tests.support.bridal import create_party, create_project, create_timeline, share_party_link, share_timeline
 from tests.support.calendar_feed import create_feed_url
 from tests.support.documents import create_document, create_sent_document, link_to_booking, record_payment
+from tests.support.expenses import create_expense
 from tests.support.forms import (
     SIGNATURE,
     create_contract_template,
@@ -21,12 +22,14 @@ from tests.support.forms import (
 )
 from tests.support.media import create_photo, create_portfolio_item
 from tests.support.public_page import PublicPage
+from tests.support.travel import create_zone
 
 MARKER_PREFIX = "zqmarker"
 PRIVATE_FIELDS = {
     "answers": ("allergies", "other"),
     "bookings": ("access_notes", "notes"),
     "clients": ("access_notes", "allergies", "preferences", "private_notes", "skin_notes", "skin_type", "undertone"),
+    "expenses": ("description",),
     "party_members": ("allergies",),
     "projects": ("notes",),
 }
@@ -49,6 +52,7 @@ class Scenario:
         self.visitor = visitor
         self.responses = []
         self.page = PublicPage(artist, visitor)
+        self.zone = create_zone(artist)
         self.client = artist.create_client(**make_markers("clients"), products_used=[f"{MARKER_PREFIX}-products"])
         self.form_template = create_form_template(artist, fields=FORM_FIELDS)
         self.booking = create_party(
@@ -64,6 +68,7 @@ class Scenario:
         self._book_on_page()
         self._complete_paperwork()
         self._pay_invoice()
+        self._book_house_calls()
         self._share_with_party()
         photo = create_photo(artist, client_id=self.client["id"], booking_id=self.booking["id"])
         create_portfolio_item(artist, photo_id=photo["id"], public=True, consent_confirmed=True)
@@ -76,8 +81,9 @@ class Scenario:
             page.api_path,
             f"{page.api_path}/slots?{service_query}&start_date={BOOKING_DATE}&end_date={BOOKING_DATE}",
             page.path,
-            f"{page.path}/time?{service_query}",
-            f"{page.path}/details?{service_query}&start_at={make_instant('09:00')}",
+            f"{page.path}/location?{service_query}",
+            f"{page.path}/time?{service_query}&location={self.zone['id']}",
+            f"{page.path}/details?{service_query}&location=studio&start_at={make_instant('09:00')}",
             f"{page.path}/portfolio",
             f"{page.path}/portfolio/{look_token}",
             f"{page.path}/ask",
@@ -115,6 +121,15 @@ class Scenario:
         self.artist.post(f"/bookings/{response.json['id']}/confirm")
         move_response = self.visitor.post(f"{self.page_booking_url}/move", data={"start_at": make_instant("10:30")})
         self.responses += [response, move_response]
+
+    def _book_house_calls(self):
+        """A series in a travel zone, with an expense that is not billed."""
+        series = self.artist.create("/series", {"client_id": self.client["id"]})
+        values = {"client_id": self.client["id"], "series_id": series["id"], "travel_zone_id": self.zone["id"]}
+        start_at = make_instant("10:00", "2027-06-16")
+        self.artist.create_booking(start_at=start_at, location_type="mobile", **values, **make_markers("bookings"))
+        self.artist.post(f"/series/{series['id']}/notify", {"event": "booked", "start_at": start_at})
+        create_expense(self.artist, booking_id=self.booking["id"], **make_markers("expenses"))
 
     def _complete_paperwork(self):
         artist = self.artist
