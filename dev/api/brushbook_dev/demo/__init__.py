@@ -16,6 +16,7 @@ from brushbook_dev.demo import (
     documents,
     paperwork,
     photos,
+    productions,
     services,
     travel,
 )
@@ -33,6 +34,7 @@ SEED_STEPS: tuple[Callable[[Demo], None], ...] = (
     documents.seed_documents,
     paperwork.seed_paperwork,
     travel.seed_travel,
+    productions.seed_productions,
 )
 
 

@@ -104,7 +104,6 @@ def _seed_productions(demo: Demo) -> None:
         "end_at": demo.get_instant(3, "18:00"),
         "location_type": LocationType.ON_SET,
         "address": "Stage 2, Ferry Lane Studios, Kingston",
-        "notes": "The Salt Orchard: harbor ball, scenes 14, 15 and 22.",
-        "items": [{"service_id": service_id}],
+        "notes": "Harbor ball, scenes 14, 15 and 22.",
     }
     add_booking(demo, "production", "Northlight Pictures", film_values)
