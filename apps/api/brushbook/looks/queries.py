@@ -12,6 +12,7 @@ from brushbook.clients.models import Client
 from brushbook.database.pagination import Page, paginate
 from brushbook.database.records import get_record_or_404
 from brushbook.database.session import db
+from brushbook.errors import NotFoundError
 from brushbook.looks.models import Look, LookProduct
 from brushbook.projects.models import Project
 from brushbook.sync.edits import Values
@@ -22,11 +23,11 @@ MAX_USED_PRODUCT_COUNT = 300
 
 def list_looks(business: Business, query: Values) -> Page[Look]:
     statement = _select_looks(business)
-    if "client_id" in query:
-        client_id = get_record_or_404(Client, business, query["client_id"]).id
+    if client_ids := query.get("client_ids"):
+        check_clients_exist(business, client_ids)
         statement = statement.where(
-            Look.booking_id.in_(_select_booking_ids([client_id])),
-            func.coalesce(PartyMember.client_id, Booking.client_id) == client_id,
+            Look.booking_id.in_(_select_booking_ids(client_ids)),
+            func.coalesce(PartyMember.client_id, Booking.client_id).in_(client_ids),
         )
     if "project_id" in query:
         statement = statement.where(Booking.project_id == get_record_or_404(Project, business, query["project_id"]).id)
@@ -54,6 +55,12 @@ def list_used_products(business: Business) -> Sequence[Any]:
     )
     statement = select(uses).where(uses.c.use_rank == 1).order_by(uses.c.updated_at.desc())
     return db.session.execute(statement.limit(MAX_USED_PRODUCT_COUNT)).mappings().all()
+
+
+def check_clients_exist(business: Business, client_ids: list[UUID]) -> None:
+    statement = select(Client.id).where(Client.business_id == business.id, Client.id.in_(client_ids))
+    if missing_ids := set(client_ids) - set(db.session.scalars(statement)):
+        raise NotFoundError(f"Client id={missing_ids.pop()} does not exist")
 
 
 def select_upcoming_client_ids(business: Business) -> CompoundSelect[Any]:

@@ -3,6 +3,7 @@ from typing import Any
 from marshmallow import Schema, fields, validate
 
 from brushbook.looks.models import FaceArea
+from brushbook.sync.children import MAX_CHILD_COUNT
 from brushbook.web.fields import Choice, Instant, Line, Name, Text
 from brushbook.web.schemas import (
     ChildChanges,
@@ -111,7 +112,10 @@ class LookPageSchema(PageSchema):
     items = fields.List(fields.Nested(LookSchema))
 
 
-class LookQuerySchema(PageQuerySchema):
-    client_id = fields.UUID()
-    project_id = fields.UUID()
+class PeopleQuerySchema(PageQuerySchema):
+    client_ids = fields.List(fields.UUID(), validate=validate.Length(max=MAX_CHILD_COUNT + 1))
     upcoming = fields.Boolean(metadata={"description": "Only people with a booking in the past week or later."})
+
+
+class LookQuerySchema(PeopleQuerySchema):
+    project_id = fields.UUID()

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from brushbook.database.pagination import Page
 from brushbook.database.records import get_record_or_404
+from brushbook.looks.schemas import PeopleQuerySchema
 from brushbook.patch_tests import operations, schemas
 from brushbook.patch_tests.models import PatchTest
 from brushbook.sync.edits import Values
@@ -11,7 +12,7 @@ blueprint = ArtistBlueprint("patch_tests", __name__, url_prefix="/patch-tests")
 
 
 @blueprint.get("")
-@blueprint.arguments(schemas.PatchTestQuerySchema, location="query")
+@blueprint.arguments(PeopleQuerySchema, location="query")
 @blueprint.response(200, schemas.PatchTestPageSchema)
 def list_patch_tests(query: Values) -> Page[PatchTest]:
     return operations.list_patch_tests(get_current_business(), query)

@@ -2,7 +2,7 @@ from marshmallow import Schema, fields
 
 from brushbook.patch_tests.models import PatchTestResult
 from brushbook.web.fields import Choice, Date, Integer, Line, Name, Text
-from brushbook.web.schemas import CreateSchema, PageQuerySchema, PageSchema, RecordSchema
+from brushbook.web.schemas import CreateSchema, PageSchema, RecordSchema
 
 
 class PatchTestUpdateSchema(Schema):
@@ -29,8 +29,3 @@ class PatchTestSchema(RecordSchema, PatchTestFieldsSchema):
 
 class PatchTestPageSchema(PageSchema):
     items = fields.List(fields.Nested(PatchTestSchema))
-
-
-class PatchTestQuerySchema(PageQuerySchema):
-    client_id = fields.UUID()
-    upcoming = fields.Boolean(metadata={"description": "Only people with a booking in the past week or later."})

@@ -53,8 +53,8 @@ def test_a_look_follows_a_member_who_becomes_a_client(artist):
 
     artist.patch(f"/bookings/{party['id']}", {"party_members": [{"id": member_id, "client_id": client["id"]}]})
 
-    assert list_ids(artist, f"/looks?client_id={client['id']}") == [look["id"]]
-    assert list_ids(artist, f"/looks?client_id={party['client_id']}") == []
+    assert list_ids(artist, f"/looks?client_ids={client['id']}") == [look["id"]]
+    assert list_ids(artist, f"/looks?client_ids={party['client_id']}") == []
 
 
 def test_a_second_look_for_one_person_and_booking_is_409(artist):

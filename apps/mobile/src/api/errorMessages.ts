@@ -7,6 +7,8 @@ const ERROR_MESSAGES: Record<string, string> = {
   already_converted: 'This quote already has an invoice.',
   already_exists: 'That already exists.',
   answer_too_long: 'An answer is too long for the profile. Copy it there yourself.',
+  application_plan_already_exists:
+    'This day was planned on another device. Edit that plan instead.',
   booking_closed: 'This booking is cancelled or was missed, so it takes no paperwork.',
   booking_conflict: 'This time overlaps another booking.',
   booking_not_missed: 'This booking has been reopened, so there is no fee to charge.',
@@ -39,6 +41,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   invalid_credentials: 'That email and password don’t match.',
   invalid_transition: 'Its status has already changed, so this no longer applies.',
   limit_exceeded: 'That is more than Brushbook can save in one go.',
+  look_already_exists: 'This person’s look was recorded on another device. Edit that one instead.',
   merge_fields_unresolved: 'A merge field is unknown or has no value. Check the preview.',
   merged_notes_too_long: 'Together their notes are too long. Shorten one set, then merge.',
   network_error: 'You’re offline. Check your connection and try again.',

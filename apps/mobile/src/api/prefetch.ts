@@ -1,6 +1,7 @@
 import { addDaysToDate } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 
+import { useUpcomingApplicationPlansQuery } from './applicationPlans'
 import { useAttachmentPrefetch } from './attachments'
 import { useAvailabilityWindowsQuery } from './availabilityWindows'
 import { useBlockedDatesQuery } from './blockedDates'
@@ -12,7 +13,9 @@ import { useExpensesInRangeQuery } from './expenses'
 import { useExtraHoursQuery } from './extraHours'
 import { useOpenInquiriesQuery } from './inquiries'
 import { useInvoiceSettingsQuery } from './invoiceSettings'
+import { useLookPrefetch } from './looks'
 import { useUpcomingPartyAnswersQuery } from './partyAnswers'
+import { useUpcomingPatchTestsQuery } from './patchTests'
 import { useRecentPaymentsQuery } from './payments'
 import { useEntitlementSync } from './plan'
 import { useUpcomingProjectsQuery } from './projects'
@@ -77,6 +80,9 @@ export function Prefetcher(): null {
   useStarterTemplatesQuery()
   useUpcomingSentDocumentsQuery()
   useUpcomingReadinessQuery()
+  useLookPrefetch()
+  useUpcomingPatchTestsQuery()
+  useUpcomingApplicationPlansQuery()
   useEntitlementSync()
   useUpcomingTimelinesQuery()
   useUpcomingPartyAnswersQuery()

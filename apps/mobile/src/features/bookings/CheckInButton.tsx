@@ -1,3 +1,5 @@
+import { router } from 'expo-router'
+
 import type { Booking } from '@/api/generated'
 import { Button } from '@/components'
 import { openPhotoCapture } from '@/features/photos/photoNavigation'
@@ -6,15 +8,19 @@ import { useBookingTransitions } from './useBookingTransitions'
 
 type Props = { booking: Booking }
 
-/** Checks a booking in or out, then opens the camera. It fills its row. */
+/** Checks a booking in and opens the camera, or checks it out and opens the check-out. It fills its row. */
 export function CheckInButton({ booking }: Props) {
   const { checkIn, checkOut } = useBookingTransitions()
   const isCheckedIn = booking.status === 'checked_in'
 
   function advanceBooking() {
-    if (isCheckedIn) checkOut(booking)
-    else checkIn(booking)
-    openPhotoCapture(booking.id, isCheckedIn ? 'check_out' : 'check_in')
+    if (isCheckedIn) {
+      checkOut(booking)
+      router.push(`/bookings/${booking.id}/check-out`)
+    } else {
+      checkIn(booking)
+      openPhotoCapture(booking.id, 'check_in')
+    }
   }
 
   return (

@@ -1,5 +1,8 @@
 import { Avatar, IconButton, ScreenLayout } from '@/components'
 import { AllergyAlert } from '@/features/bookings/AllergyAlert'
+import { identifyPerson } from '@/features/looks/people'
+import { PersonLookSection } from '@/features/looks/PersonLookSection'
+import { PersonPatchTestsSection } from '@/features/patchTests/PersonPatchTestsSection'
 
 import { MemberAnswersSection } from './MemberAnswersSection'
 import { MemberBoundary, type MemberIds, type MemberProps } from './MemberBoundary'
@@ -19,6 +22,7 @@ export function MemberScreen(ids: MemberIds) {
 
 function MemberDetail({ booking, member }: MemberProps) {
   const getAllergies = useMemberAllergies(booking)
+  const person = identifyPerson(booking, member)
 
   return (
     <ScreenLayout
@@ -39,7 +43,9 @@ function MemberDetail({ booking, member }: MemberProps) {
       <AllergyAlert allergies={getAllergies(member)} />
       <MemberDetailsSection booking={booking} member={member} />
       <MemberAnswersSection booking={booking} member={member} />
+      <PersonLookSection booking={booking} person={person} />
       <MemberPhotosSection booking={booking} member={member} />
+      <PersonPatchTestsSection booking={booking} person={person} />
       <MemberRecordSection booking={booking} member={member} />
     </ScreenLayout>
   )

@@ -1,5 +1,6 @@
 import type { Project } from '@/api/generated'
 import { ScreenLayout } from '@/components'
+import { ProjectContinuitySection } from '@/features/continuity/ProjectContinuitySection'
 import { ExpensesSection } from '@/features/expenses/ExpensesSection'
 import { BillDaysButton } from '@/features/productions/billing/BillDaysButton'
 import { ProductionSections } from '@/features/productions/project/ProductionSections'
@@ -44,6 +45,7 @@ function ProjectDetail({ project }: { project: Project }) {
     >
       <ProjectTotalsCard project={project} />
       <EventsSection project={project} />
+      <ProjectContinuitySection project={project} />
       <ProjectDocumentsSection project={project} />
       <ProductionSections project={project} />
       <ExpensesSection project={project} />

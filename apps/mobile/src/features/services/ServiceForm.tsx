@@ -9,6 +9,7 @@ import {
   useConfirm,
   useUnsavedChangesGuard,
 } from '@/components'
+import { PatchTestRequirementField } from '@/features/patchTests/PatchTestRequirementField'
 import { IntakeFormField } from '@/features/templates/IntakeFormField'
 
 import { DescriptionSection, PageSection, TimeSection } from './basicSections'
@@ -71,6 +72,7 @@ export function ServiceForm({ title, service, onSave, onDelete }: Props) {
         <PriceSection />
         <PageSection />
         <IntakeFormField />
+        <PatchTestRequirementField />
         {onDelete && (
           <Button
             variant="destructive"

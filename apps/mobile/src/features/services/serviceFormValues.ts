@@ -34,6 +34,7 @@ export const serviceFormSchema = z
     offered_at: zService.shape.offered_at,
     is_add_on: z.boolean(),
     intake_form_id: z.string().nullable(),
+    patch_test_lead_h: z.number().nullable(),
   })
   .superRefine(({ price_type, price_cents, deposit_type, deposit_value }, context) => {
     if (price_type === 'quote') return
@@ -67,6 +68,7 @@ export function toServiceFormValues(service: Service): ServiceFormValues {
     offered_at: service.offered_at,
     is_add_on: service.is_add_on,
     intake_form_id: service.intake_form_id,
+    patch_test_lead_h: service.patch_test_lead_h,
   }
 }
 

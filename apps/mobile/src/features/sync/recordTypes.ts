@@ -8,6 +8,8 @@ import {
   zDocumentCreate,
   zExpenseCreate,
   zExtraHoursCreate,
+  zLookCreate,
+  zPatchTestCreate,
   zProjectCreate,
   zRateCardCreate,
   zServiceCreate,
@@ -26,6 +28,7 @@ type RecordType = {
 
 /** What the sync screen knows of each resource type. */
 const RECORD_TYPES: Record<string, RecordType> = {
+  application_plans: { icon: 'hourglass-outline' },
   availability_windows: {
     icon: 'time-outline',
     getEditPath: () => '/availability',
@@ -65,8 +68,14 @@ const RECORD_TYPES: Record<string, RecordType> = {
     createSchema: zExtraHoursCreate,
   },
   inquiries: { icon: 'mail-outline' },
+  looks: {
+    icon: 'color-palette-outline',
+    getEditPath: (id) => `/looks/${id}/edit`,
+    createSchema: zLookCreate,
+  },
   media: { icon: 'image-outline' },
   party_answers: { icon: 'clipboard-outline' },
+  patch_tests: { icon: 'bandage-outline', createSchema: zPatchTestCreate },
   photos: { icon: 'camera-outline' },
   portfolio_items: { icon: 'images-outline', getEditPath: (id) => `/portfolio/${id}/edit` },
   projects: {

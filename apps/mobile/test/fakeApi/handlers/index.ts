@@ -8,6 +8,7 @@ import { businessRoutes } from './business'
 import { clientRoutes } from './clients'
 import { documentRoutes } from './documents'
 import { expenseRoutes } from './expenses'
+import { lookRoutes } from './looks'
 import { mediaRoutes } from './media'
 import { planRoutes } from './plan'
 import { projectRoutes } from './projects'
@@ -28,6 +29,7 @@ export const routes: Routes = {
   ...clientRoutes,
   ...documentRoutes,
   ...expenseRoutes,
+  ...lookRoutes,
   ...mediaRoutes,
   ...planRoutes,
   ...projectRoutes,

@@ -4,6 +4,7 @@ import { ScreenLayout } from '@/components'
 import { CancellationFeeSection } from '@/features/cancellations/CancellationFeeSection'
 import { BookingMoneySection } from '@/features/documents/BookingMoneySection'
 import { ExpensesSection } from '@/features/expenses/ExpensesSection'
+import { BookingLooksSection } from '@/features/looks/BookingLooksSection'
 import { ReadinessSection } from '@/features/paperwork/readiness/ReadinessSection'
 import { HeadcountNotice } from '@/features/party/HeadcountNotice'
 import { PartyAllergyAlerts } from '@/features/party/PartyAllergyAlerts'
@@ -72,6 +73,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <SeriesSection booking={booking} />
       <TripSection booking={booking} />
       <NotesSection booking={booking} />
+      <BookingLooksSection booking={booking} />
       <BookingPhotosSection booking={booking} />
       <PartySection booking={booking} />
       <ServicesSection booking={booking} />

@@ -1,4 +1,5 @@
 import type { Client } from '@/api/generated'
+import { LastLookSection } from '@/features/looks/ClientLookSections'
 
 import { BookingSection } from './BookingSection'
 import { ClientFigures } from './ClientFigures'
@@ -19,6 +20,7 @@ export function OverviewTab({ client, onOpenTab }: Props) {
     <>
       <DuplicateBanner client={client} />
       <ClientFigures client={client} onOpenTab={onOpenTab} />
+      <LastLookSection client={client} />
       <BookingSection title="Next booking" bookings={upcoming.slice(0, 1)} />
       <BookingSection
         title="History"

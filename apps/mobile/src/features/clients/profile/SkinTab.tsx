@@ -3,6 +3,8 @@ import { router } from 'expo-router'
 import { getAllergyAlert } from '@/api/clients'
 import type { Client } from '@/api/generated'
 import { Card, IconTile, ListCard, ListItem, SectionHeader, Text } from '@/components'
+import { LookHistorySection } from '@/features/looks/ClientLookSections'
+import { ClientPatchTestsSection } from '@/features/patchTests/ClientPatchTestsSection'
 
 import { DetailSection } from './DetailSections'
 
@@ -12,7 +14,9 @@ export function SkinTab({ client }: Props) {
   return (
     <>
       <SkinSection client={client} />
+      <LookHistorySection client={client} />
       <ProductsSection client={client} />
+      <ClientPatchTestsSection client={client} />
     </>
   )
 }

@@ -17,6 +17,7 @@ export function ReadinessChecklist({ booking, items }: Props) {
   const [depositDueCents, setDepositDueCents] = useState<number | null>(null)
 
   function getPressHandler({ kind, record_id, is_done, amount_cents }: ReadinessItem) {
+    if (kind === 'patch_test') return () => router.push(`/bookings/${booking.id}/patch-tests`)
     if (kind === 'contract' || kind === 'form') {
       if (record_id) return () => router.push(`/sent-documents/${record_id}`)
       const type = kind === 'contract' ? 'contract' : 'intake'

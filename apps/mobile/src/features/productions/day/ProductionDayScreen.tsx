@@ -10,9 +10,11 @@ import { ConflictSection } from '@/features/bookings/detail/ConflictSection'
 import { NotesSection } from '@/features/bookings/detail/NotesSection'
 import { ServicesSection } from '@/features/bookings/detail/ServicesSection'
 import { CancellationFeeSection } from '@/features/cancellations/CancellationFeeSection'
+import { ApplicationSection } from '@/features/continuity/ApplicationSection'
 import { BookingMoneySection } from '@/features/documents/BookingMoneySection'
 import { ExpensesSection } from '@/features/expenses/ExpensesSection'
 import { HoldSection } from '@/features/holds/HoldSection'
+import { BookingLooksSection } from '@/features/looks/BookingLooksSection'
 import { ReadinessSection } from '@/features/paperwork/readiness/ReadinessSection'
 import { PartyAllergyAlerts } from '@/features/party/PartyAllergyAlerts'
 import { PartySection } from '@/features/party/PartySection'
@@ -59,7 +61,9 @@ export function ProductionDayScreen({ booking }: Props) {
       {!project?.rates && <CancellationFeeSection booking={booking} />}
       <ServicesSection booking={booking} />
       {project && <BillToSection project={project} />}
+      <ApplicationSection booking={booking} />
       <PartySection booking={booking} />
+      <BookingLooksSection booking={booking} />
       {project && <AttachmentsSection project={project} />}
       {project && <CrewSection project={project} />}
       <SeriesSection booking={booking} />

@@ -1,0 +1,57 @@
+import { View } from 'react-native'
+
+import type { Look } from '@/api/generated'
+import { usePatchTestsQuery } from '@/api/patchTests'
+import { Card, DescriptionList, Text } from '@/components'
+import { PatchTestBadge } from '@/features/patchTests/PatchTestBadge'
+import { useFormatters } from '@/formatting/useFormatters'
+
+import { AreaCallouts } from '../chart/AreaCallouts'
+import { FaceChart } from '../chart/FaceChart'
+import { groupByArea } from '../faceAreas'
+import { hasContinuity, joinDetails } from '../lookText'
+import { isSamePerson } from '../people'
+
+type Props = { look: Look }
+
+export function ChartCard({ look }: Props) {
+  const format = useFormatters()
+  const visitDate = format.toWallClock(look.visit_at).date
+  const patchTest = usePatchTestsQuery([look.client_id]).data?.find(
+    (test) => isSamePerson(test, look) && test.tested_on <= visitDate,
+  )
+  const patchTestSummary = patchTest && (
+    <>
+      <PatchTestBadge test={patchTest} date={visitDate} />
+      <Text variant="caption" color="textSecondary">
+        {format.formatDate(patchTest.tested_on, 'short')}
+      </Text>
+    </>
+  )
+  const facts = hasContinuity(look)
+    ? [
+        { label: 'Performer', value: look.person_name },
+        {
+          label: 'Look',
+          value: joinDetails([look.look_number, look.story_day && `Day ${look.story_day}`]),
+        },
+        { label: 'Scenes', value: look.scenes.join(', ') },
+      ]
+    : [
+        { label: 'Visit', value: format.formatDate(visitDate, 'medium') },
+        { label: 'Products', value: look.products.length },
+      ]
+
+  return (
+    <Card padded={false} className="flex-row">
+      <View className="w-[63%] justify-end border-r border-border">
+        <FaceChart colors={look.face_colors}>
+          <AreaCallouts groups={groupByArea(look.products)} />
+        </FaceChart>
+      </View>
+      <View className="flex-1 py-4 pl-4 pr-2">
+        <DescriptionList items={[...facts, { label: 'Patch test', value: patchTestSummary }]} />
+      </View>
+    </Card>
+  )
+}
