@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from brushbook.card_payments.gateway import PaymentGateway
 from brushbook.media.storage import Storage
 from brushbook.notifications.mailer import Mailer
 from brushbook.plans.app_store import AppStore
@@ -14,6 +15,8 @@ class Adapters:
 
     mailer: Mailer
     storage: Storage
+    # Without one, every page says "pay at appointment".
+    payment_gateway: PaymentGateway | None = None
     app_store: AppStore | None = None
     google_play: GooglePlay | None = None
 

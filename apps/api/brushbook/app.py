@@ -10,6 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from brushbook.adapters import Adapters
 from brushbook.blueprints import API_BLUEPRINTS
+from brushbook.card_payments import webhook as stripe_webhook
 from brushbook.config import Config
 from brushbook.database.session import db
 from brushbook.live.changes import REDIS_TIMEOUT_S, init_change_publisher
@@ -46,6 +47,7 @@ def create_app(config: Config, adapters: Adapters) -> Flask:
 
     register_api(app, API_BLUEPRINTS)
     register_pages(app)
+    app.register_blueprint(stripe_webhook.blueprint)
     register_error_handlers(app)
     app.cli.add_command(plan_commands)
     return app

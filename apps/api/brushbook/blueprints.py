@@ -6,9 +6,11 @@ from brushbook.bookings import routes as booking_routes
 from brushbook.businesses import routes as business_routes
 from brushbook.calendar_feed import routes as calendar_feed_routes
 from brushbook.cancellations import routes as cancellation_routes
+from brushbook.card_payments import routes as card_payment_routes
 from brushbook.clients import routes as client_routes
 from brushbook.clients.importing import routes as client_import_routes
 from brushbook.documents import routes as document_routes
+from brushbook.earnings import routes as earnings_routes
 from brushbook.expenses import routes as expense_routes
 from brushbook.exports import routes as export_routes
 from brushbook.forms import routes as form_routes
@@ -44,9 +46,11 @@ API_BLUEPRINTS = (
     calendar_feed_routes.feed_blueprint,
     calendar_feed_routes.settings_blueprint,
     cancellation_routes.blueprint,
+    card_payment_routes.blueprint,
     client_import_routes.blueprint,
     client_routes.blueprint,
     document_routes.blueprint,
+    earnings_routes.blueprint,
     expense_routes.blueprint,
     export_routes.blueprint,
     form_routes.blueprint,

@@ -32,6 +32,16 @@ class SmtpConfig:
 
 
 @dataclass(frozen=True, kw_only=True)
+class StripeConfig:
+    secret_key: str
+    webhook_secret: str
+
+    @property
+    def is_live(self) -> bool:
+        return self.secret_key.startswith(("sk_live_", "rk_live_"))
+
+
+@dataclass(frozen=True, kw_only=True)
 class Config:
     database_url: URL
     redis_url: str
@@ -40,6 +50,7 @@ class Config:
     app_link_url: str
     media_directory: Path
     smtp: SmtpConfig
+    stripe: StripeConfig | None
     rate_limit_enabled: bool
     trusted_proxy_count: int
     privacy_url: str | None
@@ -66,6 +77,7 @@ def load_config(environ: Mapping[str, str]) -> Config:
         app_link_url=environ.get("APP_LINK_URL", "brushbook://"),
         media_directory=Path(environ["MEDIA_DIRECTORY"]),
         smtp=_load_smtp_config(environ),
+        stripe=_load_stripe_config(environ),
         rate_limit_enabled=environ.get("RATELIMIT_ENABLED", "true").lower() not in ("false", "0"),
         trusted_proxy_count=int(environ.get("TRUSTED_PROXY_COUNT", "0")),
         privacy_url=environ.get("PRIVACY_URL") or None,
@@ -85,6 +97,15 @@ def _load_smtp_config(environ: Mapping[str, str]) -> SmtpConfig:
         security=security,
         sender=environ["MAIL_SENDER"],
     )
+
+
+def _load_stripe_config(environ: Mapping[str, str]) -> StripeConfig | None:
+    secret_key, webhook_secret = environ.get("STRIPE_SECRET_KEY"), environ.get("STRIPE_WEBHOOK_SECRET")
+    if secret_key and webhook_secret:
+        return StripeConfig(secret_key=secret_key, webhook_secret=webhook_secret)
+    if secret_key or webhook_secret:
+        raise ConfigError("Set both STRIPE_SECRET_KEY and STRIPE_WEBHOOK_SECRET, or neither")
+    return None
 
 
 def get_config() -> Config:

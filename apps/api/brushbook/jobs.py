@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from brushbook.accounts.cleanup import delete_expired_credentials
 from brushbook.activity.operations import delete_old_activities
+from brushbook.card_payments.reconciliation import reconcile_checkouts
 from brushbook.exports.builder import build_pending_export
 from brushbook.exports.operations import delete_expired_exports
 from brushbook.forms.mail import mail_signed_copies
@@ -25,6 +26,7 @@ JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
     delete_orphaned_media: timedelta(hours=1),
     enqueue_due_reminders: timedelta(seconds=10),
     mail_signed_copies: timedelta(seconds=2),
+    reconcile_checkouts: timedelta(seconds=30),
     send_due_mail: timedelta(seconds=1),
     update_plans: timedelta(minutes=5),
 }

@@ -12,6 +12,7 @@ from tests.support.operations import create_sample_id, list_artist_operations
 PUBLIC_SEGMENTS = {
     "auth",
     "book",
+    "checkout",
     "delete-account",
     "feeds",
     "health",

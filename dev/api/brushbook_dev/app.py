@@ -6,10 +6,13 @@ from flask import Flask, Response, request
 
 from brushbook.adapters import Adapters
 from brushbook.app import create_app
+from brushbook.card_payments.stripe_gateway import StripeGateway
 from brushbook.config import Config
 from brushbook.media.storage import DirectoryStorage
 from brushbook_dev.app_store import FakeAppStoreSigner
-from brushbook_dev.environment import get_data_directory
+from brushbook_dev.environment import get_data_directory, get_loopback_url
+from brushbook_dev.fake_stripe.app import FAKE_STRIPE_PATH, mount_fake_stripe
+from brushbook_dev.fake_stripe.model import FAKE_STRIPE_CONFIG
 from brushbook_dev.mailbox import FileMailer
 from brushbook_dev.routes import create_dev_blueprint
 from brushbook_dev.store_routes import create_store_blueprint
@@ -23,6 +26,7 @@ def create_dev_app(config: Config) -> Flask:
     adapters = Adapters(
         mailer=mailer,
         storage=DirectoryStorage(config.media_directory),
+        payment_gateway=StripeGateway(FAKE_STRIPE_CONFIG, get_loopback_url() + FAKE_STRIPE_PATH),
         app_store=app_store_signer.create_verifier(),
     )
     app = create_app(config, adapters)
@@ -30,6 +34,7 @@ def create_dev_app(config: Config) -> Flask:
     app.register_blueprint(create_dev_blueprint(mailer))
     app.register_blueprint(create_store_blueprint(app_store_signer))
     app.after_request(_allow_preview_origin)
+    mount_fake_stripe(app, config)
     return app
 
 

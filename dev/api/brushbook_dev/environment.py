@@ -1,5 +1,6 @@
 """The server's environment in development: default variables, and the data that belongs to a database."""
 
+import os
 import shutil
 import socket
 import tempfile
@@ -37,6 +38,11 @@ def find_lan_address() -> str:
                 if not (ip_address.is_loopback or ip_address.is_link_local):
                     return address.address
     return LOOPBACK_ADDRESS
+
+
+def get_loopback_url() -> str:
+    """Return the address at which the dev server and its worker reach the dev server."""
+    return f"http://{LOOPBACK_ADDRESS}:{os.environ.get('PORT', DEFAULT_PORT)}"
 
 
 def get_data_directory(database_url: str | URL) -> Path:

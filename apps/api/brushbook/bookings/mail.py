@@ -30,6 +30,8 @@ def notify_details_change(booking: Booking, actor: Actor) -> None:
 
 
 def _report_event(booking: Booking, event: BookingEvent, actor: Actor) -> None:
+    if booking.is_awaiting_checkout:
+        return
     if actor is Actor.CLIENT:
         record_booking_activity(booking, event)
     if booking.start_at <= get_now():

@@ -80,6 +80,7 @@ class Booking(BusinessRecord):
             text("tstzrange(busy_start_at, busy_end_at)"),
             postgresql_using="gist",
         ),
+        Index(None, "checkout_expires_at", postgresql_where=text("checkout_expires_at IS NOT NULL")),
         build_search_index("bookings"),
     )
 
@@ -122,6 +123,9 @@ class Booking(BusinessRecord):
 
     # Kept after a confirmation, so that undo restores the hold.
     hold_rank: Mapped[int | None]
+    # Set while a page booking waits for its deposit. It is cancelled, and marked as abandoned, after this time.
+    checkout_expires_at: Mapped[datetime | None]
+    is_abandoned: Mapped[bool] = mapped_column(default=False)
     # Both are deadlines that the artist acts on; passing one releases nothing.
     hold_expires_at: Mapped[datetime | None]
     challenge_deadline_at: Mapped[datetime | None]
@@ -160,6 +164,10 @@ class Booking(BusinessRecord):
     @property
     def is_hold(self) -> bool:
         return self.status is BookingStatus.REQUESTED and self.hold_rank is not None
+
+    @property
+    def is_awaiting_checkout(self) -> bool:
+        return self.checkout_expires_at is not None
 
     @property
     def manage_url(self) -> str | None:

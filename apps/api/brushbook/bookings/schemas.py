@@ -116,6 +116,7 @@ class BookingSchema(RecordSchema, BookingFieldsSchema):
     previous_status = Choice(BookingStatus, allow_none=True)
     checked_in_at = Instant(allow_none=True)
     checked_out_at = Instant(allow_none=True)
+    checkout_expires_at = Instant(allow_none=True)
     cancelled_at = Instant(allow_none=True)
     mailed_deadline_at = Instant(allow_none=True)
     end_at = Instant()

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from brushbook.bookings.descriptions import describe_services
 from brushbook.bookings.models import Booking
@@ -15,6 +15,7 @@ from brushbook.card_payments.models import UNSETTLED_STATUSES, Checkout
 from brushbook.card_payments.payables import Payable, Portion, get_payable, list_card_amounts
 from brushbook.card_payments.settlement import sync_checkout
 from brushbook.card_payments.withdrawal import mark_withdrawn
+from brushbook.clients.models import Client
 from brushbook.clock import get_now
 from brushbook.config import get_config
 from brushbook.database.session import db
@@ -61,6 +62,18 @@ def start_checkout(source: Document | Booking, choice: CheckoutChoice) -> str:
 
 def build_success_url(checkout: Checkout) -> str:
     return f"{get_config().public_url}/checkout/{checkout.token}"
+
+
+def has_unsettled_checkout(client: Client) -> bool:
+    """Money that may still arrive needs its client."""
+    booking_ids = select(Booking.id).where(Booking.client_id == client.id)
+    document_ids = select(Document.id).where(Document.client_id == client.id)
+    has_checkout = exists().where(
+        Checkout.business_id == client.business_id,
+        Checkout.status.in_(UNSETTLED_STATUSES),
+        Checkout.booking_id.in_(booking_ids) | Checkout.document_id.in_(document_ids),
+    )
+    return db.session.scalars(select(has_checkout)).one()
 
 
 def _list_unsettled_checkouts(source: Document | Booking, payable: Payable) -> list[Checkout]:

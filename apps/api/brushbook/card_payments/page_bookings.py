@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 from urllib.parse import urlsplit
+from uuid import UUID
 
 from brushbook.bookings.models import Booking
 from brushbook.businesses.models import Business
@@ -15,11 +16,11 @@ from brushbook.sync.edits import Values
 
 
 def find_resumable_booking(
-    business: Business, start_at: datetime, services: Sequence[Service], contact: Values
+    business: Business, start_at: datetime, services: Sequence[Service], zone_id: UUID | None, contact: Values
 ) -> Booking | None:
-    """Return the unpaid booking that the same visitor made for the same time and services."""
+    """Return the unpaid booking that the same visitor made for the same time, services and location."""
     booking = find_held_booking(business, start_at)
-    if booking is None:
+    if booking is None or booking.travel_zone_id != zone_id:
         return None
     is_same_name = normalize_text(booking.submitted_name) == normalize_text(contact["name"])
     is_same_choice = {item.service_id for item in booking.items} == {service.id for service in services}

@@ -43,7 +43,9 @@ def build_pay_link(source: Document | Booking) -> PayLink:
     if payable.due_cents == 0:
         return PayLink(PayLinkStatus.NOTHING_DUE)
 
-    document_id, page_url = (target.id, target.public_url) if isinstance(target, Document) else (None, target.manage_url)
+    document_id, page_url = (
+        (target.id, target.public_url) if isinstance(target, Document) else (None, target.manage_url)
+    )
     if not list_card_amounts(payable):
         return PayLink(PayLinkStatus.AMOUNT_UNSUPPORTED, payable.due_cents, document_id)
     if page_url is None:

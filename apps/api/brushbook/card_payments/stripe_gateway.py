@@ -80,7 +80,7 @@ class StripeGateway:
             try:
                 return stripe_objects.read_account(self._client.v1.accounts.retrieve(account_ref))
             except stripe.PermissionError as error:
-                if error.code != "account_invalid":
+                if error.error is None or error.error.code != "account_invalid":
                     raise
                 return AccountState(status=AccountStatus.DISCONNECTED, details_submitted=False)
 

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from sqlalchemy import exists, select
 
 from brushbook.businesses.models import Business
+from brushbook.card_payments.checkouts import has_unsettled_checkout
 from brushbook.clients.models import Client
 from brushbook.clients.operations import archive_client
 from brushbook.clients.references import find_cascaded_ids
@@ -41,4 +42,4 @@ def delete_client(business: Business, client: Client) -> None:
 def _has_retained_records(client: Client) -> bool:
     has_payment = exists().where(Payment.client_id == client.id, Payment.status.in_(RECEIVED_STATUSES))
     has_contract = exists().where(SentDocument.client_id == client.id, SentDocument.signed_at.is_not(None))
-    return db.session.scalars(select(has_payment | has_contract)).one()
+    return db.session.scalars(select(has_payment | has_contract)).one() or has_unsettled_checkout(client)

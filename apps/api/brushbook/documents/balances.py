@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, false, or_, select
 
+from brushbook.card_payments.withdrawal import withdraw_booking_checkouts, withdraw_document_checkouts
 from brushbook.database.session import db
 from brushbook.documents.models import Document, DocumentBooking
 from brushbook.documents.statuses import UNPAID_STATUSES, DocumentStatus, DocumentType, choose_invoice_status
@@ -29,6 +30,7 @@ def list_received_payments(document: Document) -> Sequence[Payment]:
 
 
 def update_balance(document: Document) -> None:
+    previous_balance_cents = document.balance_cents
     payments = list_received_payments(document)
     document.paid_cents = sum(payment.applied_cents for payment in payments)
     document.credit_cents = sum(payment.credit_cents for payment in payments)
@@ -37,11 +39,15 @@ def update_balance(document: Document) -> None:
         document.balance_cents = 0
     elif document.is_invoice and not document.is_draft:
         document.stored_status = choose_invoice_status(document.paid_cents, document.balance_cents)
+    if not document.is_draft and document.balance_cents != previous_balance_cents:
+        withdraw_document_checkouts(document.id)
 
 
 def update_affected_balances(payment: Payment) -> None:
     """Update the payment's invoice, and the drafts and quotes that preview it."""
     db.session.flush()
+    if payment.booking_id is not None:
+        withdraw_booking_checkouts(payment.booking_id)
     documents = {payment.document, payment.quote, *_list_candidate_documents(payment)}
     for document in filter(None, documents):
         update_balance(document)

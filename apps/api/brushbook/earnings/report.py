@@ -92,7 +92,9 @@ def _calculate_tax_share(payment: Payment) -> int | None:
     invoice = payment.document
     if invoice is None or invoice.total_cents == 0:
         return None
-    return round_cents(Fraction(min(payment.applied_cents, invoice.total_cents) * invoice.tax_cents, invoice.total_cents))
+    return round_cents(
+        Fraction(min(payment.applied_cents, invoice.total_cents) * invoice.tax_cents, invoice.total_cents)
+    )
 
 
 def _build_row(texts: Row, amounts: dict[str, int | None], currency: str) -> Row:

@@ -41,6 +41,26 @@ def show_booking_link(booking_id: UUID) -> str:
     )
 
 
+@blueprint.get("/payments/<uuid:payment_id>")
+def show_payment_link(payment_id: UUID) -> str:
+    return render_template(
+        "open_app.html",
+        app_url=f"{get_config().app_link_url}payments/{payment_id}",
+        title="Continue in the app",
+        message="Open Brushbook to see this payment.",
+    )
+
+
+@blueprint.get("/card-payments")
+def show_onboarding_return() -> str:
+    """Stripe's onboarding ends here, or comes here with `expired` when its link was used or is too old."""
+    return render_template(
+        "checkout/onboarding_return.html",
+        app_url=f"{get_config().app_link_url}card-payments",
+        is_expired="expired" in request.args,
+    )
+
+
 def _render_code_page(app_path: str, title: str, message: str) -> str:
     """The code is passed on unread: only the app consumes it."""
     code = request.args.get("code") or abort(404)

@@ -11,7 +11,8 @@ POLICY_DIRECTIVES = (
     "connect-src 'self'",
     "font-src 'self'",
     "img-src 'self' data:",
-    "form-action 'self'",
+    # Browsers apply it to the redirect that follows a post too.
+    "form-action 'self' https://checkout.stripe.com",
     "base-uri 'none'",
 )
 

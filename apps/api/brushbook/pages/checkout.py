@@ -45,12 +45,14 @@ class Origin:
     is_payable: bool = True
 
 
-@blueprint.get("/<any(pay, manage):section>/<token>/checkout")
+@blueprint.get("/pay/<token>/checkout", defaults={"section": "pay"})
+@blueprint.get("/manage/<token>/checkout", defaults={"section": "manage"})
 def show_form(section: str, token: str) -> ResponseReturnValue:
     return _render_form(_get_origin(section, token), RETRY_MESSAGE if "retry" in request.args else None, status=200)
 
 
-@blueprint.post("/<any(pay, manage):section>/<token>/checkout")
+@blueprint.post("/pay/<token>/checkout", defaults={"section": "pay"})
+@blueprint.post("/manage/<token>/checkout", defaults={"section": "manage"})
 @limit_by_address_and_path
 def submit_form(section: str, token: str) -> ResponseReturnValue:
     origin = _get_origin(section, token)

@@ -1,6 +1,7 @@
 """The client's own page of a booking: see it, add it to a calendar, move it or cancel it."""
 
 from collections.abc import Callable
+from dataclasses import replace
 from datetime import date
 
 from flask import Response, redirect, render_template, request, url_for
@@ -9,6 +10,7 @@ from flask.typing import ResponseReturnValue
 from brushbook.bookings.calendar_file import CALENDAR_FILENAME, CALENDAR_MIMETYPE, build_client_calendar_file
 from brushbook.bookings.descriptions import describe_location, describe_services
 from brushbook.bookings.models import Booking, BookingKind
+from brushbook.card_payments.payables import list_target_amounts
 from brushbook.errors import NotFoundError
 from brushbook.pages.blueprint import PageBlueprint
 from brushbook.pages.paperwork import render_paperwork_page
@@ -23,7 +25,7 @@ from brushbook.payments.deposits import get_booking_deposit
 from brushbook.public import client_changes
 from brushbook.public.client_changes import ChangeNotAllowedError, get_booking_by_token, lock_booking_by_token
 from brushbook.public.operations import SlotUnavailableError
-from brushbook.public.prices import PriceLine, PriceSummary, list_travel_lines
+from brushbook.public.prices import PriceSummary, summarize_booking_prices
 from brushbook.public.rate_limits import limit_client_changes
 
 CHANGE_NOT_ALLOWED_MESSAGE = "This booking can no longer be changed online."
@@ -103,6 +105,7 @@ def _render_overview(booking: Booking, error: str | None = None) -> str:
         "manage/overview.html",
         booking,
         prices=_summarize_prices(booking),
+        card_amounts=list_target_amounts(booking),
         can_change=client_changes.can_client_change(booking),
         change_deadline=client_changes.get_change_deadline(booking),
         is_moved="moved" in request.args,
@@ -132,9 +135,7 @@ def _summarize_prices(booking: Booking) -> PriceSummary | None:
     """A party or a production is priced by its quote or invoice."""
     if booking.kind is not BookingKind.SINGLE:
         return None
-    lines = [PriceLine(item.name, item.price_cents) for item in booking.items]
-    lines += list_travel_lines(booking.travel_fee_cents)
     deposit = get_booking_deposit(booking)
+    prices = summarize_booking_prices(booking, deposit)
     # Whether the booking itself asks for a deposit depends on the client's record, which the visitor must not see.
-    deposit_cents = deposit.due_cents if deposit.document else 0
-    return PriceSummary(lines, booking.business.tax_rate_bp, deposit_cents, deposit.paid_cents)
+    return prices if deposit.document else replace(prices, deposit_cents=0)

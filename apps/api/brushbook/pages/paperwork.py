@@ -5,6 +5,7 @@ from uuid import UUID
 from flask import Response, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 
+from brushbook.card_payments.payables import list_target_amounts
 from brushbook.clock import get_now
 from brushbook.database.records import lock_business
 from brushbook.database.session import db
@@ -123,6 +124,7 @@ def _render_deposit_step(link: PaperworkLink, context: dict[str, object]) -> str
         "paperwork/deposit.html",
         business=link.business,
         deposit=get_booking_deposit(link.booking),
+        card_amounts=list_target_amounts(link.booking),
         payment_instructions=get_invoice_settings(link.business).payment_instructions,
         **context,
     )

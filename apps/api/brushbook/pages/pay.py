@@ -4,6 +4,7 @@ from flask import Response, redirect, render_template, request, url_for
 from marshmallow import Schema, ValidationError
 from werkzeug.wrappers import Response as RedirectResponse
 
+from brushbook.card_payments.payables import list_target_amounts
 from brushbook.database.records import lock_business
 from brushbook.database.session import db
 from brushbook.documents.lifecycle import answer_quote, get_document_by_token_or_404, mark_viewed
@@ -86,5 +87,6 @@ def _render_page(document: Document, token: str | None) -> str:
         document=document,
         view=build_document_view(document),
         token=token,
+        card_amounts=list_target_amounts(document),
         max_reason_length=MAX_REASON_LENGTH,
     )

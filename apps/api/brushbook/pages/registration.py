@@ -5,6 +5,7 @@ from brushbook.formatting import JINJA_FILTERS
 from brushbook.pages import (
     app_links,
     assets,
+    checkout,
     delete_account,
     inquiry,
     manage,
@@ -23,6 +24,7 @@ PAGE_BLUEPRINTS = (
     app_links.blueprint,
     assets.blueprint,
     book_routes.blueprint,
+    checkout.blueprint,
     delete_account.blueprint,
     inquiry.blueprint,
     manage.blueprint,

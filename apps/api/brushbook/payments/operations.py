@@ -1,11 +1,14 @@
 """Recording, reversing and refunding payments. The caller holds the business lock."""
 
-from sqlalchemy import select
+from datetime import date, datetime, time, timedelta
+
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload
 
 from brushbook.activity.recording import delete_payment_activity, record_payment_activity
 from brushbook.bookings.models import Booking
 from brushbook.businesses.models import Business
+from brushbook.card_payments.gateway import DisputeStatus
 from brushbook.clients.models import Client
 from brushbook.database.pagination import Page, paginate
 from brushbook.database.records import add_record, check_id_is_unused, get_record_or_404
@@ -33,7 +36,29 @@ def list_payments(business: Business, query: Values) -> Page[Payment]:
         statement = statement.where(Payment.booking_id == get_record_or_404(Booking, business, query["booking_id"]).id)
     if "client_id" in query:
         statement = statement.where(Payment.client_id == get_record_or_404(Client, business, query["client_id"]).id)
+    if "method" in query:
+        statement = statement.where(Payment.method == query["method"])
+    if query.get("refunded"):
+        statement = statement.where(Payment.refunded_cents > 0)
+    if query.get("flagged"):
+        statement = statement.where(Payment.flag.is_not(None) | (Payment.dispute_status == DisputeStatus.OPEN))
+    statement = statement.where(*build_date_filters(business, query.get("start_date"), query.get("end_date")))
     return paginate(statement, (Payment.paid_at, Payment.id), query, descending=True)
+
+
+def build_date_filters(business: Business, start_date: date | None, end_date: date | None) -> list[ColumnElement[bool]]:
+    """Both dates are inclusive, in the business's time zone."""
+    filters = []
+    if start_date is not None:
+        filters.append(Payment.paid_at >= datetime.combine(start_date, time.min, business.zone))
+    if end_date is not None:
+        filters.append(Payment.paid_at < datetime.combine(end_date + timedelta(days=1), time.min, business.zone))
+    return filters
+
+
+def dismiss_flag(payment: Payment) -> Payment:
+    payment.flag = None
+    return payment
 
 
 def create_pending_payment(business: Business, target: Document | Booking, values: Values) -> Payment:

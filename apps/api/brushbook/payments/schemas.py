@@ -2,8 +2,9 @@ from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, validate, validates_schema
 
-from brushbook.payments.models import PaymentMethod, PaymentProvider, PaymentStatus
-from brushbook.web.fields import Cents, Choice, Instant, Line
+from brushbook.card_payments.gateway import DisputeStatus
+from brushbook.payments.models import PaymentFlag, PaymentMethod, PaymentProvider, PaymentStatus
+from brushbook.web.fields import Cents, Choice, Date, Instant, Line
 from brushbook.web.schemas import CreateSchema, PageQuerySchema, PageSchema, RecordSchema
 
 MANUAL_PROVIDERS = (PaymentProvider.MANUAL, PaymentProvider.PAYPAL)
@@ -51,6 +52,10 @@ class PaymentSchema(RecordSchema):
     fee_cents = fields.Integer(allow_none=True)
     refunded_cents = fields.Integer()
     applied_cents = fields.Integer()
+    chargeback_cents = fields.Integer()
+    net_cents = fields.Integer()
+    dispute_status = Choice(DisputeStatus, allow_none=True)
+    flag = Choice(PaymentFlag, allow_none=True)
 
 
 class PaymentPageSchema(PageSchema):
@@ -63,6 +68,11 @@ class PaymentQuerySchema(PageQuerySchema):
     document_id = fields.UUID()
     booking_id = fields.UUID()
     client_id = fields.UUID()
+    method = Choice(PaymentMethod)
+    refunded = fields.Boolean(metadata={"description": "True for payments that were refunded in full or in part."})
+    flagged = fields.Boolean(metadata={"description": "True for payments with a flag or an open dispute."})
+    start_date = Date()
+    end_date = Date()
 
 
 class PaymentRefundSchema(Schema):

@@ -81,5 +81,8 @@ def cancel_booking(booking: Booking) -> None:
     """Repeating a cancellation changes nothing."""
     if booking.status is BookingStatus.CANCELLED:
         return
-    check_client_can_change(booking)
-    change_status(booking, BookingStatus.CANCELLED, Edit(), Actor.CLIENT)
+    if not booking.is_awaiting_checkout:
+        check_client_can_change(booking)
+    change_status(
+        booking, BookingStatus.CANCELLED, Edit(), Actor.CLIENT, notify_client=not booking.is_awaiting_checkout
+    )

@@ -2,7 +2,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 
-from brushbook.payments.amounts import calculate_tax
+from brushbook.bookings.models import Booking
+from brushbook.businesses.models import Business
+from brushbook.payments.amounts import calculate_deposit, calculate_tax
+from brushbook.payments.deposits import Deposit
+from brushbook.services.models import PriceType, Service
 
 
 @dataclass(frozen=True)
@@ -41,3 +45,18 @@ class PriceSummary:
     @property
     def total_cents(self) -> int:
         return self.subtotal_cents + self.tax_cents
+
+
+def summarize_booking_prices(booking: Booking, deposit: Deposit) -> PriceSummary:
+    lines = [PriceLine(item.name, item.price_cents) for item in booking.items]
+    lines += list_travel_lines(booking.travel_fee_cents)
+    return PriceSummary(lines, booking.business.tax_rate_bp, deposit.due_cents, deposit.paid_cents)
+
+
+def summarize_service_prices(business: Business, services: Sequence[Service], travel_fee_cents: int) -> PriceSummary:
+    lines = [
+        PriceLine(service.name, service.price_cents if service.price_type is PriceType.FIXED else None)
+        for service in services
+    ]
+    lines += list_travel_lines(travel_fee_cents)
+    return PriceSummary(lines, business.tax_rate_bp, calculate_deposit(services, business.tax_rate_bp))

@@ -5,6 +5,7 @@ from typing import Any
 from marshmallow import Schema, ValidationError, fields, validate, validates_schema
 
 from brushbook.bookings.statuses import BookingStatus
+from brushbook.card_payments.payables import Portion
 from brushbook.forms.answers import FieldType
 from brushbook.portfolio.schemas import PublicPortfolioItemSchema
 from brushbook.services.models import DepositType, OfferedAt, PriceType
@@ -119,6 +120,7 @@ class PublicBookingCreateSchema(Schema):
         metadata={"description": "By the intake_form_id of each service, then by field id."},
     )
     policies_accepted = fields.Boolean(required=True, validate=validate.Equal(True))
+    portion = Choice(Portion, metadata={"description": "What to charge when a deposit is due. The default is deposit."})
 
 
 class PublicBookingSchema(ResponseSchema):

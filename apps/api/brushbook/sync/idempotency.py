@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
 
 from brushbook.businesses.models import Business
 from brushbook.clock import get_now
@@ -43,15 +44,15 @@ def find_stored_response(business: Business, request: IdempotentRequest) -> Idem
 
 
 def store_response(business: Business, request: IdempotentRequest, status_code: int, body: object) -> None:
-    db.session.add(
-        IdempotencyRecord(
-            business_id=business.id,
-            key=request.key,
-            request_hash=request.request_hash,
-            status_code=status_code,
-            response_body=body,
-        )
+    """A request that releases the business lock for a call to Stripe can overlap its own retry."""
+    statement = insert(IdempotencyRecord).values(
+        business_id=business.id,
+        key=request.key,
+        request_hash=request.request_hash,
+        status_code=status_code,
+        response_body=body,
     )
+    db.session.execute(statement.on_conflict_do_nothing())
 
 
 def delete_expired_responses() -> None:

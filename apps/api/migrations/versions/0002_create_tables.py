@@ -354,6 +354,46 @@ def upgrade() -> None:
     op.create_index(op.f("ix_outbound_mail_business_id"), "outbound_mail", ["business_id"], unique=False)
     op.create_index(op.f("ix_outbound_mail_send_at"), "outbound_mail", ["send_at"], unique=False)
     op.create_table(
+        "payment_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("stripe", "paypal", "manual", name="paymentprovider", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("account_ref", sa.Text(), nullable=True),
+        sa.Column("country", sa.String(length=2), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "unavailable",
+                "unsupported_country",
+                "unsupported_currency",
+                "not_connected",
+                "pending",
+                "active",
+                "restricted",
+                "disconnected",
+                name="accountstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details_submitted", sa.Boolean(), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_payment_accounts_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_accounts")),
+        sa.UniqueConstraint("account_ref", name=op.f("uq_payment_accounts_account_ref")),
+        sa.UniqueConstraint("business_id", name=op.f("uq_payment_accounts_business_id")),
+    )
+    op.create_table(
         "purchases",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -813,6 +853,8 @@ def upgrade() -> None:
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_fee_waived", sa.Boolean(), nullable=False),
         sa.Column("hold_rank", sa.Integer(), nullable=True),
+        sa.Column("checkout_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_abandoned", sa.Boolean(), nullable=False),
         sa.Column("hold_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("challenge_deadline_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("mailed_deadline_at", sa.DateTime(timezone=True), nullable=True),
@@ -867,6 +909,13 @@ def upgrade() -> None:
         ["business_id", sa.literal_column("tstzrange(busy_start_at, busy_end_at)")],
         unique=False,
         postgresql_using="gist",
+    )
+    op.create_index(
+        op.f("ix_bookings_checkout_expires_at"),
+        "bookings",
+        ["checkout_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("checkout_expires_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_bookings_client_id_start_at"), "bookings", ["client_id", "start_at"], unique=False)
     op.create_index(op.f("ix_bookings_project_id"), "bookings", ["project_id"], unique=False)
@@ -1231,6 +1280,17 @@ def upgrade() -> None:
         sa.Column("fee_cents", sa.BigInteger(), nullable=True),
         sa.Column("refunded_cents", sa.BigInteger(), nullable=False),
         sa.Column("credit_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "dispute_status",
+            sa.Enum("open", "won", "lost", name="disputestatus", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("chargeback_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "flag",
+            sa.Enum("overpaid", "slot_taken", "booking_cancelled", name="paymentflag", native_enum=False, length=40),
+            nullable=True,
+        ),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
@@ -1248,11 +1308,39 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_payments_booking_id"), "payments", ["booking_id"], unique=False)
     op.create_index(
+        op.f("ix_payments_business_id_method_paid_at_id"),
+        "payments",
+        ["business_id", "method", "paid_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_payments_business_id_paid_at_id"), "payments", ["business_id", "paid_at", "id"], unique=False
     )
     op.create_index(op.f("ix_payments_client_id_paid_at"), "payments", ["client_id", "paid_at"], unique=False)
     op.create_index(op.f("ix_payments_document_id"), "payments", ["document_id"], unique=False)
+    op.create_index(
+        "ix_payments_flagged",
+        "payments",
+        ["business_id", "paid_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("flag IS NOT NULL OR dispute_status = 'open'"),
+    )
     op.create_index(op.f("ix_payments_quote_id"), "payments", ["quote_id"], unique=False)
+    op.create_index(
+        "ix_payments_received",
+        "payments",
+        ["business_id", "paid_at"],
+        unique=False,
+        postgresql_include=["amount_cents", "tip_cents", "fee_cents", "refunded_cents", "chargeback_cents"],
+        postgresql_where=sa.text("status IN ('succeeded', 'refunded')"),
+    )
+    op.create_index(
+        "ix_payments_refunded",
+        "payments",
+        ["business_id", "paid_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("refunded_cents > 0"),
+    )
     op.create_table(
         "sent_documents",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1489,6 +1577,65 @@ def upgrade() -> None:
     op.create_index(op.f("ix_booking_items_booking_id"), "booking_items", ["booking_id"], unique=False)
     op.create_index(op.f("ix_booking_items_party_member_id"), "booking_items", ["party_member_id"], unique=False)
     op.create_index(op.f("ix_booking_items_service_id"), "booking_items", ["service_id"], unique=False)
+    op.create_table(
+        "checkouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("account_ref", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("tip_cents", sa.BigInteger(), nullable=False),
+        sa.Column("customer_email", sa.Text(), nullable=True),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("return_path", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("session_id", sa.Text(), nullable=True),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "processing", "paid", "failed", "expired", name="checkoutstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
+        sa.Column("owed_refund_total_cents", sa.BigInteger(), nullable=True),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sync_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_checkouts_booking_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_checkouts_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_checkouts_document_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_checkouts_payment_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checkouts")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_checkouts_payment_id")),
+        sa.UniqueConstraint("payment_ref", name=op.f("uq_checkouts_payment_ref")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_checkouts_session_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_checkouts_token")),
+    )
+    op.create_index(op.f("ix_checkouts_booking_id"), "checkouts", ["booking_id"], unique=False)
+    op.create_index(op.f("ix_checkouts_business_id"), "checkouts", ["business_id"], unique=False)
+    op.create_index(op.f("ix_checkouts_document_id"), "checkouts", ["document_id"], unique=False)
+    op.create_index(
+        op.f("ix_checkouts_sync_due_at"),
+        "checkouts",
+        ["sync_due_at"],
+        unique=False,
+        postgresql_where=sa.text("sync_due_at IS NOT NULL"),
+    )
     op.create_table(
         "looks",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1739,6 +1886,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_looks_business_id_created_at_id"), table_name="looks")
     op.drop_index(op.f("ix_looks_booking_id"), table_name="looks")
     op.drop_table("looks")
+    op.drop_index(
+        op.f("ix_checkouts_sync_due_at"), table_name="checkouts", postgresql_where=sa.text("sync_due_at IS NOT NULL")
+    )
+    op.drop_index(op.f("ix_checkouts_document_id"), table_name="checkouts")
+    op.drop_index(op.f("ix_checkouts_business_id"), table_name="checkouts")
+    op.drop_index(op.f("ix_checkouts_booking_id"), table_name="checkouts")
+    op.drop_table("checkouts")
     op.drop_index(op.f("ix_booking_items_service_id"), table_name="booking_items")
     op.drop_index(op.f("ix_booking_items_party_member_id"), table_name="booking_items")
     op.drop_index(op.f("ix_booking_items_booking_id"), table_name="booking_items")
@@ -1777,10 +1931,23 @@ def downgrade() -> None:
         postgresql_where=sa.text("reviewed_at IS NULL AND allergy_answer IS NOT NULL"),
     )
     op.drop_table("sent_documents")
+    op.drop_index("ix_payments_refunded", table_name="payments", postgresql_where=sa.text("refunded_cents > 0"))
+    op.drop_index(
+        "ix_payments_received",
+        table_name="payments",
+        postgresql_include=["amount_cents", "tip_cents", "fee_cents", "refunded_cents", "chargeback_cents"],
+        postgresql_where=sa.text("status IN ('succeeded', 'refunded')"),
+    )
     op.drop_index(op.f("ix_payments_quote_id"), table_name="payments")
+    op.drop_index(
+        "ix_payments_flagged",
+        table_name="payments",
+        postgresql_where=sa.text("flag IS NOT NULL OR dispute_status = 'open'"),
+    )
     op.drop_index(op.f("ix_payments_document_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_client_id_paid_at"), table_name="payments")
     op.drop_index(op.f("ix_payments_business_id_paid_at_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_business_id_method_paid_at_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_booking_id"), table_name="payments")
     op.drop_table("payments")
     op.drop_index(
@@ -1829,6 +1996,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_bookings_project_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_client_id_start_at"), table_name="bookings")
+    op.drop_index(
+        op.f("ix_bookings_checkout_expires_at"),
+        table_name="bookings",
+        postgresql_where=sa.text("checkout_expires_at IS NOT NULL"),
+    )
     op.drop_index("ix_bookings_busy_range", table_name="bookings", postgresql_using="gist")
     op.drop_index(op.f("ix_bookings_business_id_status_start_at"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_business_id_start_at_id"), table_name="bookings")
@@ -1879,6 +2051,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_purchases_stated_at"), table_name="purchases")
     op.drop_index(op.f("ix_purchases_business_id"), table_name="purchases")
     op.drop_table("purchases")
+    op.drop_table("payment_accounts")
     op.drop_index(op.f("ix_outbound_mail_send_at"), table_name="outbound_mail")
     op.drop_index(op.f("ix_outbound_mail_business_id"), table_name="outbound_mail")
     op.drop_table("outbound_mail")

@@ -192,7 +192,7 @@ def test_fee_in_the_settlement_currency_is_converted(stripe, artist, session_id)
 def test_paperwork_link_takes_the_deposit_and_confirms(stripe, artist, visitor, account_id):
     booking = artist.create_booking(status="requested")
     quote = create_sent_document(artist, type="quote", deposit_percent=30, **link_to_booking(booking))
-    link = send_paperwork(artist, booking, quote_id=quote["id"])
+    link = send_paperwork(artist, booking, quote_id=quote["id"], includes_deposit=True)
     path = f"/manage/{link['public_url'].rpartition('/')[2]}"
     visitor.post(f"{path}/quote/{quote['id']}/accepted")
     assert "Pay $30.00 deposit" in visitor.get(path).text

@@ -5,11 +5,11 @@ from types import UnionType
 from typing import Literal, Union, get_args, get_origin, get_type_hints
 
 import pytest
-from stripe import params
+from stripe import StripeContext, params
 from typing_extensions import is_typeddict
 
 from brushbook.card_payments.currencies import convert_from_stripe_amount, convert_to_stripe_amount
-from tests.support.stripe import get_last_segment, list_payments, open_session
+from tests.support.stripe import list_payments, open_session
 
 PARAMETER_TYPES = {
     "POST /v1/accounts": params.AccountCreateParams,
@@ -30,7 +30,7 @@ def matches_type(hint, path, value):
         has_enum = any(get_origin(option) is Literal and get_args(option) != ("",) for option in arguments)
         return any(matches_type(option, path, value) for option in arguments if not (has_enum and option is str))
     if is_typeddict(hint):
-        hints = get_type_hints(hint)
+        hints = get_type_hints(hint, localns={"StripeContext": StripeContext})
         return bool(path) and path[0] in hints and matches_type(hints[path[0]], path[1:], value)
     if origin in (list, dict):
         return bool(path) and (origin is dict or path[0].isdigit()) and matches_type(arguments[-1], path[1:], value)
@@ -84,7 +84,9 @@ def test_session_turns_adaptive_pricing_off(stripe, page):
     assert stripe.list_posts("/v1/checkout/sessions")[0].values["adaptive_pricing[enabled]"] == "false"
 
 
-@pytest.mark.parametrize(("currency", "cents", "stripe_amount"), [("USD", 4500, 4500), ("JPY", 4500, 4500), ("ISK", 45, 4500)])
+@pytest.mark.parametrize(
+    ("currency", "cents", "stripe_amount"), [("USD", 4500, 4500), ("JPY", 4500, 4500), ("ISK", 45, 4500)]
+)
 def test_amounts_convert_between_display_and_stripe_exponents(currency, cents, stripe_amount):
     assert convert_to_stripe_amount(cents, currency) == stripe_amount
     assert convert_from_stripe_amount(stripe_amount, currency) == cents

@@ -49,7 +49,9 @@ class StripeDouble(FakeStripe):
         server.server_close()
 
     def _record_request(self):
-        self.requests.append(RecordedRequest(request.method, request.path, request.values.to_dict(), dict(request.headers)))
+        self.requests.append(
+            RecordedRequest(request.method, request.path, request.values.to_dict(), dict(request.headers))
+        )
         if self.is_down:
             return {"error": {"type": "api_error"}}, 500, {"Stripe-Should-Retry": "false"}
         return None

@@ -150,6 +150,7 @@ export function buildBooking(values: BookingCreate, related: RelatedRecords): Bo
     access_notes: '',
     series_id: null,
     is_fee_waived: false,
+    checkout_expires_at: null,
     cancelled_at: null,
     hold_rank: null,
     hold_expires_at: null,

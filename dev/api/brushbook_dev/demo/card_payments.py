@@ -22,12 +22,12 @@ from brushbook_dev.fake_stripe.model import FakeStripe
 
 # Client, days before today, service, and its price.
 PAST_JOBS = (
-    ("Halden Studio", 152, "Campaign, two days", 184_000),
-    ("Halden Studio", 121, "Lookbook, three days", 246_000),
-    ("Odile Marsh", 93, "Editorial, three days", 289_000),
-    ("Halden Studio", 62, "Commercial, four days", 352_000),
-    ("Odile Marsh", 33, "Short film, four days", 398_000),
-    ("Halden Studio", 1, "Campaign, two days", 162_000),
+    ("Fieldnote Magazine", 152, "Campaign, two days", 184_000),
+    ("Fieldnote Magazine", 121, "Lookbook, three days", 246_000),
+    ("Northlight Pictures", 93, "Editorial, three days", 289_000),
+    ("Fieldnote Magazine", 62, "Commercial, four days", 352_000),
+    ("Northlight Pictures", 33, "Short film, four days", 398_000),
+    ("Fieldnote Magazine", 1, "Campaign, two days", 162_000),
 )
 
 

@@ -30,7 +30,9 @@ def create_api_blueprint(fake: FakeStripe, pages_url: str) -> Blueprint:
         return stored["response"] if stored else None
 
     def store_replay(response: StripeObject) -> StripeObject:
-        fake.store.save_object(request.headers["Idempotency-Key"], {"form": request.form.to_dict(), "response": response})
+        fake.store.save_object(
+            request.headers["Idempotency-Key"], {"form": request.form.to_dict(), "response": response}
+        )
         return response
 
     @blueprint.post("/accounts")

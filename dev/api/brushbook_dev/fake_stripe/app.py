@@ -4,13 +4,16 @@ from threading import Thread
 import requests
 from flask import Flask, Response, request
 from sqlalchemy import URL
+from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
-from brushbook_dev.environment import get_data_directory
+from brushbook.config import Config
+from brushbook_dev.environment import get_data_directory, get_loopback_url
 from brushbook_dev.fake_stripe.api import create_api_blueprint
 from brushbook_dev.fake_stripe.model import FakeStripe, sign_event
 from brushbook_dev.fake_stripe.pages import create_pages_blueprint
 from brushbook_dev.fake_stripe.store import StripeObject
 
+FAKE_STRIPE_PATH = "/dev/stripe"
 DELIVERY_TIMEOUT_S = 30
 
 
@@ -26,7 +29,14 @@ def create_fake_stripe_app(fake: FakeStripe, pages_url: str) -> Flask:
     return app
 
 
-def deliver_events_after_requests(app: Flask, fake: FakeStripe, webhook_url: str) -> None:
+def mount_fake_stripe(app: Flask, config: Config) -> None:
+    fake = FakeStripe(get_stripe_directory(config.database_url))
+    fake_app = create_fake_stripe_app(fake, config.public_url + FAKE_STRIPE_PATH)
+    _deliver_events_after_requests(fake_app, fake, f"{get_loopback_url()}/webhooks/stripe")
+    app.wsgi_app = DispatcherMiddleware(app.wsgi_app, {FAKE_STRIPE_PATH: fake_app})  # type: ignore[method-assign]
+
+
+def _deliver_events_after_requests(app: Flask, fake: FakeStripe, webhook_url: str) -> None:
     def post_events(events: list[StripeObject]) -> None:
         for event in events:
             body, headers = sign_event(event)

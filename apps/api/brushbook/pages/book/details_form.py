@@ -7,6 +7,7 @@ from flask import request
 from marshmallow import ValidationError
 
 from brushbook.businesses.models import Business
+from brushbook.card_payments.payables import Portion
 from brushbook.pages.book.intake_forms import read_intake_forms
 from brushbook.pages.book.selection import Selection
 from brushbook.public.catalog import build_policy_text
@@ -16,7 +17,7 @@ from brushbook.tokens import generate_token
 from brushbook.web.error_handlers import flatten_messages
 from brushbook.web.fields import MAX_NAME_LENGTH
 
-FIELD_NAMES = ("name", "email", "phone", "address", "message", "accepted_policy_hash", "idempotency_key")
+FIELD_NAMES = ("name", "email", "phone", "address", "message", "portion", "accepted_policy_hash", "idempotency_key")
 ERROR_BY_FIELD_NAME = {
     "name": f"Enter your name, in up to {MAX_NAME_LENGTH} characters.",
     "email": "Enter an email address like name@example.com.",
@@ -54,6 +55,7 @@ def load_booking_values(selection: Selection, start_at: datetime, details: dict[
         "message": details["message"].replace("\r\n", "\n"),
         "address": details["address"].replace("\r\n", "\n"),
         "intake_answers": {str(form.template.id): form.answers for form in read_intake_forms(selection)},
+        "portion": Portion.BALANCE if details["portion"] == Portion.BALANCE else Portion.DEPOSIT,
         "policies_accepted": details["accepted_policy_hash"] == calculate_policy_hash(selection.business),
     }
     try:

@@ -5,6 +5,7 @@ from flask import abort, redirect, request
 from flask.typing import ResponseReturnValue
 
 from brushbook.availability.open_slots import is_slot_open
+from brushbook.card_payments.holds import find_held_booking
 from brushbook.forms.answers import InvalidAnswersError
 from brushbook.pages.blueprint import PageBlueprint
 from brushbook.pages.book.details_form import InvalidDetailsError, load_booking_values, read_details
@@ -17,7 +18,7 @@ from brushbook.pages.book.selection import (
 )
 from brushbook.pages.book.steps import render_details_step, render_location_step, render_services_step, render_time_step
 from brushbook.pages.time_picker import NO_TIME_MESSAGE, SLOT_TAKEN_MESSAGE, read_requested_date, read_start_at
-from brushbook.public.operations import SlotUnavailableError, book_slot
+from brushbook.public.operations import CheckoutUnavailableError, SlotUnavailableError, book_slot
 from brushbook.public.rate_limits import limit_bookings
 from brushbook.sync.idempotency import IdempotencyKeyReusedError
 
@@ -55,7 +56,9 @@ def show_details(slug: str) -> ResponseReturnValue:
     selection, start_at = read_selection(slug), read_start_at()
     if start_at is None:
         return render_time_step(selection, None, NO_TIME_MESSAGE), 422
-    if not is_slot_open(selection.business, selection.slot_request, start_at):
+    is_open = is_slot_open(selection.business, selection.slot_request, start_at)
+    # A held slot may be this visitor's own, who came back from the checkout. Their details will tell.
+    if not is_open and find_held_booking(selection.business, start_at) is None:
         return _render_taken_slot(selection, start_at)
     return render_details_step(selection, start_at), DETAILS_HEADERS
 
@@ -77,7 +80,9 @@ def submit_booking(slug: str) -> ResponseReturnValue:
         return render_details_step(selection, start_at, error=ALREADY_SENT_MESSAGE), 422
     except SlotUnavailableError:
         return _render_taken_slot(selection, start_at)
-    return redirect(urlsplit(result["manage_url"]).path, 303)
+    except CheckoutUnavailableError as error:
+        return redirect(f"{urlsplit(error.manage_url).path}/checkout?retry=1", 303)
+    return redirect(result["checkout_url"] or urlsplit(result["manage_url"]).path, 303)
 
 
 @blueprint.errorhandler(InvalidSelectionError)

@@ -11,14 +11,14 @@ from marshmallow import ValidationError
 
 from brushbook.availability.slots import SlotRequest
 from brushbook.businesses.models import Business
+from brushbook.card_payments.payables import Portion, list_booking_page_amounts
 from brushbook.errors import NotFoundError
 from brushbook.pages.blueprint import allow_framing
-from brushbook.payments.amounts import calculate_deposit
 from brushbook.public import catalog
 from brushbook.public.preview import get_previewed_business
-from brushbook.public.prices import PriceLine, PriceSummary, list_travel_lines
+from brushbook.public.prices import PriceSummary, summarize_service_prices
 from brushbook.public.schemas import ServiceIds
-from brushbook.services.models import PriceType, Service
+from brushbook.services.models import Service
 from brushbook.travel.locations import STUDIO, Location, list_locations
 
 
@@ -49,13 +49,11 @@ class Selection:
 
     @cached_property
     def prices(self) -> PriceSummary:
-        tax_rate_bp = self.business.tax_rate_bp
-        lines = [
-            PriceLine(service.name, service.price_cents if service.price_type is PriceType.FIXED else None)
-            for service in self.services
-        ]
-        lines += list_travel_lines(self.location.fee_cents)
-        return PriceSummary(lines, tax_rate_bp, calculate_deposit(self.services, tax_rate_bp))
+        return summarize_service_prices(self.business, self.services, self.location.fee_cents)
+
+    @cached_property
+    def card_amounts(self) -> dict[Portion, int]:
+        return list_booking_page_amounts(self.business, self.prices)
 
     def list_fields(self) -> list[tuple[str, str]]:
         """Return the `(name, value)` pairs from which `read_selection` rebuilds this selection."""

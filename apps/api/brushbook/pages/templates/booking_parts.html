@@ -39,9 +39,13 @@
 {% endif %}
 {% endmacro %}
 
-{% macro payment_fact(business, prices) %}
-{% if prices.paid_cents %}
-{{ fact("card", prices.paid_cents | money(business) ~ " paid", "Pay any balance at your appointment.") }}
+{% macro payment_fact(business, prices, can_pay_by_card=false) %}
+{% if prices.paid_cents and prices.paid_cents >= prices.total_cents and not prices.needs_quote %}
+{{ fact("card", prices.paid_cents | money(business) ~ " paid", "Thank you.") }}
+{% elif prices.paid_cents %}
+{{ fact("card", prices.paid_cents | money(business) ~ " paid", "Pay the rest here or at your appointment." if can_pay_by_card else "Pay any balance at your appointment.") }}
+{% elif can_pay_by_card %}
+{{ fact("card", "Nothing paid yet", "You can pay by card on this page.") }}
 {% elif prices.needs_quote %}
 {{ fact("document", "Priced by quote", business.name ~ " will be in touch with a price. Nothing is charged now.") }}
 {% elif prices.deposit_cents %}

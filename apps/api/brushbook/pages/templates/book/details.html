@@ -1,16 +1,18 @@
 {% extends "book/step.html" %}
 {% import "sign/parts.html" as forms %}
+{% import "checkout/parts.html" as checkout %}
+{% set card_amounts = selection.card_amounts %}
 {% set step_number = selection.step_count %}
 {% set back_url = selection.build_url("book.show_times", date=start_at.date().isoformat()) %}
-{% set submit_label = "Request booking" if is_request else "Confirm booking" %}
+{% set submit_label = "Continue to payment" if card_amounts else "Request booking" if is_request else "Confirm booking" %}
 {% set submit_disabled = "" if selection.preview_token else none %}
 
 {% block title %}Your details{% endblock %}
 
-{% block head %}{{ super() }}{% if intake_forms %}{{ forms.stylesheet() }}{% endif %}{% endblock %}
+{% block head %}{{ super() }}{% if intake_forms %}{{ forms.stylesheet() }}{% endif %}{% if card_amounts %}{{ checkout.stylesheet() }}{% endif %}{% endblock %}
 
 {% block content %}
-{{ ui.page_title("Your details", "You’ll get an answer by email." if is_request else "You’ll get your confirmation by email.") }}
+{{ ui.page_title("Your details", "You’re booked as soon as you’ve paid." if card_amounts else "You’ll get an answer by email." if is_request else "You’ll get your confirmation by email.") }}
 {% if error %}{{ ui.alert(error) }}{% endif %}
 <form id="details" class="columns columns-summary-first" action="{{ url_for('book.submit_booking', slug=business.slug) }}" method="post">
   {# The Enter key activates a form's first submit button, which must not be "Change". #}
@@ -27,7 +29,7 @@
     {{ parts.fact("location", "In studio", "You get the address once you’re confirmed.") }}
     {% endif %}
     <div class="stack-tight">{{ parts.price_rows(business, selection.prices) }}</div>
-    {{ parts.payment_fact(business, selection.prices) }}
+    {% if not card_amounts %}{{ parts.payment_fact(business, selection.prices) }}{% endif %}
   </div>
   <div class="stack">
     {{ ui.field("name", "Full name", details.name, field_errors.get("name"), required=true, autocomplete="name", autocapitalize="words", maxlength=200) }}
@@ -42,6 +44,10 @@
     {{ forms.form_fields(form.template.fields, form.answers, field_errors, form.prefix) }}
     {% if loop.last %}{{ forms.privacy_note(business) }}{% endif %}
     {% endfor %}
+    {% if card_amounts %}
+    {{ checkout.portion_options(business, card_amounts, details.portion if details.portion in card_amounts else card_amounts | first) }}
+    {{ checkout.security_note() }}
+    {% endif %}
     <div class="card list">
       {% call parts.disclosure("Read the policies") %}{{ parts.policy_list(policies) }}{% endcall %}
     </div>

@@ -24,5 +24,10 @@
 {% endblock %}
 
 {% block footer %}
-{{ time_picker.footer(business, picker, "Continue", "Priced by quote" if prices.needs_quote else "Pay at appointment") }}
+{% if selection.card_amounts %}
+{% set payment_text = prices.deposit_cents | money(business) ~ (" deposit" if "deposit" in selection.card_amounts else "") ~ " to book" %}
+{% else %}
+{% set payment_text = "Priced by quote" if prices.needs_quote else "Pay at appointment" %}
+{% endif %}
+{{ time_picker.footer(business, picker, "Continue", payment_text) }}
 {% endblock %}

@@ -1,5 +1,6 @@
 {% extends "sign/page.html" %}
 {% import "pay/parts.html" as pay %}
+{% import "checkout/parts.html" as checkout %}
 {% import "paperwork/parts.html" as parts %}
 
 {% block title %}Deposit{% endblock %}
@@ -16,8 +17,14 @@
   <p class="small muted">Your booking is confirmed once it arrives.</p>
   {% endif %}
 </section>
-{% call pay.text_card("How to pay", payment_instructions or "Write to " ~ business.reply_email ~ " to arrange payment.") %}
+{% call pay.text_card("Other ways to pay" if card_amounts else "How to pay", payment_instructions or "Write to " ~ business.reply_email ~ " to arrange payment.") %}
 <p class="small muted">This page updates when {{ business.name }} records your payment.</p>
 {% endcall %}
 {% if steps | length > 1 %}{{ parts.checklist(link, steps) }}{% endif %}
+{% endblock %}
+
+{% block footer %}
+{% if card_amounts %}
+{% call ui.sticky_footer() %}{{ checkout.pay_button(business, card_amounts, url_for("checkout.show_form", section="manage", token=link.public_token)) }}{% endcall %}
+{% endif %}
 {% endblock %}

@@ -1,6 +1,7 @@
 {% extends "layout.html" %}
 {% import "components.html" as ui %}
 {% import "pay/parts.html" as parts %}
+{% import "checkout/parts.html" as checkout %}
 {% set status = document.status %}
 {% set is_open_quote = not document.is_invoice and status == "sent" %}
 {% block title %}{{ view.title }}{% endblock %}
@@ -38,10 +39,10 @@
 {{ parts.line_items_and_totals(view) }}
 
 {% if view.payment_instructions and not is_open_quote %}
-{% call parts.text_card("How to pay", view.payment_instructions) %}
+{% call parts.text_card("Other ways to pay" if card_amounts else "How to pay", view.payment_instructions) %}
 <p class="small muted">Please quote {{ view.number }} with your payment.</p>
 {% endcall %}
-{% elif document.is_invoice and document.balance_cents > 0 %}
+{% elif document.is_invoice and document.balance_cents > 0 and not card_amounts %}
 {{ parts.text_card("How to pay", "Pay at your appointment, or write to " ~ business.reply_email ~ " to arrange payment.") }}
 {% endif %}
 {% if view.notes %}
@@ -81,5 +82,7 @@
 {% block footer %}
 {% if token and is_open_quote %}
 {% call ui.sticky_footer() %}{{ ui.button("Accept quote", icon="check", form="accept") }}{% endcall %}
+{% elif token and card_amounts %}
+{% call ui.sticky_footer() %}{{ checkout.pay_button(business, card_amounts, url_for("checkout.show_form", section="pay", token=token), document.currency) }}{% endcall %}
 {% endif %}
 {% endblock %}
