@@ -2,6 +2,7 @@
 
 from sqlalchemy import ColumnElement, select
 
+from brushbook.bookings.models import PartyMember
 from brushbook.clients.models import Client
 from brushbook.database.session import db
 from brushbook.errors import ConflictError
@@ -17,7 +18,10 @@ def check_consent(item: PortfolioItem, *, is_confirmed: bool) -> None:
     if withdrawn_names := [client.name for client in clients if client.photo_consent is False]:
         message = "The client in the photo has photo_consent=false"
         raise ConflictError("consent_withdrawn", message, {"client_names": withdrawn_names})
-    unasked_names = [client.name for client in clients if client.photo_consent is None]
+    # The client's consent does not cover the other people in their party.
+    member_ids = [photo.party_member_id for photo in item.photos]
+    member_names = db.session.scalars(select(PartyMember.name).where(PartyMember.id.in_(member_ids))).all()
+    unasked_names = sorted({*member_names, *(client.name for client in clients if client.photo_consent is None)})
     if unasked_names and not is_confirmed:
         message = "The client in the photo has photo_consent=null; send consent_confirmed=true"
         raise ConflictError("consent_required", message, {"client_names": unasked_names})

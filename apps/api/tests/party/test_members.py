@@ -1,5 +1,5 @@
 from tests.support.bridal import create_party
-from tests.support.media import create_photo
+from tests.support.media import create_photo, create_portfolio_item
 
 
 def test_member_with_the_client_of_another_business_returns_404(artist, other_artist):
@@ -22,6 +22,16 @@ def test_photo_names_its_member(artist):
     member_id = booking["party_members"][1]["id"]
 
     assert create_photo(artist, booking_id=booking["id"], party_member_id=member_id)["party_member_id"] == member_id
+
+
+def test_publishing_a_member_photo_needs_that_member_to_consent(artist):
+    booking = create_party(artist, client_id=artist.create_client(photo_consent=True)["id"])
+    photo = create_photo(artist, booking_id=booking["id"], party_member_id=booking["party_members"][1]["id"])
+    item = create_portfolio_item(artist, photo_id=photo["id"])
+
+    response = artist.patch(f"/portfolio-items/{item['id']}", {"public": True})
+
+    assert response.json["details"]["client_names"] == ["Tess Moreau"]
 
 
 def test_changed_setting_keeps_the_other_defaults(artist):

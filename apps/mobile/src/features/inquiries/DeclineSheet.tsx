@@ -51,7 +51,7 @@ export function DeclineSheet({ inquiry, visible, onClose }: Props) {
       visible={visible}
       onClose={onClose}
     >
-      <FormTextField name="message" label={`To ${inquiry.email}`} multiline />
+      <FormTextField name="message" label={`To ${inquiry.email}`} multiline numberOfLines={8} />
       {decline.error && <Alert message={getErrorMessage(decline.error)} />}
     </FormSheet>
   )

@@ -45,7 +45,7 @@ function InquiryRow({ inquiry }: { inquiry: Inquiry }) {
   return (
     <ListItem
       title={name}
-      subtitle={`${format.formatDate(date, 'weekdayShort')} ${format.formatDate(date)}\n${INQUIRY_KIND_LABELS[kind]} · ${describeHeadcount(headcount)}`}
+      subtitle={`${format.formatDate(date, 'weekdayShort')} ${format.formatDate(date, 'full')}\n${INQUIRY_KIND_LABELS[kind]} · ${describeHeadcount(headcount)}`}
       trailing={<DayBadge inquiry={inquiry} />}
       onPress={() => router.push(`/inquiries/${id}`)}
     />

@@ -85,7 +85,7 @@ function InquiryDetail({ inquiry }: InquiryProps) {
       <ListCard>
         <ListItem
           icon="calendar-outline"
-          title={format.formatDate(date, 'full')}
+          title={`${format.formatDate(date, 'weekdayLong')}, ${format.formatDate(date, 'full')}`}
           subtitle={`${describeHeadcount(headcount)}, ready by ${format.formatMinuteOfDay(ready_by_min)}`}
         />
         {venue !== '' && <ListItem icon="location-outline" title={venue} />}

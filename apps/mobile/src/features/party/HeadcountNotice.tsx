@@ -1,3 +1,4 @@
+import { isBlockingStatus } from '@/api/bookingRules'
 import { useBridalSettingsQuery } from '@/api/bridalSettings'
 import { applyDocumentPatch, isLocked } from '@/api/documentChanges'
 import { useBookingDocumentsQuery, useDocumentEdits } from '@/api/documents'
@@ -28,7 +29,10 @@ export function HeadcountNotice({ booking }: Props) {
   const settings = useBridalSettingsQuery().data
   const documents = useBookingDocumentsQuery(booking.id).data ?? []
   const { updateDocument } = useDocumentEdits()
-  const document = booking.kind === 'party' && findOpenDocument(booking, documents)
+  const document =
+    booking.kind === 'party' &&
+    isBlockingStatus(booking.status) &&
+    findOpenDocument(booking, documents)
   if (!document || !settings) return null
 
   const patch = { line_items: listHeadcountChanges(booking, document, settings) }

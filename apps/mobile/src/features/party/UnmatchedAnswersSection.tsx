@@ -102,7 +102,7 @@ function MatchSheet({ booking, answer, visible, onClose }: SheetProps) {
             dense
             leading={<Avatar name={member.name} size={32} />}
             title={member.name}
-            value={member.role}
+            subtitle={member.role}
             accessibilityLabel={`Match to ${member.name}`}
             showChevron={false}
             onPress={() => matchMember(member)}

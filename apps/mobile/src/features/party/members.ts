@@ -27,7 +27,7 @@ export function listUnmatchedAnswers(booking: Booking, answers: PartyAnswer[]): 
   )
 }
 
-/** The name that a person has until the artist learns theirs. The first person is the bride. */
+/** The name that a person has until the artist learns theirs. */
 export function createPlaceholderName(index: number): string {
   return `Person ${index + 1}`
 }

@@ -6,6 +6,7 @@ import { AllergyAlert } from '@/features/bookings/AllergyAlert'
 import { useFormatters } from '@/formatting/useFormatters'
 
 import type { Appointment } from './progress'
+import { abbreviateAllergies } from './timelineText'
 
 type Props = {
   /** Null when there is only one artist. */
@@ -61,7 +62,11 @@ export function ArtistCard({ artistName, remaining, getAllergies, onFinish }: Pr
               at {format.formatTime(next.startAt)}
             </Text>
             {getAllergies(next.member) !== '' && (
-              <Badge tone="danger" icon="warning" label={getAllergies(next.member)} />
+              <Badge
+                tone="danger"
+                icon="warning"
+                label={abbreviateAllergies(getAllergies(next.member))}
+              />
             )}
           </View>
         </>

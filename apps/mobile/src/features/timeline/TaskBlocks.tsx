@@ -1,16 +1,33 @@
 import { Pressable, View } from 'react-native'
 
 import type { PartyMember } from '@/api/generated'
-import { Badge, HatchedBlock, Icon, Text } from '@/components'
+import { Avatar, Badge, HatchedBlock, Icon, Text } from '@/components'
+import { useClientAvatar } from '@/features/photos/useClientAvatar'
+
+import { abbreviateAllergies } from './timelineText'
 
 const BLOCK_GAP = 4
 const ROLE_MIN_HEIGHT = 70
 const BADGE_MIN_HEIGHT = 110
+const PORTRAIT_MIN_HEIGHT = 150
 
 type BlockProps = { height: number; timeText: string; onPress?: () => void }
-type PersonProps = BlockProps & { member: PartyMember; allergies: string; isLead?: boolean }
+type PersonProps = BlockProps & {
+  member: PartyMember
+  allergies: string
+  isLead?: boolean
+  clientId: string | null
+}
 
-export function PersonBlock({ member, allergies, isLead, height, timeText, onPress }: PersonProps) {
+export function PersonBlock({
+  member,
+  clientId,
+  allergies,
+  isLead,
+  height,
+  timeText,
+  onPress,
+}: PersonProps) {
   const { name, role } = member
   const hasRoomForBadge = height >= BADGE_MIN_HEIGHT
 
@@ -24,6 +41,9 @@ export function PersonBlock({ member, allergies, isLead, height, timeText, onPre
       className={`justify-center overflow-hidden rounded-md border px-2.5 active:opacity-70 ${isLead ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
       style={{ height: height - BLOCK_GAP, marginBottom: BLOCK_GAP }}
     >
+      {isLead && clientId && height >= PORTRAIT_MIN_HEIGHT && (
+        <Portrait name={name} clientId={clientId} />
+      )}
       <View className="flex-row items-center gap-1">
         <Text
           variant={isLead && hasRoomForBadge ? 'title3' : 'label'}
@@ -57,9 +77,25 @@ export function PersonBlock({ member, allergies, isLead, height, timeText, onPre
         {timeText}
       </Text>
       {allergies !== '' && hasRoomForBadge && (
-        <Badge tone="danger" icon="warning" label={allergies} className="mt-2 self-start" />
+        <Badge
+          tone="danger"
+          icon="warning"
+          label={abbreviateAllergies(allergies)}
+          className="mt-2 self-start"
+        />
       )}
     </Pressable>
+  )
+}
+
+function Portrait({ name, clientId }: { name: string; clientId: string }) {
+  const source = useClientAvatar(clientId)
+  return (
+    source && (
+      <View className="mb-1 self-start">
+        <Avatar name={name} source={source} size={36} />
+      </View>
+    )
   )
 }
 

@@ -1,6 +1,7 @@
 import type { Booking } from '@/api/generated'
 import { ActionSheet, type SheetAction } from '@/components'
 import { openMember } from '@/features/party/partyNavigation'
+import { useMemberAllergies } from '@/features/party/useMemberAllergies'
 
 import {
   BREAK_STEP_MIN,
@@ -35,6 +36,8 @@ export function TaskSheet({
   const { artistIndex, taskIndex } = position
   const tasks = assignments[artistIndex] ?? []
   const member = booking.party_members.find(({ id }) => id === tasks[taskIndex]?.memberId)
+  const getAllergies = useMemberAllergies(booking)
+  const allergies = member && getAllergies(member)
 
   const moveActions: (SheetAction | false)[] = [
     taskIndex > 0 && {
@@ -88,6 +91,7 @@ export function TaskSheet({
       visible={visible}
       onClose={onClose}
       title={member?.name ?? 'Break'}
+      message={allergies && `Allergy: ${allergies}`}
       actions={[...moveActions, ...otherActions].filter((action) => action !== false)}
     />
   )

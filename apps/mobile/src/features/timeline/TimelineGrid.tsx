@@ -2,6 +2,7 @@ import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native'
 
 import type { Booking } from '@/api/generated'
 import { Avatar, HatchedBlock, Icon, Text } from '@/components'
+import { getMemberClientId } from '@/features/party/members'
 import { useMemberAllergies } from '@/features/party/useMemberAllergies'
 import { addMinutesToInstant } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -128,6 +129,7 @@ export function TimelineGrid({ booking, draft, plan, onPressTask, onPressArtist 
                       key={member.id}
                       {...block}
                       member={member}
+                      clientId={getMemberClientId(booking, member)}
                       isLead={task.isLead}
                       allergies={getAllergies(member)}
                     />

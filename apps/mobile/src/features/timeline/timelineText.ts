@@ -5,6 +5,13 @@ import type { Formatters } from '@/formatting/useFormatters'
 import type { TimelineDraft } from './draft'
 import type { Plan } from './plan'
 
+const MAX_BADGE_LENGTH = 12
+
+/** A badge shows the whole text or none of it, because a cut-off list could hide an allergy. */
+export function abbreviateAllergies(allergies: string): string {
+  return allergies.length <= MAX_BADGE_LENGTH && !allergies.includes('\n') ? allergies : 'Allergy'
+}
+
 /** Why the plan is impossible, or null if it is possible. */
 export function describeShortfall(
   booking: Booking,

@@ -1,9 +1,10 @@
 {% extends "layout.html" %}
 {% import "components.html" as ui %}
 {% import "booking_parts.html" as parts %}
+{% import "sign/parts.html" as forms %}
 
 {% block title %}Ask about a date{% endblock %}
-{% block head %}{{ parts.stylesheet() }}{% endblock %}
+{% block head %}{{ parts.stylesheet() }}{{ forms.stylesheet() }}{% endblock %}
 {% block header_leading %}{{ parts.back_link(selection.build_url("book.show_services")) }}{% endblock %}
 
 {% block content %}
@@ -13,14 +14,14 @@
   {{ parts.hidden_inputs(selection.list_fields()) }}
   <fieldset class="field">
     <legend class="field-label">What is it for?</legend>
-    <div class="card">
+    <div class="card options">
       {{ ui.checkbox("kind", "A wedding", form.get("kind") != "production", value="wedding", type="radio") }}
       {{ ui.checkbox("kind", "A shoot or production", form.get("kind") == "production", value="production", type="radio") }}
     </div>
     {{ ui.field_error("kind", errors.get("kind")) }}
   </fieldset>
   {{ ui.field("date", "Date", form.get("date", ""), errors.get("date"), type="date", required=true, min=business.today) }}
-  {{ ui.field("ready_by", "Everyone ready by", form.get("ready_by", ""), errors.get("ready_by"), type="time", required=true, hint="Local time at the venue, before any photos.") }}
+  {{ ui.field("ready_by", "Everyone ready by", form.get("ready_by", ""), errors.get("ready_by"), type="time", required=true, hint=business | zone_name ~ ", before any photos.") }}
   {{ ui.field("headcount", "How many people need makeup?", form.get("headcount", ""), errors.get("headcount"), type="number", required=true, min=1, max=max_headcount, inputmode="numeric") }}
   {{ ui.field("venue", "Venue", form.get("venue", ""), errors.get("venue"), optional=true, maxlength=200, placeholder="Where you’ll be getting ready") }}
   {{ ui.field("name", "Full name", form.get("name", ""), errors.get("name"), required=true, autocomplete="name", autocapitalize="words", maxlength=200) }}

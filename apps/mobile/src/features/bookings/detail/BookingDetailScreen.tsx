@@ -69,9 +69,9 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <PartyAllergyAlerts booking={booking} />
       <HeadcountNotice booking={booking} />
       <ScheduleSection booking={booking} />
-      <TimelineSection booking={booking} />
       <SeriesSection booking={booking} />
       <TripSection booking={booking} />
+      <TimelineSection booking={booking} />
       <NotesSection booking={booking} />
       <BookingLooksSection booking={booking} />
       <BookingPhotosSection booking={booking} />

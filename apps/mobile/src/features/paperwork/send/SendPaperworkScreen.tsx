@@ -15,7 +15,10 @@ export function SendPaperworkScreen() {
   const documentsQuery = useBookingDocumentsQuery(id)
   const sentDocumentsQuery = useBookingSentDocumentsQuery(id)
   const templatesQuery = useTemplatesQuery()
-  const documents = documentsQuery.data
+  // The link goes to the client, so it cannot hold a quote that was made out to another payer.
+  const documents = documentsQuery.data?.filter(
+    ({ client_id }) => client_id === bookingQuery.data?.client_id,
+  )
   const sentDocuments = sentDocumentsQuery.data
   const templates = templatesQuery.data
   const pendingQuery = [documentsQuery, sentDocumentsQuery].find(({ data }) => !data)
