@@ -1,6 +1,7 @@
 """Checks each field that goes over the wire against the `stripe` library's parameter types."""
 
 import re
+from collections.abc import Mapping
 from types import UnionType
 from typing import Literal, Union, get_args, get_origin, get_type_hints
 
@@ -11,6 +12,8 @@ from typing_extensions import is_typeddict
 from brushbook.card_payments.currencies import convert_from_stripe_amount, convert_to_stripe_amount
 from tests.support.stripe import list_payments, open_session
 
+# The parameter types extend RequestOptions, whose forward references are resolved in the subclass's module.
+REQUEST_OPTION_NAMES = {"Mapping": Mapping, "StripeContext": StripeContext}
 PARAMETER_TYPES = {
     "POST /v1/accounts": params.AccountCreateParams,
     "GET /v1/accounts/<id>": params.AccountRetrieveParams,
@@ -30,7 +33,7 @@ def matches_type(hint, path, value):
         has_enum = any(get_origin(option) is Literal and get_args(option) != ("",) for option in arguments)
         return any(matches_type(option, path, value) for option in arguments if not (has_enum and option is str))
     if is_typeddict(hint):
-        hints = get_type_hints(hint, localns={"StripeContext": StripeContext})
+        hints = get_type_hints(hint, localns=REQUEST_OPTION_NAMES)
         return bool(path) and path[0] in hints and matches_type(hints[path[0]], path[1:], value)
     if origin in (list, dict):
         return bool(path) and (origin is dict or path[0].isdigit()) and matches_type(arguments[-1], path[1:], value)

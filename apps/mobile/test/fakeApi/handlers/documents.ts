@@ -160,6 +160,10 @@ function createPayment(body: PaymentCreate, api: FakeApi): Payment {
     tip_cents: 0,
     fee_cents: 0,
     refunded_cents: 0,
+    chargeback_cents: 0,
+    net_cents: body.amount_cents + (body.tip_cents ?? 0) - (body.fee_cents ?? 0),
+    dispute_status: null,
+    flag: null,
     applied_cents: body.amount_cents,
     ...fields,
   })
