@@ -13,7 +13,7 @@ type CollectionOptions<Item, CreateBody> = {
   /** The generated schema of the create body, against which bodies are validated. */
   createSchema?: z.ZodObject
   childKeys?: readonly string[]
-  filter?: (record: Item, query: URLSearchParams) => boolean
+  filter?: (record: Item, query: URLSearchParams, api: FakeApi) => boolean
   compare?: (left: Item, right: Item) => number
   /** Throws an HttpError to refuse a create or an update. */
   validate?: (record: Item, api: FakeApi) => void
@@ -61,7 +61,9 @@ export function createCollectionRoutes<Item extends Identified, CreateBody>(
   const { table, path, build, createSchema, childKeys, filter, compare, validate } = options
   return {
     [`GET ${path}`]: ({ query }, api) => {
-      const records = (api.list(table) as Item[]).filter((item) => filter?.(item, query) ?? true)
+      const records = (api.list(table) as Item[]).filter(
+        (item) => filter?.(item, query, api) ?? true,
+      )
       return paginate(compare ? records.sort(compare) : records, query)
     },
     [`POST ${path}`]: ({ body }, api) => {

@@ -11,7 +11,11 @@ function toMinuteOfDay(time: string): number {
   return hour * 60 + minute
 }
 
-type Options = { date?: string; rates?: Partial<Rates>; day?: Partial<Pick<Booking, 'day_type' | 'meal_break_min'>> }
+type Options = {
+  date?: string
+  rates?: Partial<Rates>
+  day?: Partial<Pick<Booking, 'day_type' | 'meal_break_min'>>
+}
 
 function priceDay(call: string, wrap: string, { date = '2027-03-10', rates, day }: Options = {}) {
   const callAt = toInstant(date, toMinuteOfDay(call), TEST_TIME_ZONE)
@@ -84,7 +88,10 @@ describe('calculateDayPrice', () => {
 
 describe('day times', () => {
   test('a correction replaces the check-in time', () => {
-    const day = makeDay({ checked_in_at: '2027-03-10T12:20:00Z', actual_call_at: '2027-03-10T12:00:00Z' })
+    const day = makeDay({
+      checked_in_at: '2027-03-10T12:20:00Z',
+      actual_call_at: '2027-03-10T12:00:00Z',
+    })
 
     expect(getDayTimes(day).callAt).toBe('2027-03-10T12:00:00Z')
   })

@@ -59,10 +59,13 @@ describe('invoicing', () => {
   test('a day from 07:00 to 20:10 with 32.00 of parking is invoiced at 1,618.00', async () => {
     const day = makeWrappedDay(-1, '20:10')
     const expenses = [makeExpense({ booking_id: day.id, kind: 'parking' })]
-    const { api, waitForSync } = await renderProduction(<BookingDetailScreen bookingId={day.id} />, {
-      bookings: [day],
-      expenses,
-    })
+    const { api, waitForSync } = await renderProduction(
+      <BookingDetailScreen bookingId={day.id} />,
+      {
+        bookings: [day],
+        expenses,
+      },
+    )
 
     await pressButtons('Invoice days', 'Create invoice')
     await waitForSync()
@@ -94,9 +97,12 @@ describe('invoicing', () => {
   test('a late cancellation is invoiced as its fee', async () => {
     const cancellation = { status: 'cancelled', previous_status: 'confirmed' } as const
     const day = makeDay({ ...inProject, ...cancellation, cancelled_at: makeInstant('00:00') })
-    const { api, waitForSync } = await renderProduction(<BookingDetailScreen bookingId={day.id} />, {
-      bookings: [day],
-    })
+    const { api, waitForSync } = await renderProduction(
+      <BookingDetailScreen bookingId={day.id} />,
+      {
+        bookings: [day],
+      },
+    )
 
     await pressButtons('Invoice days', 'Create invoice')
     await waitForSync()
@@ -122,7 +128,9 @@ describe('invoicing', () => {
   test('a new invoice from the day itself starts with its rates', async () => {
     const day = makeWrappedDay(-1, '20:10')
 
-    await renderProduction(<NewDocumentScreen params={{ booking_id: day.id }} />, { bookings: [day] })
+    await renderProduction(<NewDocumentScreen params={{ booking_id: day.id }} />, {
+      bookings: [day],
+    })
 
     expect(await screen.findByText(/Overtime 1.5×/)).toBeOnTheScreen()
   })
@@ -167,9 +175,12 @@ describe('holds', () => {
 
   test('confirming can keep the other hold', async () => {
     const [first, second] = [makeHold(1, inProject), makeHold(2, { client })]
-    const { api, waitForSync } = await renderProduction(<BookingDetailScreen bookingId={first.id} />, {
-      bookings: [first, second],
-    })
+    const { api, waitForSync } = await renderProduction(
+      <BookingDetailScreen bookingId={first.id} />,
+      {
+        bookings: [first, second],
+      },
+    )
     await screen.findByText('Holds on this day')
 
     await pressButtons('Confirm day', 'Confirm and keep the other hold')
@@ -182,10 +193,17 @@ describe('holds', () => {
   })
 
   test('a released hold is restored behind the remaining one', async () => {
-    const released = makeHold(1, { ...inProject, status: 'cancelled', previous_status: 'requested' })
-    const { api, waitForSync } = await renderProduction(<BookingDetailScreen bookingId={released.id} />, {
-      bookings: [released, makeHold(1, { client })],
+    const released = makeHold(1, {
+      ...inProject,
+      status: 'cancelled',
+      previous_status: 'requested',
     })
+    const { api, waitForSync } = await renderProduction(
+      <BookingDetailScreen bookingId={released.id} />,
+      {
+        bookings: [released, makeHold(1, { client })],
+      },
+    )
     await screen.findByRole('heading', { name: 'The Salt Orchard' })
 
     await pressButtons('Hold again')
