@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from brushbook.bookings.models import Booking, BookingItem
+from brushbook.businesses.branding import choose_text_color
 from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
 from brushbook.documents.models import Document
@@ -20,6 +21,11 @@ from brushbook.reminders.settings import get_reminder_settings
 class ReminderPreview:
     kind: ReminderKind
     content: MailContent
+    brand_color: str
+
+    @property
+    def on_brand_color(self) -> str:
+        return choose_text_color(self.brand_color)
 
     @property
     def details(self) -> list[dict[str, str]]:
@@ -51,7 +57,7 @@ def build_previews(business: Business) -> list[ReminderPreview]:
             business, today + timedelta(days=1), [_build_sample_booking(business, 1)]
         ),
     }
-    return [ReminderPreview(kind, content) for kind, content in content_by_kind.items()]
+    return [ReminderPreview(kind, content, business.brand_color) for kind, content in content_by_kind.items()]
 
 
 def _build_sample_booking(business: Business, day_offset: int) -> Booking:

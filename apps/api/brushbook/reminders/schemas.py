@@ -33,6 +33,8 @@ class ReminderDetailSchema(ResponseSchema):
 
 class ReminderPreviewSchema(ResponseSchema):
     kind = Choice(ReminderKind)
+    brand_color = fields.String()
+    on_brand_color = fields.String()
     subject = fields.String(attribute="content.subject")
     heading = fields.String(attribute="content.heading")
     paragraphs = fields.List(fields.String(), attribute="content.paragraphs")

@@ -1,0 +1,60 @@
+import { router } from 'expo-router'
+import { Pressable, View } from 'react-native'
+
+import { useActivityEdits } from '@/api/activities'
+import type { Activity } from '@/api/generated'
+import { IconTile, Text, useToast } from '@/components'
+import { useFormatters } from '@/formatting/useFormatters'
+import { useSession } from '@/session/SessionProvider'
+
+import { getActivityPath } from './activityPaths'
+import { describeActivity, describeAge, PRESENTATIONS } from './activityText'
+
+type Props = { activity: Activity }
+
+export function ActivityRow({ activity }: Props) {
+  const format = useFormatters()
+  const showToast = useToast()
+  const { account } = useSession()
+  const { markRead } = useActivityEdits()
+  const { icon, tone, getTitle } = PRESENTATIONS[activity.kind]
+  const title = getTitle(activity)
+  const description = describeActivity(activity, format)
+  const age = describeAge(activity, format)
+
+  function openRecord() {
+    markRead(activity)
+    const path = getActivityPath(activity, account?.email)
+    if (path) router.push(path)
+    else showToast({ message: `None of your records has the address ${activity.name}.` })
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${activity.is_read ? '' : 'Unread. '}${title}. ${description}. ${age}`}
+      onPress={openRecord}
+      className="flex-row items-center gap-3 py-3 active:opacity-60"
+    >
+      <IconTile round size={40} icon={icon} tone={tone} />
+      <View className="flex-1">
+        <Text weight={activity.is_read ? 'regular' : 'semibold'} numberOfLines={3}>
+          {title}
+        </Text>
+        <Text variant="small" color="textSecondary" numberOfLines={3}>
+          {description}
+        </Text>
+      </View>
+      <View className="items-end gap-2 self-start pt-0.5">
+        <Text
+          variant="caption"
+          color={activity.is_read ? 'textSecondary' : 'primary'}
+          weight={activity.is_read ? 'regular' : 'semibold'}
+        >
+          {age}
+        </Text>
+        {!activity.is_read && <View className="h-2.5 w-2.5 rounded-full bg-primary" />}
+      </View>
+    </Pressable>
+  )
+}
