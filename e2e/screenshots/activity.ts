@@ -6,8 +6,15 @@ async function viewInvoiceOfLongName({ client }: Artist) {
   const name = 'Maria-Alexandrina Featherstonehaugh-Cholmondeley de la Cruz'
   const { data } = await createClient({ client, body: { name } })
   const line_items = [{ description: 'Campaign', qty: '1', unit_cents: 1_250_000 }]
-  const draft = await createDocument({ client, body: { type: 'invoice', client_id: data.id, line_items } })
-  const invoice = await sendDocument({ client, path: { document_id: draft.data.id }, body: { channel: 'link' } })
+  const draft = await createDocument({
+    client,
+    body: { type: 'invoice', client_id: data.id, line_items },
+  })
+  const invoice = await sendDocument({
+    client,
+    path: { document_id: draft.data.id },
+    body: { channel: 'link' },
+  })
   await fetch(String(invoice.data.public_url))
 }
 

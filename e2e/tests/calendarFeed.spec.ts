@@ -1,6 +1,10 @@
 import { expect, test } from '../harness'
 
-test('the address made in the app serves the bookings until it is turned off', async ({ demoArtist, openApp, visitor }) => {
+test('the address made in the app serves the bookings until it is turned off', async ({
+  demoArtist,
+  openApp,
+  visitor,
+}) => {
   const app = await openApp(demoArtist, '/calendar-feed')
 
   await app.getByRole('button', { name: 'Create my address' }).click()

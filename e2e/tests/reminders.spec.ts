@@ -2,7 +2,10 @@ import { getReminderSettings } from '@/api/generated'
 
 import { expect, goOffline, goOnline, test } from '../harness'
 
-test('a reminder that is turned off offline is saved on reconnecting', async ({ artist, openApp }) => {
+test('a reminder that is turned off offline is saved on reconnecting', async ({
+  artist,
+  openApp,
+}) => {
   const app = await openApp(artist, '/reminders')
   const overdueRow = app.getByRole('button', { name: /Overdue invoice/ })
   await expect(overdueRow).toBeVisible()

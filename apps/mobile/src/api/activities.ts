@@ -31,7 +31,12 @@ export function useActivityEdits() {
   return {
     markRead({ id, is_read }: Activity) {
       if (is_read) return
-      edits.runAction({ id, action: 'read', fields: { is_read: true }, label: 'Mark activity as read' })
+      edits.runAction({
+        id,
+        action: 'read',
+        fields: { is_read: true },
+        label: 'Mark activity as read',
+      })
     },
   }
 }
@@ -39,7 +44,8 @@ export function useActivityEdits() {
 /** Marks the given row and all older ones. */
 export function useMarkActivitiesRead() {
   return useOnlineAction({
-    run: (activity_id: string, headers) => markActivitiesReadUpTo({ path: { activity_id }, headers }),
+    run: (activity_id: string, headers) =>
+      markActivitiesReadUpTo({ path: { activity_id }, headers }),
     invalidates: ['activities'],
   })
 }

@@ -3,6 +3,7 @@ import { useFormatters } from '@/formatting/useFormatters'
 
 import { useUpcomingApplicationPlansQuery } from './applicationPlans'
 import { useAttachmentPrefetch } from './attachments'
+import { useActivitiesQuery } from './activities'
 import { useAvailabilityWindowsQuery } from './availabilityWindows'
 import { useBlockedDatesQuery } from './blockedDates'
 import { useBookingsByStatusQuery, useBookingsInRangeQuery } from './bookings'
@@ -21,6 +22,7 @@ import { useEntitlementSync } from './plan'
 import { useUpcomingProjectsQuery } from './projects'
 import { useRateCardsQuery } from './rateCards'
 import { useUpcomingReadinessQuery } from './readiness'
+import { useReminderPreviewsQuery, useReminderSettingsQuery } from './reminders'
 import { useUpcomingSentDocumentsQuery } from './sentDocuments'
 import { useSeriesBookingsQuery, useSeriesListQuery } from './series'
 import { useServicesQuery } from './services'
@@ -83,6 +85,9 @@ export function Prefetcher(): null {
   useLookPrefetch()
   useUpcomingPatchTestsQuery()
   useUpcomingApplicationPlansQuery()
+  useActivitiesQuery()
+  useReminderSettingsQuery()
+  useReminderPreviewsQuery()
   useEntitlementSync()
   useUpcomingTimelinesQuery()
   useUpcomingPartyAnswersQuery()

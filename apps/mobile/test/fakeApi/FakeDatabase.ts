@@ -1,14 +1,17 @@
 import type { ChangeEvent } from '@/adapters/network'
 import type {
+  Activity,
   AvailabilityWindow,
   BlockedDate,
   Booking,
   Business,
+  CalendarFeed,
   Client,
   Document,
   ExtraHours,
   InvoiceSettings,
   Payment,
+  ReminderSettings,
   Service,
   Timeline,
 } from '@/api/generated'
@@ -17,15 +20,18 @@ import type { Fields, Identified } from '@/offline/patches'
 import { HttpError, type Edit } from './routing'
 
 type KnownTables = {
+  activities: Activity
   availability_windows: AvailabilityWindow
   blocked_dates: BlockedDate
   bookings: Booking
   businesses: Business
+  calendar_feeds: CalendarFeed & Identified
   clients: Client
   documents: Document
   extra_hours: ExtraHours
   invoice_settings: InvoiceSettings
   payments: Payment
+  reminder_settings: ReminderSettings
   services: Service
   timelines: Timeline
 }

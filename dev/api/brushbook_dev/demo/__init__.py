@@ -8,6 +8,7 @@ from brushbook.accounts.models import User
 from brushbook.businesses.models import Business
 from brushbook.database.session import db
 from brushbook_dev.demo import (
+    activity,
     availability,
     bookings,
     bridal,
@@ -35,6 +36,7 @@ SEED_STEPS: tuple[Callable[[Demo], None], ...] = (
     paperwork.seed_paperwork,
     travel.seed_travel,
     productions.seed_productions,
+    activity.seed_activity,
 )
 
 

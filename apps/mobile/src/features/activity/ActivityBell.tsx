@@ -21,7 +21,13 @@ export function ActivityBell() {
           aria-hidden
           className="pointer-events-none absolute -right-1 -top-1 min-h-[22px] min-w-[22px] items-center justify-center rounded-full border-2 border-primary bg-accent px-1"
         >
-          <Text variant="caption" weight="semibold" color="primaryDark" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="primaryDark"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
             {countText}
           </Text>
         </View>

@@ -24,7 +24,8 @@ export function ActivityScreen() {
   const newestActivity = query.data?.[0]
   const hasUnread = unread.count > 0
 
-  const showError = (error: unknown) => showToast({ message: getErrorMessage(error), tone: 'danger' })
+  const showError = (error: unknown) =>
+    showToast({ message: getErrorMessage(error), tone: 'danger' })
 
   return (
     <ScreenLayout
@@ -32,7 +33,9 @@ export function ActivityScreen() {
       navigation="back"
       title="Activity"
       subtitle={
-        hasUnread ? `${unread.count}${unread.hasMore ? '+' : ''} unread` : newestActivity && 'All caught up'
+        hasUnread
+          ? `${unread.count}${unread.hasMore ? '+' : ''} unread`
+          : newestActivity && 'All caught up'
       }
       actions={
         hasUnread &&

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen, userEvent } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { getFeed, renewFeed } from '@test/fakeApi/handlers/calendarFeed'
@@ -9,7 +9,7 @@ import { CalendarFeedScreen } from './CalendarFeedScreen'
 const renderActiveFeed = () => renderScreen(<CalendarFeedScreen />, { seed: renewFeed })
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }))
+  await userEvent.press(await screen.findByRole('button', { name }))
 }
 
 test('creates an address', async () => {
@@ -26,7 +26,9 @@ test('subscribes through the webcal scheme', async () => {
 
   await pressButton('Subscribe on this phone')
 
-  expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/^webcal:\/\/brushbook.example\/feeds\//))
+  expect(openUrl).toHaveBeenCalledWith(
+    expect.stringMatching(/^webcal:\/\/brushbook.example\/feeds\//),
+  )
 })
 
 test('copies the address', async () => {

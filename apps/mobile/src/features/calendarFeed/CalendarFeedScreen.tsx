@@ -1,5 +1,12 @@
 import { useCalendarFeedQuery } from '@/api/calendarFeed'
-import { CardSkeleton, ListCard, ListItem, QueryBoundary, ScreenLayout, SectionHeader } from '@/components'
+import {
+  CardSkeleton,
+  ListCard,
+  ListItem,
+  QueryBoundary,
+  ScreenLayout,
+  SectionHeader,
+} from '@/components'
 
 import { FeedAddressCard } from './FeedAddressCard'
 import { FeedControls } from './FeedControls'
@@ -9,7 +16,11 @@ export function CalendarFeedScreen() {
   const query = useCalendarFeedQuery()
 
   return (
-    <ScreenLayout navigation="back" title="Calendar feed" subtitle="Your bookings in your phone’s calendar">
+    <ScreenLayout
+      navigation="back"
+      title="Calendar feed"
+      subtitle="Your bookings in your phone’s calendar"
+    >
       <QueryBoundary query={query} skeleton={<CardSkeleton />}>
         {({ url }) => (
           <>

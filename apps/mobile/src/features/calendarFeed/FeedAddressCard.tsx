@@ -45,7 +45,11 @@ export function FeedAddressCard({ url }: Props) {
         </Text>
         <IconButton icon="copy-outline" label="Copy address" onPress={() => void copyAddress()} />
       </View>
-      <Button icon="calendar-outline" label="Subscribe on this phone" onPress={() => openSubscription(webcalUrl)} />
+      <Button
+        icon="calendar-outline"
+        label="Subscribe on this phone"
+        onPress={() => openSubscription(webcalUrl)}
+      />
       <Button
         variant="outline"
         icon="logo-google"

@@ -10,12 +10,14 @@ export function FeedControls() {
   const confirm = useConfirm()
   const showToast = useToast()
   const isDisabled = !isOnline || renewFeed.isPending || revokeFeed.isPending
-  const showError = (error: unknown) => showToast({ message: getErrorMessage(error), tone: 'danger' })
+  const showError = (error: unknown) =>
+    showToast({ message: getErrorMessage(error), tone: 'danger' })
 
   async function confirmRenewal() {
     const isConfirmed = await confirm({
       title: 'Get a new address?',
-      message: 'The current one stops working at once. You’ll need to subscribe again in each calendar.',
+      message:
+        'The current one stops working at once. You’ll need to subscribe again in each calendar.',
       confirmLabel: 'Replace address',
       cancelLabel: 'Keep it',
       icon: 'refresh-outline',
@@ -28,7 +30,8 @@ export function FeedControls() {
   async function confirmRevocation() {
     const isConfirmed = await confirm({
       title: 'Turn off the feed?',
-      message: 'Calendars stop updating. They keep the events they have until you unsubscribe there.',
+      message:
+        'Calendars stop updating. They keep the events they have until you unsubscribe there.',
       confirmLabel: 'Turn off',
       cancelLabel: 'Keep it on',
       destructive: true,

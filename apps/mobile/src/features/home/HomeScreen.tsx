@@ -1,7 +1,9 @@
 import { router } from 'expo-router'
+import { View } from 'react-native'
 
 import { useBusiness } from '@/api/business'
 import { IconButton, ScreenLayout, SearchButton } from '@/components'
+import { ActivityBell } from '@/features/activity/ActivityBell'
 import { UnpaidInvoicesSection } from '@/features/documents/UnpaidInvoicesSection'
 import { HomeHoldsSection } from '@/features/holds/HomeHoldsSection'
 import { MissingPaperworkSection } from '@/features/paperwork/readiness/MissingPaperworkSection'
@@ -39,11 +41,16 @@ export function HomeScreen() {
         />
       }
       headerContent={
-        <SearchButton
-          variant="inverse"
-          placeholder="Search clients, bookings, invoices"
-          onPress={() => router.push('/search')}
-        />
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <SearchButton
+              variant="inverse"
+              placeholder="Search clients, bookings, invoices"
+              onPress={() => router.push('/search')}
+            />
+          </View>
+          <ActivityBell />
+        </View>
       }
       onRefresh={refreshScreen}
     >

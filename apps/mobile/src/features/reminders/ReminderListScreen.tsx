@@ -2,7 +2,11 @@ import { router } from 'expo-router'
 
 import { useBusiness } from '@/api/business'
 import type { ReminderSettings } from '@/api/generated'
-import { useReminderSettingsEdits, useReminderSettingsQuery, type ReminderKind } from '@/api/reminders'
+import {
+  useReminderSettingsEdits,
+  useReminderSettingsQuery,
+  type ReminderKind,
+} from '@/api/reminders'
 import {
   Badge,
   Card,

@@ -5,7 +5,8 @@ import { mockRouter, renderScreen } from '@test/renderScreen'
 import { ReminderListScreen } from './ReminderListScreen'
 import { ReminderScreen } from './ReminderScreen'
 
-const renderAppointmentReminder = () => renderScreen(<ReminderScreen />, { params: { kind: 'appointment' } })
+const renderAppointmentReminder = () =>
+  renderScreen(<ReminderScreen />, { params: { kind: 'appointment' } })
 
 test('a row shows its timing and opens its kind', async () => {
   await renderScreen(<ReminderListScreen />)

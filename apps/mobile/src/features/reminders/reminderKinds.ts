@@ -32,7 +32,8 @@ export const REMINDER_KINDS: Record<ReminderKind, KindDefinition> = {
       'Goes once for each confirmed booking, except production days. It follows a move, and cancelling stops it.',
     timingField: 'appointment_days',
     timingValues: [1, 2, 3, 7],
-    describeTiming: (dayCount) => (dayCount === 1 ? 'The day before' : `${formatDays(dayCount)} before`),
+    describeTiming: (dayCount) =>
+      dayCount === 1 ? 'The day before' : `${formatDays(dayCount)} before`,
   },
   paperwork: {
     icon: 'document-text-outline',
@@ -46,7 +47,8 @@ export const REMINDER_KINDS: Record<ReminderKind, KindDefinition> = {
   payment: {
     icon: 'wallet-outline',
     title: 'Deposit or balance due',
-    rules: 'Goes once for a deposit and once for a balance, with what is left to pay. Paying stops it.',
+    rules:
+      'Goes once for a deposit and once for a balance, with what is left to pay. Paying stops it.',
     timingField: 'payment_days',
     timingValues: [0, 1, 2, 3, 7, 14],
     describeTiming: (dayCount) =>

@@ -101,6 +101,18 @@ export function StudioScreen() {
           subtitle="Mileage, materials and receipts"
           href="/expenses"
         />
+        <StudioRow
+          icon="notifications-outline"
+          title="Reminders"
+          subtitle="Emails that go out by themselves"
+          href="/reminders"
+        />
+        <StudioRow
+          icon="calendar-outline"
+          title="Calendar feed"
+          subtitle="Bookings in your phone’s calendar"
+          href="/calendar-feed"
+        />
       </ListCard>
 
       <SectionHeader title="Brushbook" />

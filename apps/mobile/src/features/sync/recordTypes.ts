@@ -29,6 +29,7 @@ type RecordType = {
 /** What the sync screen knows of each resource type. */
 const RECORD_TYPES: Record<string, RecordType> = {
   application_plans: { icon: 'hourglass-outline' },
+  activities: { icon: 'notifications-outline' },
   availability_windows: {
     icon: 'time-outline',
     getEditPath: () => '/availability',
@@ -88,6 +89,7 @@ const RECORD_TYPES: Record<string, RecordType> = {
     getEditPath: (id) => `/rate-cards/${id}`,
     createSchema: zRateCardCreate,
   },
+  reminder_settings: { icon: 'notifications-outline', getEditPath: () => '/reminders' },
   sent_documents: { icon: 'clipboard-outline', getEditPath: (id) => `/sent-documents/${id}` },
   series: { icon: 'sync-outline' },
   services: {

@@ -1,10 +1,12 @@
 import type { Routes } from '../routing'
 import { accountRoutes } from './account'
+import { activityRoutes } from './activities'
 import { authRoutes } from './auth'
 import { availabilityRoutes } from './availability'
 import { bookingRoutes } from './bookings'
 import { bridalRoutes } from './bridal'
 import { businessRoutes } from './business'
+import { calendarFeedRoutes } from './calendarFeed'
 import { clientRoutes } from './clients'
 import { documentRoutes } from './documents'
 import { expenseRoutes } from './expenses'
@@ -14,6 +16,7 @@ import { planRoutes } from './plan'
 import { projectRoutes } from './projects'
 import { paperworkRoutes } from './paperwork'
 import { rateCardRoutes } from './rateCards'
+import { reminderRoutes } from './reminders'
 import { searchRoutes } from './search'
 import { seriesRoutes } from './series'
 import { serviceRoutes } from './services'
@@ -21,11 +24,13 @@ import { travelZoneRoutes } from './travelZones'
 
 export const routes: Routes = {
   ...accountRoutes,
+  ...activityRoutes,
   ...authRoutes,
   ...availabilityRoutes,
   ...bookingRoutes,
   ...bridalRoutes,
   ...businessRoutes,
+  ...calendarFeedRoutes,
   ...clientRoutes,
   ...documentRoutes,
   ...expenseRoutes,
@@ -35,6 +40,7 @@ export const routes: Routes = {
   ...projectRoutes,
   ...paperworkRoutes,
   ...rateCardRoutes,
+  ...reminderRoutes,
   ...searchRoutes,
   ...seriesRoutes,
   ...serviceRoutes,
