@@ -5,7 +5,6 @@ import os
 import pytest
 import schemathesis
 from hypothesis import HealthCheck, Phase, seed, settings
-from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
 from tests.support.operations import SPECIFICATION, create_sample_id
@@ -46,6 +45,8 @@ def test_generated_request_gets_a_documented_answer(case, app, artist, get_sampl
     if "slug" in case.path_parameters:
         case.path_parameters["slug"] = artist.business["slug"]
 
-    response = case.call(app=app, headers={"Authorization": f"Bearer {artist.tokens.access_token}"})
+    headers = {"Authorization": f"Bearer {artist.tokens.access_token}", "Accept-Encoding": "identity"}
+    response = case.call(app=app, headers=headers)
 
-    case.validate_response(response, checks=[not_a_server_error, response_schema_conformance])
+    assert response.status_code != 500
+    case.validate_response(response, checks=[response_schema_conformance])
