@@ -5,7 +5,7 @@ from uuid import uuid4
 import psycopg
 from sqlalchemy import make_url
 
-SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")).set(drivername="postgresql")
+SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql:///postgres")).set(drivername="postgresql")
 
 
 @contextmanager
