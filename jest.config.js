@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'nativewind',
   '@shopify/flash-list',
-  '@formatjs',
 ]
 
 function createProject(platform) {

@@ -1,5 +1,5 @@
-import { format } from 'date-fns/format'
 import { isThisYear } from 'date-fns/isThisYear'
+import { lightFormat } from 'date-fns/lightFormat'
 import { parseISO } from 'date-fns/parseISO'
 
 import { formatDate } from '@/formatting/time'
@@ -38,7 +38,7 @@ export function DateField({ value, onChange, minDate, maxDate, ...field }: DateF
       valueText={value ? formatFieldDate(value) : undefined}
       minimumDate={minimumDate}
       maximumDate={maximumDate}
-      onChange={(selectedDate) => onChange(format(selectedDate, 'yyyy-MM-dd'))}
+      onChange={(selectedDate) => onChange(lightFormat(selectedDate, 'yyyy-MM-dd'))}
     />
   )
 }

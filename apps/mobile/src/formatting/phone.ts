@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js'
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min'
 
 /** Formats an E.164 number, nationally when it belongs to `country`. Other text is unchanged. */
 export function formatPhone(phone: string, country: string): string {
