@@ -20,6 +20,30 @@ function restrictImports(pattern, upperLayers) {
   }
 }
 
+const HERMES_MESSAGE = 'Node and Chromium have this, but Hermes on a phone may not.'
+const PROPERTIES_MISSING_FROM_HERMES = [
+  ...['toSorted', 'formatToParts', 'formatRange'].map((property) => ({ property })),
+  ...['union', 'intersection', 'difference', 'symmetricDifference'].map((property) => ({
+    property,
+    allowObjects: ['z'],
+  })),
+  ...['isSubsetOf', 'isSupersetOf', 'isDisjointFrom'].map((property) => ({ property })),
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'crypto' },
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }))
+
 const DATA_LAYERS = ['api', 'offline', 'session']
 
 module.exports = defineConfig([
@@ -48,7 +72,10 @@ module.exports = defineConfig([
   {
     files: ['apps/mobile/{app,src}/**', 'apps/mobile/index.ts'],
     ignores: ['**/*.test.*'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_FROM_HERMES],
+    },
   },
   restrictImports('apps/mobile/src/features/**', ['app']),
   restrictImports('apps/mobile/src/{api,offline,session}/**', ['app', 'features']),
