@@ -23,6 +23,7 @@ import type { IconName } from './Icon'
 import { IconTile } from './IconTile'
 import { Overlay } from './Overlay'
 import { Text } from './Text'
+import { useFocusedInputScrolling } from './useFocusedInputScrolling'
 
 const TRANSITION = { duration: 220, easing: Easing.out(Easing.cubic) }
 const DISMISS_DISTANCE = 80
@@ -77,6 +78,7 @@ function SheetPanel({
   const { height: windowHeight } = useWindowDimensions()
   const progress = useSharedValue(0)
   const dragOffset = useSharedValue(0)
+  const { scrollViewRef, contentRef, recordViewportHeight } = useFocusedInputScrolling()
 
   useEffect(() => {
     Keyboard.dismiss()
@@ -145,12 +147,15 @@ function SheetPanel({
                 <View className="flex-1 gap-3 px-5">{children}</View>
               ) : (
                 <ScrollView
+                  ref={scrollViewRef}
+                  onLayout={recordViewportHeight}
                   alwaysBounceVertical={false}
                   keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.scrollContent}
                 >
-                  {message ? <Text color="textSecondary">{message}</Text> : null}
-                  {children}
+                  <View ref={contentRef} collapsable={false} style={styles.scrollContent}>
+                    {message ? <Text color="textSecondary">{message}</Text> : null}
+                    {children}
+                  </View>
                 </ScrollView>
               )}
               {footer ? <View className="gap-2 px-5 pt-4">{footer}</View> : null}

@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font'
-import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
-import { useEffect, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
@@ -18,8 +17,6 @@ import {
 } from './screenContexts'
 import { ToastProvider } from './ToastProvider'
 
-void preventAutoHideAsync()
-
 type Props = {
   /** Shown at the top of every ScreenLayout. */
   banner?: ReactNode
@@ -30,13 +27,8 @@ type Props = {
 
 export function UiProvider({ banner, getErrorMessage = getGenericErrorMessage, children }: Props) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets)
-  const isReady = areFontsLoaded || fontError !== null
 
-  useEffect(() => {
-    if (isReady) hide()
-  }, [isReady])
-
-  if (!isReady) return null
+  if (!areFontsLoaded && !fontError) return null
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <SafeAreaProvider>

@@ -58,6 +58,10 @@ test('formatMinuteOfDay follows the 24-hour setting', () => {
   expect(formatMinuteOfDay(15, { ...FORMAT, uses24HourClock: true })).toBe('00:15')
 })
 
+test('formatMinuteOfDay writes noon as 12 in a locale that defaults to 24 hours', () => {
+  expect(formatMinuteOfDay(750, { ...FORMAT, locale: 'en-GB' })).toBe('12:30 pm')
+})
+
 test.each([
   [45, '45 min'],
   [120, '2 h'],

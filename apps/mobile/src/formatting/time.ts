@@ -51,7 +51,7 @@ export function isTimeZoneSupported(timeZone: string): boolean {
   }
 }
 
-// Reads numeric fields only. Hermes needs polyfills for the offset names that @date-fns/tz parses.
+// Reads numeric fields only, because Hermes does not format offset names such as 'GMT-05:00'.
 function getUtcOffsetMs(epochMs: number, timeZone: string): number {
   const text = getDateTimeFormat('en-US', {
     timeZone,
@@ -135,7 +135,8 @@ export function formatMinuteOfDay(minuteOfDay: number, format: TimeFormat): stri
     timeZone: 'UTC',
     hour: format.uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
-    hour12: !format.uses24HourClock,
+    // `hour12: true` writes noon as 0:00 in a locale whose default is the 24-hour clock.
+    hourCycle: format.uses24HourClock ? 'h23' : 'h12',
   })
     .format(minuteOfDay * MINUTE_MS)
     .replace(/\s/g, ' ')

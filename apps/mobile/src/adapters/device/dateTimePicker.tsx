@@ -13,6 +13,8 @@ function InlinePicker({ label, onChange, ...props }: DateTimePickerProps) {
       display={props.mode === 'date' ? 'inline' : 'spinner'}
       accentColor={colors.primary}
       themeVariant="light"
+      // The picker has a fixed width, so it does not stretch.
+      style={{ alignSelf: 'center' }}
       onValueChange={(_event, value) => onChange(value)}
     />
   )

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo'
+import { AppState } from 'react-native'
 import { io } from 'socket.io-client'
 
 import type { Network } from '../network'
@@ -9,6 +10,10 @@ export function createDeviceNetwork(apiUrl: string): Network {
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: (response) => Promise.resolve(response.ok),
     useNativeReachability: false,
+  })
+  // iOS sends no network events to an app in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh()
   })
 
   return {

@@ -2,8 +2,12 @@ import type { ErrorBoundaryProps } from 'expo-router'
 
 import { EmptyState, ScreenLayout, UiProvider } from '@/components'
 
+import { useSplashScreenDismissal } from './useSplashScreenDismissal'
+
 /** Replaces the root layout after a render error, so it brings its own UiProvider. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  useSplashScreenDismissal()
+
   return (
     <UiProvider>
       <ScreenLayout title="Brushbook">

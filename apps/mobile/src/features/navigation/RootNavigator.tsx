@@ -4,6 +4,8 @@ import { BusinessContext, useBusinessQuery } from '@/api/business'
 import { Button, QueryBoundary, ScreenLayout } from '@/components'
 import { useSession } from '@/session/SessionProvider'
 
+import { useSplashScreenDismissal } from './useSplashScreenDismissal'
+
 type Props = { access: 'auth' | 'setup' | 'app' }
 
 function GuardedStack({ access }: Props) {
@@ -49,5 +51,6 @@ function SignedInNavigator() {
 
 export function RootNavigator() {
   const { account } = useSession()
+  useSplashScreenDismissal()
   return account ? <SignedInNavigator /> : <GuardedStack access="auth" />
 }
