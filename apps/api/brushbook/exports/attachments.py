@@ -8,6 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from brushbook.bookings.models import Booking
 from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
 from brushbook.database.session import db
@@ -15,8 +16,11 @@ from brushbook.documents.models import Document
 from brushbook.documents.pdf import render_document_pdf
 from brushbook.forms.models import SentDocument, TemplateType
 from brushbook.forms.pdf import render_contract_pdf
+from brushbook.looks.models import Look
+from brushbook.looks.pdf import render_continuity_book
 from brushbook.media.files import open_media_file
 from brushbook.media.models import Media, Photo, Rendition
+from brushbook.projects.models import Project, ProjectKind
 from brushbook.timelines.models import Timeline
 from brushbook.timelines.pdf import render_timeline_pdf
 
@@ -34,6 +38,7 @@ def list_attachments(business: Business) -> list[Attachment]:
         *_list_document_pdfs(business),
         *_list_contract_pdfs(business),
         *_list_timeline_pdfs(business),
+        *_list_continuity_books(business),
         *_list_uploads(business),
     ]
 
@@ -59,6 +64,13 @@ def _list_contract_pdfs(business: Business) -> Iterator[Attachment]:
 def _list_timeline_pdfs(business: Business) -> Iterator[Attachment]:
     for timeline in db.session.scalars(select(Timeline).filter_by(business_id=business.id)):
         yield Attachment(f"timelines/{timeline.id}.pdf", partial(render_timeline_pdf, timeline))
+
+
+def _list_continuity_books(business: Business) -> Iterator[Attachment]:
+    project_ids = select(Booking.project_id).join(Look).where(Look.business_id == business.id)
+    statement = select(Project).where(Project.id.in_(project_ids), Project.kind == ProjectKind.PRODUCTION)
+    for project in db.session.scalars(statement):
+        yield Attachment(f"continuity-books/{project.id}.pdf", partial(render_continuity_book, business, project))
 
 
 def _list_uploads(business: Business) -> Iterator[Attachment]:

@@ -20,6 +20,7 @@ from tests.support.forms import (
     send_template,
     submit_step,
 )
+from tests.support.looks import FOUNDATION, create_look, create_patch_test
 from tests.support.media import create_photo, create_portfolio_item
 from tests.support.public_page import PublicPage
 from tests.support.travel import create_zone
@@ -30,7 +31,9 @@ PRIVATE_FIELDS = {
     "bookings": ("access_notes", "notes"),
     "clients": ("access_notes", "allergies", "preferences", "private_notes", "skin_notes", "skin_type", "undertone"),
     "expenses": ("description",),
+    "looks": ("notes",),
     "party_members": ("allergies",),
+    "patch_tests": ("notes", "product", "site"),
     "projects": ("notes",),
 }
 FORM_FIELDS = [
@@ -66,6 +69,7 @@ class Scenario:
             **make_markers("bookings"),
         )
         self._book_on_page()
+        self._record_look()
         self._complete_paperwork()
         self._pay_invoice()
         self._book_house_calls()
@@ -110,7 +114,20 @@ class Scenario:
         ]
 
     def list_artist_pdf_paths(self):
-        return [f"/documents/{self.invoice['id']}/pdf", f"/sent-documents/{self.contract['id']}/pdf"]
+        return [
+            f"/looks/{self.look['id']}/pdf",
+            f"/projects/{self.booking['project_id']}/continuity-book",
+            f"/documents/{self.invoice['id']}/pdf",
+            f"/sent-documents/{self.contract['id']}/pdf",
+        ]
+
+    def _record_look(self):
+        member_id = self.booking["party_members"][0]["id"]
+        products = [{**FOUNDATION, "tags": [f"{MARKER_PREFIX}-tags"]}]
+        self.look = create_look(
+            self.artist, self.booking, party_member_id=member_id, products=products, **make_markers("looks")
+        )
+        create_patch_test(self.artist, client_id=self.client["id"], **make_markers("patch_tests"))
 
     def _book_on_page(self):
         """The visitor has the client's name and email, so the booking joins the client's record."""

@@ -39,7 +39,8 @@ def find_markers(text):
 
 def test_the_artist_sees_every_marker(artist, scenario):
     text = "".join(
-        artist.get(path).text for path in ("/clients", "/bookings", "/expenses", "/projects", "/sent-documents")
+        artist.get(path).text
+        for path in ("/clients", "/bookings", "/expenses", "/looks", "/patch-tests", "/projects", "/sent-documents")
     )
 
     markers = [marker for resource in PRIVATE_FIELDS for marker in make_markers(resource).values()]

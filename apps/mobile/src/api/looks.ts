@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query'
 
-import { getMemberClientId } from '@/features/party/members'
 import { createId } from '@/offline/ids'
 import { useListQuery, useRecordQuery } from '@/offline/queries'
 import { useRecordEdits } from '@/offline/useRecordEdits'
@@ -16,6 +15,7 @@ import {
   type LookUpdate,
 } from './generated'
 import { useMediaPrefetch } from './media'
+import { getMemberClientId } from './partyMembers'
 import { useUpcomingPhotosQuery } from './photos'
 import { createRecordFields, omitUndefined } from './records'
 

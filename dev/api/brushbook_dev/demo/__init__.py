@@ -15,6 +15,7 @@ from brushbook_dev.demo import (
     business,
     clients,
     documents,
+    looks,
     paperwork,
     photos,
     productions,
@@ -36,6 +37,7 @@ SEED_STEPS: tuple[Callable[[Demo], None], ...] = (
     paperwork.seed_paperwork,
     travel.seed_travel,
     productions.seed_productions,
+    looks.seed_looks,
     activity.seed_activity,
 )
 

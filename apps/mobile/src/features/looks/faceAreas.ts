@@ -53,12 +53,10 @@ export function groupByArea(products: LookProduct[]): AreaGroup[] {
 
 /** A null `color` clears the regions. */
 export function colorRegions(colors: FaceColors, regions: Region[], color: string | null) {
-  const changed: FaceColors = { ...colors }
-  for (const region of regions) {
-    if (color === null) delete changed[region]
-    else changed[region] = color
-  }
-  return changed
+  const changed = { ...colors, ...Object.fromEntries(regions.map((region) => [region, color])) }
+  return Object.fromEntries(
+    Object.entries(changed).filter(([, each]) => each !== null),
+  ) as FaceColors
 }
 
 function getProductColors(products: LookProduct[]): FaceColors {

@@ -1,5 +1,5 @@
 import type { Booking, Look, PartyMember } from '@/api/generated'
-import { getMemberClientId } from '@/features/party/members'
+import { getMemberClientId } from '@/api/partyMembers'
 import { foldText } from '@/formatting/textMatching'
 
 /** A client or, with `member_name`, someone without a client record in that client's bookings. */

@@ -3,12 +3,12 @@ import { router } from 'expo-router'
 import { useBookingEdits } from '@/api/bookings'
 import { useClientEdits } from '@/api/clients'
 import { usePartyAnswersQuery } from '@/api/partyAnswers'
+import { getMemberClientId } from '@/api/partyMembers'
 import { ListCard, ListItem, navigateBack, useConfirm, useToast } from '@/components'
 import { useClientLimit } from '@/features/clients/useClientLimit'
 import { useSaveTimeline } from '@/features/timeline/useSaveTimeline'
 
 import type { MemberProps } from './MemberBoundary'
-import { getMemberClientId } from './members'
 import { useMemberAllergies } from './useMemberAllergies'
 
 /** Makes the member a client, or removes them from the booking. */

@@ -1,15 +1,10 @@
 import type { Booking, BookingItem, PartyAnswer, PartyMember } from '@/api/generated'
-import { foldText } from '@/formatting/textMatching'
+import { getMemberClientId } from '@/api/partyMembers'
 
 export const BRIDE_ROLE = 'Bride'
 
 export function listMemberItems({ items }: Booking, { id }: PartyMember): BookingItem[] {
   return items.filter((item) => item.party_member_id === id)
-}
-
-/** A member who has the name of the booking's client is that client. */
-export function getMemberClientId({ client }: Booking, member: PartyMember): string | null {
-  return member.client_id ?? (foldText(member.name) === foldText(client.name) ? client.id : null)
 }
 
 /** The bride, or else the booking's client if they are in the party. */

@@ -1,8 +1,7 @@
 import { getAllergyAlert, useClientsQuery } from '@/api/clients'
 import type { Booking, PartyMember } from '@/api/generated'
 import { usePartyAnswersQuery } from '@/api/partyAnswers'
-
-import { getMemberClientId } from './members'
+import { getMemberClientId } from '@/api/partyMembers'
 
 /** Returns a function that joins a member's own allergies, their profile's and their answers'. */
 export function useMemberAllergies(booking: Booking): (member: PartyMember) => string {
