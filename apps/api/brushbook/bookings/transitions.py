@@ -38,9 +38,9 @@ def undo_status_change(booking: Booking, expected_status: BookingStatus, *, allo
     booking.status, booking.previous_status = booking.previous_status, None
     booking.sequence += 1
     if expected_status is BookingStatus.CHECKED_IN:
-        booking.checked_in_at = None
+        booking.checked_in_at = booking.actual_call_at = None
     if expected_status is BookingStatus.COMPLETED:
-        booking.checked_out_at = None
+        booking.checked_out_at = booking.actual_wrap_at = None
     if expected_status is BookingStatus.CANCELLED:
         booking.cancelled_at, booking.is_abandoned = None, False
     if expected_status not in BLOCKING_STATUSES and not allow_conflict:

@@ -55,8 +55,8 @@ export function getUndoFields(booking: Booking) {
   return {
     status: booking.previous_status ?? booking.status,
     previous_status: null,
-    ...(booking.status === 'checked_in' && { checked_in_at: null }),
-    ...(booking.status === 'completed' && { checked_out_at: null }),
+    ...(booking.status === 'checked_in' && { checked_in_at: null, actual_call_at: null }),
+    ...(booking.status === 'completed' && { checked_out_at: null, actual_wrap_at: null }),
     ...(booking.status === 'cancelled' && { cancelled_at: null }),
   } satisfies Partial<Booking>
 }

@@ -1,11 +1,9 @@
-from datetime import timedelta
 from decimal import Decimal
 
 from brushbook.bookings.models import Booking, BookingKind, LocationType
 from brushbook.bookings.operations import create_booking, update_booking
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.clients.models import Client
-from brushbook.clock import get_now
 from brushbook.documents.lifecycle import mark_sent
 from brushbook.documents.models import LineSourceType
 from brushbook.expenses.models import ExpenseKind
@@ -132,7 +130,7 @@ def _seed_wrapped_day(demo: Demo, film: Project) -> None:
 def _seed_challenge(demo: Demo, film: Project) -> None:
     story_values = {"title": "Winter beauty story", "rates": COMMERCIAL_RATES}
     story = _add_production(demo, "beauty-story", "Fieldnote Magazine", story_values)
-    first_values = {"hold_rank": 1, "challenge_deadline_at": get_now() + timedelta(hours=19)}
+    first_values = {"hold_rank": 1, "challenge_deadline_at": demo.get_instant(1, "07:00")}
     second_values = {
         "hold_rank": 2,
         "hold_expires_at": demo.get_instant(4, "23:59"),
