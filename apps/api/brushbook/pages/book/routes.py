@@ -10,6 +10,7 @@ from brushbook.forms.answers import InvalidAnswersError
 from brushbook.pages.blueprint import PageBlueprint
 from brushbook.pages.book.details_form import InvalidDetailsError, load_booking_values, read_details
 from brushbook.pages.book.selection import (
+    LOCATION_CHANGED_MESSAGE,
     InvalidSelectionError,
     LocationMissingError,
     Selection,
@@ -26,7 +27,6 @@ ALREADY_SENT_MESSAGE = (
     "You’ve already booked with this form, so we didn’t send it again. "
     "Look for the email about it, or start again to make another booking."
 )
-LOCATION_CHANGED_MESSAGE = "The places on offer have changed. Please choose again."
 # The Back button then shows the same form with the same idempotency key, which `no-store` would replace.
 DETAILS_HEADERS = {"Cache-Control": "private, no-cache"}
 

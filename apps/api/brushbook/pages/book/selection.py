@@ -21,6 +21,8 @@ from brushbook.public.schemas import ServiceIds
 from brushbook.services.models import Service
 from brushbook.travel.locations import STUDIO, Location, list_locations
 
+LOCATION_CHANGED_MESSAGE = "The places on offer have changed. Please choose again."
+
 
 @dataclass(frozen=True)
 class Selection:
@@ -96,12 +98,13 @@ def read_empty_selection(slug: str) -> Selection:
 
 def read_selection(slug: str) -> Selection:
     selection = read_service_selection(slug)
-    if not selection.has_location_step:
-        return replace(selection, location=selection.locations[0])
+    default_key = None if selection.has_location_step else selection.locations[0].key
     for location in selection.locations:
-        if location.key == request.values.get("location"):
+        if location.key == request.values.get("location", default_key):
             return replace(selection, location=location)
-    raise LocationMissingError(selection)
+    if selection.has_location_step:
+        raise LocationMissingError(selection)
+    raise InvalidSelectionError(Selection(selection.business, selection.preview_token), LOCATION_CHANGED_MESSAGE)
 
 
 def read_service_selection(slug: str) -> Selection:

@@ -74,6 +74,13 @@ export function describeDurationAndPrice(
   return `${formatDuration(duration_min)} · ${priceText}`
 }
 
+/** With the year, unless it is the current one. */
+export function describeDate({ start_at }: Booking, format: Formatters): string {
+  const year = format.toWallClock(start_at).date.slice(0, 4)
+  const dateText = format.formatDate(start_at, 'long')
+  return format.getToday().startsWith(year) ? dateText : `${dateText}, ${year}`
+}
+
 export function getPartyTitle(kind: Booking['kind']): string {
   return kind === 'production' ? 'Talent' : 'Party'
 }

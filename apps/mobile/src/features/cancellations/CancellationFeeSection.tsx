@@ -7,7 +7,6 @@ import { useBookingDocumentsQuery } from '@/api/documents'
 import type { Booking } from '@/api/generated'
 import { useBookingPaymentsQuery } from '@/api/payments'
 import { Button, Card, IconTile, Text, useToast } from '@/components'
-import { formatCount } from '@/formatting/text'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useIsOnline } from '@/offline/useIsOnline'
 
@@ -34,13 +33,14 @@ export function CancellationFeeSection({ booking }: Props) {
     showToast({ message: 'No fee charged', action: undo })
   }
 
-  const lateText = `Cancelled with under ${formatCount(business.change_cutoff_h, 'hour')}’ notice`
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <IconTile icon="cash-outline" tone="warning" />
         <View className="flex-1">
-          <Text variant="bodyStrong">{offer.isNoShow ? 'They didn’t show up' : lateText}</Text>
+          <Text variant="bodyStrong">
+            {offer.isNoShow ? 'They didn’t show up' : 'Cancelled at short notice'}
+          </Text>
           <Text variant="small" color="textSecondary">
             {isOnline ? 'Charge for the time you held?' : 'Charging a fee needs a connection.'}
           </Text>

@@ -48,20 +48,15 @@ export function ExpenseListScreen() {
       }
       headerContent={
         <View className="flex-row items-center gap-3">
+          <Text variant="title3" color="onPrimary" aria-live="polite" className="flex-1">
+            {format.formatDate(firstDate, 'monthYear')}
+          </Text>
           <IconButton
             variant="inverse"
             icon="chevron-back"
             label="Previous month"
             onPress={() => setFirstDate(addMonthsToDate(firstDate, -1))}
           />
-          <Text
-            variant="title3"
-            color="onPrimary"
-            aria-live="polite"
-            className="flex-1 text-center"
-          >
-            {format.formatDate(firstDate, 'monthYear')}
-          </Text>
           <IconButton
             variant="inverse"
             icon="chevron-forward"

@@ -7,7 +7,7 @@ import { useBookingEdits, useRelatedRecords } from '@/api/bookings'
 import { useBusiness } from '@/api/business'
 import type { Booking } from '@/api/generated'
 import { Alert, Button, ListCard, ListItem, Stepper, useToast } from '@/components'
-import { describeLocation, describeWork } from '@/features/bookings/bookingText'
+import { describeDate, describeLocation, describeWork } from '@/features/bookings/bookingText'
 import { useConflictCheck } from '@/features/bookings/conflicts/ConflictProvider'
 import { formatCount } from '@/formatting/text'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -80,7 +80,7 @@ export function RebookForm({ booking, onBooked, onLeave }: Props) {
         />
         <ListItem
           icon="calendar-outline"
-          title={format.formatDate(date, 'long')}
+          title={describeDate(draft, format)}
           subtitle={format.formatTimeRange(draft.start_at, draft.end_at)}
         />
         <Stepper

@@ -17,7 +17,7 @@ import {
   useToast,
 } from '@/components'
 import { BookingBoundary } from '@/features/bookings/BookingBoundary'
-import { describeWork } from '@/features/bookings/bookingText'
+import { describeDate, describeWork } from '@/features/bookings/bookingText'
 import { formatCount } from '@/formatting/text'
 import { addDaysToDate } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -118,7 +118,7 @@ function RepeatForm({ booking }: { booking: Booking }) {
             {visits.map(({ date, draft, conflictText, isChosen }) => (
               <Checkbox
                 key={date}
-                label={format.formatDate(date, 'long')}
+                label={describeDate(draft, format)}
                 subtitle={conflictText ?? format.formatTimeRange(draft.start_at, draft.end_at)}
                 checked={isChosen}
                 trailing={

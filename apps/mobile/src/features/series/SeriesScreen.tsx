@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/components'
 import { BookingBoundary } from '@/features/bookings/BookingBoundary'
-import { describeWork } from '@/features/bookings/bookingText'
+import { describeDate, describeWork } from '@/features/bookings/bookingText'
 import { formatCount } from '@/formatting/text'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
@@ -83,7 +83,7 @@ function VisitList({ bookings }: { bookings: Booking[] }) {
           return (
             <ListItem
               key={visit.id}
-              title={format.formatDate(visit.start_at, 'long')}
+              title={describeDate(visit, format)}
               subtitle={conflictText ?? `${timeText} · ${describeWork(visit)}`}
               trailing={
                 conflictText && <Badge tone="danger" icon="alert-circle" label="Conflict" />
@@ -94,7 +94,7 @@ function VisitList({ bookings }: { bookings: Booking[] }) {
         })}
       </ListCard>
       <Text variant="small" color="textSecondary" className="text-center">
-        Open a visit to change or cancel it, alone or with all that follow.
+        Open a visit to change or cancel it.
       </Text>
     </>
   )

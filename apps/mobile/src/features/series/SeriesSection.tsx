@@ -23,7 +23,7 @@ export function SeriesSection({ booking }: Props) {
         title={describeRule(series)}
         subtitle={
           lastBooking
-            ? `${formatCount(followingBookings.length, 'more visit')}, until ${format.formatDate(lastBooking.start_at, 'medium')}`
+            ? `${formatCount(followingBookings.length, 'more visit')}, until ${format.formatDate(lastBooking.start_at, 'full')}`
             : 'No more visits after this one'
         }
         onPress={() => router.push(`/bookings/${booking.id}/series`)}

@@ -11,7 +11,7 @@
   selection.services | join(", ", "name"),
   selection.duration_min | duration,
   "By quote" if prices.needs_quote else prices.subtotal_cents | price(business),
-  selection.location.zone.name ~ ", travel included" if selection.location.zone else none,
+  "Travel to " ~ selection.location.zone.name if selection.location.zone else none,
 ] | select | join(" · ")) }}
 {% if error %}{{ ui.alert(error ~ (" Your details are saved." if form_method == "post" else "")) }}{% endif %}
 <div class="columns columns-even">

@@ -6,15 +6,9 @@ import { useOpenMaps } from '@/features/travel/useOpenMaps'
 import { formatDuration } from '@/formatting/time'
 import { useFormatters, type Formatters } from '@/formatting/useFormatters'
 
-import { describeLocation, LOCATION_LABELS } from '../bookingText'
+import { describeDate, describeLocation, LOCATION_LABELS } from '../bookingText'
 
 type Props = { booking: Booking }
-
-function describeDate({ start_at }: Booking, format: Formatters): string {
-  const year = format.toWallClock(start_at).date.slice(0, 4)
-  const dateText = format.formatDate(start_at, 'long')
-  return format.getToday().startsWith(year) ? dateText : `${dateText}, ${year}`
-}
 
 function describeTimes({ start_at, end_at, buffer_min }: Booking, format: Formatters): string {
   const isSameDate = format.toWallClock(start_at).date === format.toWallClock(end_at).date
