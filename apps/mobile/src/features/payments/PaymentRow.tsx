@@ -1,27 +1,17 @@
-import { useState } from 'react'
+import { router } from 'expo-router'
 
 import type { Payment } from '@/api/generated'
 import { Badge, ListItem } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
-import type { Tone } from '@/theme'
 
-import { PaymentSheet } from './PaymentSheet'
-import { METHODS } from './paymentText'
-
-const BADGES: Partial<Record<Payment['status'], { label: string; tone: Tone }>> = {
-  pending: { label: 'Pending', tone: 'warning' },
-  failed: { label: 'Failed', tone: 'danger' },
-  refunded: { label: 'Refunded', tone: 'neutral' },
-  reversed: { label: 'Reversed', tone: 'neutral' },
-}
+import { getPaymentBadge, METHODS } from './paymentText'
 
 type Props = { payment: Payment }
 
 export function PaymentRow({ payment }: Props) {
   const format = useFormatters()
-  const [isOpen, setIsOpen] = useState(false)
   const { label, icon } = METHODS[payment.method]
-  const badge = BADGES[payment.status]
+  const badge = getPaymentBadge(payment)
   const isPartlyRefunded = payment.status === 'succeeded' && payment.refunded_cents > 0
   const details = [
     format.formatDate(payment.paid_at),
@@ -30,17 +20,14 @@ export function PaymentRow({ payment }: Props) {
   ]
 
   return (
-    <>
-      <ListItem
-        icon={icon}
-        title={label}
-        subtitle={details.filter(Boolean).join(' · ')}
-        trailing={badge && <Badge {...badge} />}
-        value={format.formatMoney(payment.amount_cents)}
-        showChevron={!badge}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <PaymentSheet payment={payment} onClose={() => setIsOpen(false)} />}
-    </>
+    <ListItem
+      icon={icon}
+      title={label}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={badge && <Badge {...badge} />}
+      value={format.formatMoney(payment.amount_cents)}
+      showChevron={!badge}
+      onPress={() => router.push(`/payments/${payment.id}`)}
+    />
   )
 }

@@ -1,5 +1,6 @@
 import type { Payment } from '@/api/generated'
 import type { IconName } from '@/components'
+import type { Tone } from '@/theme'
 
 export type PaymentMethod = Payment['method']
 
@@ -10,4 +11,33 @@ export const METHODS: Record<PaymentMethod, { label: string; icon: IconName }> =
   paypal: { label: 'PayPal', icon: 'logo-paypal' },
   check: { label: 'Check', icon: 'document-text-outline' },
   other: { label: 'Other', icon: 'wallet-outline' },
+}
+
+export const STRIPE_DASHBOARD_URL = 'https://dashboard.stripe.com'
+
+type PaymentBadge = { label: string; tone: Tone }
+
+const STATUS_BADGES: Partial<Record<Payment['status'], PaymentBadge>> = {
+  pending: { label: 'Pending', tone: 'warning' },
+  failed: { label: 'Failed', tone: 'danger' },
+  refunded: { label: 'Refunded', tone: 'neutral' },
+  reversed: { label: 'Reversed', tone: 'neutral' },
+}
+
+/** Returns nothing for an ordinary received payment. */
+export function getPaymentBadge(payment: Payment): PaymentBadge | undefined {
+  if (payment.dispute_status === 'open') return { label: 'Disputed', tone: 'danger' }
+  if (payment.dispute_status === 'lost') return { label: 'Dispute lost', tone: 'danger' }
+  if (payment.flag) {
+    return { label: payment.flag === 'overpaid' ? 'Overpaid' : 'Not booked', tone: 'warning' }
+  }
+  return STATUS_BADGES[payment.status]
+}
+
+export function isReceived({ status }: Payment): boolean {
+  return status === 'succeeded' || status === 'refunded'
+}
+
+export function getGrossCents({ amount_cents, tip_cents }: Payment): number {
+  return amount_cents + tip_cents
 }
