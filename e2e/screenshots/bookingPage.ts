@@ -33,13 +33,22 @@ async function fillDetails(page: Page) {
 }
 
 async function submitDetails(page: Page) {
-  await page.getByRole('button', { name: 'Request booking' }).click()
+  await page.getByRole('button', { name: 'Continue to payment' }).click()
 }
 
-async function sendRequest(page: Page) {
+async function leaveCheckout(page: Page) {
   await fillDetails(page)
   await submitDetails(page)
-  await page.getByText('Request sent').waitFor()
+  await page.getByText('Fake Stripe').waitFor()
+  await page.getByRole('link', { name: 'Back' }).click()
+  await page.getByText('Pay to finish booking').waitFor()
+}
+
+async function payDeposit(page: Page) {
+  await fillDetails(page)
+  await submitDetails(page)
+  await page.getByRole('button', { name: 'Pay', exact: true }).click()
+  await page.getByRole('link', { name: 'View your booking' }).click()
 }
 
 async function getManageUrl({ client, getDemoId }: Artist, key: string) {
@@ -56,18 +65,18 @@ const scenarios: (Omit<Scenario, 'path'> & Partial<Scenario>)[] = [
   { name: 'services-full', fullPage: true },
   { name: 'time', steps: chooseTime },
   { name: 'details', steps: fillDetails, fullPage: true },
-  { name: 'request-sent', steps: sendRequest, fullPage: true },
+  { name: 'awaiting-deposit', steps: leaveCheckout, fullPage: true },
   {
     name: 'move',
     steps: async (page) => {
-      await sendRequest(page)
+      await payDeposit(page)
       await page.getByRole('link', { name: 'Change time' }).click()
     },
   },
   {
     name: 'cancel',
     steps: async (page) => {
-      await sendRequest(page)
+      await payDeposit(page)
       await page.getByRole('link', { name: 'Cancel booking' }).click()
     },
   },

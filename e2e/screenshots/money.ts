@@ -29,10 +29,18 @@ const invoicePath = toDocumentPath('wedding')
 const editorPath = toDocumentPath('wedding', '/edit')
 
 defineScenarios([
-  { name: 'invoices', steps: waitForText('INV-0043'), path: '/money' },
-  { name: 'unpaid', steps: waitForText('Due later'), path: '/money?filter=unpaid' },
+  { name: 'invoices', steps: waitForText('INV-0043'), path: '/money?section=invoices' },
+  {
+    name: 'unpaid',
+    steps: waitForText('Due later'),
+    path: '/money?section=invoices&filter=unpaid',
+  },
   { name: 'quotes', steps: waitForText('Odile Marsh'), path: '/money?section=quotes' },
-  { name: 'no-match', steps: waitForText('No void invoices'), path: '/money?filter=void' },
+  {
+    name: 'no-match',
+    steps: waitForText('No void invoices'),
+    path: '/money?section=invoices&filter=void',
+  },
   {
     name: 'empty',
     path: '/money?section=quotes',
@@ -47,16 +55,20 @@ defineScenarios([
       await goOffline(page)
     },
   },
-  { name: 'loading', path: '/money', state: 'loading' },
-  { name: 'error', path: '/money', state: 'error' },
+  { name: 'loading', path: '/money?section=invoices', state: 'loading' },
+  { name: 'error', path: '/money?section=invoices', state: 'error' },
   { name: 'invoice', steps: waitForText('Payments'), path: invoicePath, fullPage: true },
   { name: 'invoice-paid', steps: waitForText('Payments'), path: toDocumentPath('dana-trial') },
   { name: 'quote', steps: waitForText('Kit fee'), path: toDocumentPath('open-quote') },
   { name: 'menu', path: toDocumentPath('open-quote'), steps: pressButtons('More actions') },
   { name: 'send', path: invoicePath, steps: pressButtons('Send link') },
   { name: 'record-payment', path: invoicePath, steps: pressButtons('Record payment') },
-  { name: 'payment', path: invoicePath, steps: pressButtons(/Transfer/) },
-  { name: 'refund', path: invoicePath, steps: pressButtons(/Transfer/, 'Record a refund') },
+  { name: 'payment', path: toDocumentPath('hana-wedding'), steps: pressButtons(/Transfer/) },
+  {
+    name: 'refund',
+    path: toDocumentPath('hana-wedding'),
+    steps: pressButtons(/Transfer/, 'Record a refund'),
+  },
   {
     name: 'preview',
     path: toDocumentPath('draft', '/preview'),

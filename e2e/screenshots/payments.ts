@@ -21,7 +21,8 @@ function reachStage(stage: string) {
   }
 }
 
-const getPaymentPath = ({ getDemoId }: Artist) => `/payments/${getDemoId('payments', 'wedding-deposit')}`
+const getPaymentPath = ({ getDemoId }: Artist) =>
+  `/payments/${getDemoId('payments', 'wedding-deposit')}`
 const getInvoicePath = ({ getDemoId }: Artist) => `/documents/${getDemoId('documents', 'wedding')}`
 
 async function getPayPagePath({ client, getDemoId }: Artist) {
@@ -40,7 +41,11 @@ async function getManageUrl({ client, getDemoId }: Artist) {
 
 defineScenarios([
   { name: 'earnings', path: '/money', steps: waitForText('Gross') },
-  { name: 'earnings-no-match', path: '/money?filter=refunded', steps: waitForText('No payments match') },
+  {
+    name: 'earnings-no-match',
+    path: '/money?filter=refunded',
+    steps: waitForText('No payments match'),
+  },
   { name: 'earnings-empty', path: '/money', account: 'new', steps: waitForText('No payments yet') },
   { name: 'earnings-offline', path: '/money', state: 'offline' },
   { name: 'earnings-loading', path: '/money', state: 'loading' },
@@ -58,8 +63,18 @@ defineScenarios([
   },
   { name: 'account-active', path: '/card-payments' },
   { name: 'account-new', path: '/card-payments', account: 'new' },
-  { name: 'account-verifying', path: '/card-payments', account: 'new', prepare: reachStage('verifying') },
-  { name: 'account-restricted', path: '/card-payments', account: 'new', prepare: reachStage('restricted') },
+  {
+    name: 'account-verifying',
+    path: '/card-payments',
+    account: 'new',
+    prepare: reachStage('verifying'),
+  },
+  {
+    name: 'account-restricted',
+    path: '/card-payments',
+    account: 'new',
+    prepare: reachStage('restricted'),
+  },
   { name: 'page-invoice', surface: 'public', path: getPayPagePath },
   { name: 'page-manage', surface: 'public', path: getManageUrl },
   { name: 'page-amount', surface: 'public', path: getCheckoutPath },

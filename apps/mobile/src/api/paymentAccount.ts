@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 
+import { useAccountData } from '@/offline/AccountDataContext'
 import { useOnlineAction } from '@/offline/useOnlineAction'
 
 import {
@@ -36,9 +37,14 @@ export function useRefreshPaymentAccount() {
 }
 
 export function usePayLinkQuery(ids: PayableIds) {
+  const { queue } = useAccountData()
   return useQuery({
     queryKey: ['pay-link', ids],
-    queryFn: async () => (await getPayLink({ query: ids })).data,
+    queryFn: async () => {
+      // The invoice, or its last edit, may still be in the queue.
+      await queue.flush()
+      return (await getPayLink({ query: ids })).data
+    },
     meta: { invalidatedBy: ['payments', 'documents', 'bookings', 'payment_accounts'] },
     refetchOnMount: 'always',
   })

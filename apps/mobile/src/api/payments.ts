@@ -1,23 +1,67 @@
-import { useInfiniteListQuery, useListQuery } from '@/offline/queries'
+import { toEpochMs } from '@/formatting/time'
+import { useFormatters } from '@/formatting/useFormatters'
+import { useInfiniteListQuery, useListQuery, useRecordQuery } from '@/offline/queries'
 import { useOnlineAction } from '@/offline/useOnlineAction'
 
 import { PENDING_NUMBER } from './documentChanges'
 import {
   createPayment,
+  dismissPaymentFlag,
+  getPayment,
   listPayments,
   refundPayment,
   reversePayment,
   type Document,
+  type Payment,
   type PaymentCreate,
   type PaymentRefund,
 } from './generated'
 
 const AFFECTED_RESOURCES = ['payments', 'documents', 'bookings']
 
-export function useRecentPaymentsQuery() {
+export type PaymentFilter = {
+  method?: Payment['method']
+  refunded?: true
+  flagged?: true
+  start_date?: string
+  end_date?: string
+}
+
+/** Newest first. */
+export function useFilteredPaymentsQuery(filter: PaymentFilter) {
+  const { toWallClock } = useFormatters()
+
+  function matchesFilter(payment: Payment): boolean {
+    const { date } = toWallClock(payment.paid_at)
+    const { method = payment.method, start_date = date, end_date = date } = filter
+    return (
+      payment.method === method &&
+      start_date <= date &&
+      date <= end_date &&
+      (!filter.refunded || payment.refunded_cents > 0) &&
+      (!filter.flagged || payment.flag !== null || payment.dispute_status === 'open')
+    )
+  }
+
   return useInfiniteListQuery({
     resourceType: 'payments',
-    fetchPage: (page) => listPayments({ query: page }),
+    invalidatedBy: ['clients'],
+    params: filter,
+    fetchPage: (page) => listPayments({ query: { ...filter, ...page } }),
+    filter: matchesFilter,
+    compare: (left, right) => toEpochMs(right.paid_at) - toEpochMs(left.paid_at),
+  })
+}
+
+export function useRecentPaymentsQuery() {
+  return useFilteredPaymentsQuery({})
+}
+
+export function usePaymentQuery(id: string) {
+  return useRecordQuery({
+    resourceType: 'payments',
+    id,
+    fetchRecord: (payment_id) => getPayment({ path: { payment_id } }),
   })
 }
 
@@ -62,5 +106,12 @@ export function useRefundPayment(payment_id: string) {
   return useOnlineAction({
     run: (body: PaymentRefund, headers) => refundPayment({ path: { payment_id }, body, headers }),
     invalidates: AFFECTED_RESOURCES,
+  })
+}
+
+export function useDismissPaymentFlag(payment_id: string) {
+  return useOnlineAction({
+    run: (_variables, headers) => dismissPaymentFlag({ path: { payment_id }, headers }),
+    invalidates: ['payments'],
   })
 }

@@ -10,6 +10,7 @@ import { useBookingsByStatusQuery, useBookingsInRangeQuery } from './bookings'
 import { useBridalSettingsQuery } from './bridalSettings'
 import { useClientsQuery } from './clients'
 import { useDocumentsOfBookingsQuery, useDocumentsQuery } from './documents'
+import { useEarningsQuery } from './earnings'
 import { useExpensesInRangeQuery } from './expenses'
 import { useExtraHoursQuery } from './extraHours'
 import { useOpenInquiriesQuery } from './inquiries'
@@ -17,6 +18,7 @@ import { useInvoiceSettingsQuery } from './invoiceSettings'
 import { useLookPrefetch } from './looks'
 import { useUpcomingPartyAnswersQuery } from './partyAnswers'
 import { useUpcomingPatchTestsQuery } from './patchTests'
+import { usePaymentAccountQuery } from './paymentAccount'
 import { useRecentPaymentsQuery } from './payments'
 import { useEntitlementSync } from './plan'
 import { useUpcomingProjectsQuery } from './projects'
@@ -71,6 +73,8 @@ export function Prefetcher(): null {
   usePrefetchedDocumentsQuery()
   useDocumentsQuery('invoice', 'unpaid')
   useRecentPaymentsQuery()
+  useEarningsQuery()
+  usePaymentAccountQuery()
   useInvoiceSettingsQuery()
   usePrefetchedExpensesQuery()
   useTravelZonesQuery()

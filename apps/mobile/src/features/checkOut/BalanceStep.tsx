@@ -20,6 +20,7 @@ import { LineItemRow } from '@/features/documents/LineItemRow'
 import { openNewDocument } from '@/features/documents/openNewDocument'
 import { TotalsCard } from '@/features/documents/TotalsCard'
 import { getDocumentTarget } from '@/features/payments/paymentTargets'
+import { PayNowSheet } from '@/features/payments/PayNowSheet'
 import { RecordPaymentSheet } from '@/features/payments/RecordPaymentSheet'
 import { useIsOnline } from '@/offline/useIsOnline'
 import { useFindRecord } from '@/offline/useRecordEdits'
@@ -63,6 +64,9 @@ export function BalanceStep({ booking }: Props) {
       <QueryBoundary compact query={documentsQuery} skeleton={<CardSkeleton />}>
         {renderBalance}
       </QueryBoundary>
+      {payment?.mode === 'card' && (
+        <PayNowSheet ids={{ document_id: payment.invoice.id }} onClose={closePayment} />
+      )}
       {payment?.mode === 'manual' && (
         <RecordPaymentSheet
           target={{ ...getDocumentTarget(payment.invoice), depositDueCents: 0 }}

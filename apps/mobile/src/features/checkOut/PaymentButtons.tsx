@@ -1,3 +1,4 @@
+import { useCanTakeCards } from '@/api/paymentAccount'
 import { Alert, Button } from '@/components'
 import { useIsOnline } from '@/offline/useIsOnline'
 
@@ -7,6 +8,7 @@ type Props = { onPress: (mode: PaymentMode) => void }
 
 export function PaymentButtons({ onPress }: Props) {
   const isOnline = useIsOnline()
+  const canTakeCards = useCanTakeCards()
 
   return (
     <>
@@ -16,7 +18,16 @@ export function PaymentButtons({ onPress }: Props) {
           message="Payments need a connection. You can record this one later, from the booking."
         />
       )}
+      {canTakeCards && (
+        <Button
+          icon="qr-code-outline"
+          label="Show a code to pay"
+          disabled={!isOnline}
+          onPress={() => onPress('card')}
+        />
+      )}
       <Button
+        variant={canTakeCards ? 'outline' : 'primary'}
         icon="cash-outline"
         label="Record a payment"
         disabled={!isOnline}

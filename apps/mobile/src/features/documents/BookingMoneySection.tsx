@@ -3,10 +3,13 @@ import { useState } from 'react'
 import { isUnpaidInvoice } from '@/api/documentChanges'
 import { useBookingDocumentsQuery } from '@/api/documents'
 import type { Booking } from '@/api/generated'
+import { useCanTakeCards } from '@/api/paymentAccount'
 import { useBookingPaymentsQuery } from '@/api/payments'
 import { ListCard, ListItem, SectionHeader } from '@/components'
 import { PaymentRow } from '@/features/payments/PaymentRow'
 import { getBookingTarget, getDocumentTarget } from '@/features/payments/paymentTargets'
+import { PayNowRow } from '@/features/payments/PayNowRow'
+import { PayNowSheet } from '@/features/payments/PayNowSheet'
 import { RecordPaymentSheet } from '@/features/payments/RecordPaymentSheet'
 import { useIsOnline } from '@/offline/useIsOnline'
 
@@ -20,6 +23,8 @@ export function BookingMoneySection({ booking }: Props) {
   const documents = useBookingDocumentsQuery(booking.id).data ?? []
   const payments = useBookingPaymentsQuery(booking.id).data ?? []
   const [isRecording, setIsRecording] = useState(false)
+  const [isShowingCode, setIsShowingCode] = useState(false)
+  const canTakeCards = useCanTakeCards()
   const paidCents = payments.reduce((sum, payment) => sum + payment.applied_cents, 0)
   const openDocument =
     documents.findLast(isUnpaidInvoice) ??
@@ -47,8 +52,12 @@ export function BookingMoneySection({ booking }: Props) {
           disabled={!isOnline}
           onPress={() => setIsRecording(true)}
         />
+        {canTakeCards && <PayNowRow onPress={() => setIsShowingCode(true)} />}
       </ListCard>
       <NewDocumentButtons origin={{ booking_id: booking.id }} />
+      {isShowingCode && (
+        <PayNowSheet ids={{ booking_id: booking.id }} onClose={() => setIsShowingCode(false)} />
+      )}
       {isRecording && (
         <RecordPaymentSheet
           target={

@@ -3,8 +3,10 @@ import { router } from 'expo-router'
 import { IconButton, ScreenLayout, SegmentedControl } from '@/components'
 import { DocumentList } from '@/features/documents/list/DocumentList'
 import { openNewDocument } from '@/features/documents/openNewDocument'
+import { EarningsList } from '@/features/payments/earnings/EarningsList'
 
 const SECTIONS = [
+  { value: 'payments', label: 'Payments' },
   { value: 'invoices', label: 'Invoices' },
   { value: 'quotes', label: 'Quotes' },
 ] as const
@@ -12,20 +14,32 @@ const SECTIONS = [
 type Props = { params: { section?: string; filter?: string } }
 
 export function MoneyScreen({ params }: Props) {
-  const section = SECTIONS.find(({ value }) => value === params.section)?.value ?? 'invoices'
+  const section = SECTIONS.find(({ value }) => value === params.section)?.value ?? 'payments'
   const documentType = section === 'quotes' ? 'quote' : 'invoice'
+  const changeFilter = (filter: string) => router.setParams({ filter })
 
   return (
     <ScreenLayout
       title="Money"
       body="fixed"
+      overlap={section === 'payments'}
       actions={
-        <IconButton
-          variant="accent"
-          icon="add"
-          label={`New ${documentType}`}
-          onPress={() => openNewDocument(documentType)}
-        />
+        <>
+          {section === 'payments' && (
+            <IconButton
+              variant="inverse"
+              icon="share-outline"
+              label="Export earnings"
+              onPress={() => router.push('/earnings-report')}
+            />
+          )}
+          <IconButton
+            variant="accent"
+            icon="add"
+            label={`New ${documentType}`}
+            onPress={() => openNewDocument(documentType)}
+          />
+        </>
       }
       headerContent={
         <SegmentedControl
@@ -36,12 +50,16 @@ export function MoneyScreen({ params }: Props) {
         />
       }
     >
-      <DocumentList
-        key={documentType}
-        type={documentType}
-        filterName={params.filter}
-        onChangeFilter={(filter) => router.setParams({ filter })}
-      />
+      {section === 'payments' ? (
+        <EarningsList filterName={params.filter} onChangeFilter={changeFilter} />
+      ) : (
+        <DocumentList
+          key={documentType}
+          type={documentType}
+          filterName={params.filter}
+          onChangeFilter={changeFilter}
+        />
+      )}
     </ScreenLayout>
   )
 }

@@ -69,7 +69,8 @@ function LinkContent({ link }: { link: PayLink }) {
     if (isPaid) playImpactHaptic()
   }, [isPaid])
 
-  if (isPaid) return <EmptyState compact motif="done" title="Paid" message="There’s nothing left to pay." />
+  if (isPaid)
+    return <EmptyState compact motif="done" title="Paid" message="There’s nothing left to pay." />
   if ((status === 'draft' || status === 'link_revoked') && document_id) {
     return <SendLinkPrompt documentId={document_id} link={link} />
   }

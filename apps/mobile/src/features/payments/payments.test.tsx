@@ -6,7 +6,8 @@ import { MoneyScreen } from '@/features/money/MoneyScreen'
 import { makeDocument } from '@test/documentFactories'
 import { makeClient } from '@test/factories'
 import { ONBOARDING_URL, setPaymentAccount } from '@test/fakeApi/handlers/cardPayments'
-import { mockRouter, renderScreen, setOnline } from '@test/render'
+import { setOnline } from 
+import { mockRouter, renderScreen } from '@test/renderScreen'
 
 import { CardPaymentsScreen } from './account/CardPaymentsScreen'
 import { PaymentDetailScreen } from './detail/PaymentDetailScreen'
@@ -120,7 +121,9 @@ test('connecting asks for the country, then opens Stripe in the browser', async 
 })
 
 test('a restricted account says what to do', async () => {
-  await renderScreen(<CardPaymentsScreen />, { seed: (api) => setPaymentAccount(api, 'restricted') })
+  await renderScreen(<CardPaymentsScreen />, {
+    seed: (api) => setPaymentAccount(api, 'restricted'),
+  })
 
   expect(await screen.findByRole('button', { name: 'Fix this in Stripe' })).toBeEnabled()
 })

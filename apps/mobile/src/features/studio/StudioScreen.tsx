@@ -96,6 +96,12 @@ export function StudioScreen() {
           href="/invoice-settings"
         />
         <StudioRow
+          icon="card-outline"
+          title="Card payments"
+          subtitle="Deposits and invoices, through Stripe"
+          href="/card-payments"
+        />
+        <StudioRow
           icon="wallet-outline"
           title="Expenses"
           subtitle="Mileage, materials and receipts"

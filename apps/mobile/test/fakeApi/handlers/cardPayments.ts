@@ -21,14 +21,19 @@ function sumPayments(payments: Payment[], getCents: (payment: Payment) => number
 
 function getEarnings(api: FakeApi): Earnings {
   const month = new Date(api.getNowMs()).toISOString().slice(0, 7)
-  const payments = api.list('payments').filter(({ status }) => ['succeeded', 'refunded'].includes(status))
+  const payments = api
+    .list('payments')
+    .filter(({ status }) => ['succeeded', 'refunded'].includes(status))
   const monthPayments = payments.filter(({ paid_at }) => paid_at.startsWith(month))
   return {
     all_time_net_cents: sumPayments(payments, (payment) => payment.net_cents),
     months: [
       {
         start_date: `${month}-01`,
-        gross_cents: sumPayments(monthPayments, (payment) => payment.amount_cents + payment.tip_cents),
+        gross_cents: sumPayments(
+          monthPayments,
+          (payment) => payment.amount_cents + payment.tip_cents,
+        ),
         fee_cents: sumPayments(monthPayments, (payment) => payment.fee_cents ?? 0),
         returned_cents: sumPayments(monthPayments, (payment) => payment.refunded_cents),
         net_cents: sumPayments(monthPayments, (payment) => payment.net_cents),

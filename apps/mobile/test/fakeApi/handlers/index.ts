@@ -7,6 +7,7 @@ import { bookingRoutes } from './bookings'
 import { bridalRoutes } from './bridal'
 import { businessRoutes } from './business'
 import { calendarFeedRoutes } from './calendarFeed'
+import { cardPaymentRoutes } from './cardPayments'
 import { clientRoutes } from './clients'
 import { documentRoutes } from './documents'
 import { expenseRoutes } from './expenses'
@@ -31,6 +32,7 @@ export const routes: Routes = {
   ...bridalRoutes,
   ...businessRoutes,
   ...calendarFeedRoutes,
+  ...cardPaymentRoutes,
   ...clientRoutes,
   ...documentRoutes,
   ...expenseRoutes,

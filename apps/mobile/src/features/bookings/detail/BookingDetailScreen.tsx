@@ -9,6 +9,7 @@ import { ReadinessSection } from '@/features/paperwork/readiness/ReadinessSectio
 import { HeadcountNotice } from '@/features/party/HeadcountNotice'
 import { PartyAllergyAlerts } from '@/features/party/PartyAllergyAlerts'
 import { PartySection } from '@/features/party/PartySection'
+import { CheckoutNotice } from '@/features/payments/CheckoutNotice'
 import { BookingPhotosSection } from '@/features/photos/BookingPhotosSection'
 import { ProductionDayScreen } from '@/features/productions/day/ProductionDayScreen'
 import { BookingProjectSection } from '@/features/projects/BookingProjectSection'
@@ -63,6 +64,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
       footer={<BookingFooter booking={booking} />}
       onRefresh={refreshScreen}
     >
+      <CheckoutNotice booking={booking} />
       <ConflictSection booking={booking} />
       <CancellationFeeSection booking={booking} />
       <AllergyAlert allergies={booking.client.allergies} />

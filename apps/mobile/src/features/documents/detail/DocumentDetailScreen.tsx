@@ -3,6 +3,7 @@ import { useState } from 'react'
 
 import { isLocked } from '@/api/documentChanges'
 import type { Document } from '@/api/generated'
+import { useCanTakeCards } from '@/api/paymentAccount'
 import { useDocumentPaymentsQuery } from '@/api/payments'
 import {
   ActionSheet,
@@ -16,6 +17,8 @@ import {
 } from '@/components'
 import { PaymentRow } from '@/features/payments/PaymentRow'
 import { getDocumentTarget } from '@/features/payments/paymentTargets'
+import { PayNowRow } from '@/features/payments/PayNowRow'
+import { PayNowSheet } from '@/features/payments/PayNowSheet'
 import { RecordPaymentSheet } from '@/features/payments/RecordPaymentSheet'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
@@ -47,6 +50,8 @@ function DocumentDetail({ document }: { document: Document }) {
   const refreshScreen = useRefreshScreen()
   const payments = useDocumentPaymentsQuery(document).data ?? []
   const [isMenuOpen, setIsMenuOpen] = useState(false)
+  const [isShowingCode, setIsShowingCode] = useState(false)
+  const canTakeCards = useCanTakeCards()
   const commands = useDocumentCommands(document)
 
   return (
@@ -90,6 +95,11 @@ function DocumentDetail({ document }: { document: Document }) {
         )}
       </ListCard>
       <TotalsCard document={document} />
+      {canTakeCards && document.type === 'invoice' && document.totals_cents.balance > 0 && (
+        <ListCard>
+          <PayNowRow onPress={() => setIsShowingCode(true)} />
+        </ListCard>
+      )}
       {payments.length > 0 && (
         <>
           <SectionHeader title="Payments" />
@@ -117,6 +127,9 @@ function DocumentDetail({ document }: { document: Document }) {
         message={commands.isOnline ? undefined : 'Some of these need a connection.'}
         actions={listMenuActions(document, commands)}
       />
+      {isShowingCode && (
+        <PayNowSheet ids={{ document_id: document.id }} onClose={() => setIsShowingCode(false)} />
+      )}
       {commands.openSheet === 'send' && (
         <SendSheet document={document} onClose={commands.closeSheet} />
       )}

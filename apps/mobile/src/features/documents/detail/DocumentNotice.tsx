@@ -26,7 +26,7 @@ export function DocumentNotice({ document }: Props) {
       <Alert
         tone="warning"
         title={`Overpaid by ${format.formatMoney(-totals_cents.balance)}.`}
-        message="Open a payment below to record a refund."
+        message="Open a payment below to refund it."
       />
     )
   }

@@ -25,9 +25,21 @@ import { getAccountText } from './accountText'
 import { useOnboarding } from './useOnboarding'
 
 const FEATURES = [
-  { icon: 'calendar-outline', title: 'Deposits', subtitle: 'Paid on your page, and the booking confirms itself' },
-  { icon: 'receipt-outline', title: 'Invoices', subtitle: 'A pay button on every link, with an optional tip' },
-  { icon: 'qr-code-outline', title: 'On the day', subtitle: 'Clients scan a code and pay on their own phone' },
+  {
+    icon: 'calendar-outline',
+    title: 'Deposits',
+    subtitle: 'Paid on your page, and the booking confirms itself',
+  },
+  {
+    icon: 'receipt-outline',
+    title: 'Invoices',
+    subtitle: 'A pay button on every link, with an optional tip',
+  },
+  {
+    icon: 'qr-code-outline',
+    title: 'On the day',
+    subtitle: 'Clients scan a code and pay on their own phone',
+  },
 ] as const
 
 export function CardPaymentsScreen() {

@@ -42,7 +42,8 @@ const TEXTS: Record<PaymentAccount['status'] | 'verifying', AccountText> = {
     badge: { label: 'Active', tone: 'success', icon: 'checkmark-circle' },
     summary: 'Card payments are on',
     title: 'Card payments are on',
-    message: 'Money goes straight to your Stripe account. Stripe takes its fee; Brushbook takes none.',
+    message:
+      'Money goes straight to your Stripe account. Stripe takes its fee; Brushbook takes none.',
   },
   restricted: {
     badge: { label: 'Restricted', tone: 'danger' },

@@ -39,7 +39,9 @@ export function PaymentDetailScreen({ paymentId }: Props) {
       navigationTitle="Payment"
       overline={`${METHODS[payment.method].label} · ${format.formatDate(payment.paid_at, 'full')}`}
       title={format.formatMoney(getGrossCents(payment))}
-      titleTrailing={<Badge {...(getPaymentBadge(payment) ?? { label: 'Received', tone: 'success' })} />}
+      titleTrailing={
+        <Badge {...(getPaymentBadge(payment) ?? { label: 'Received', tone: 'success' })} />
+      }
       onRefresh={query.refetch}
     >
       <PaymentNotice payment={payment} />
@@ -76,7 +78,11 @@ function AmountsCard({ payment }: { payment: Payment }) {
         <SummaryRow variant="muted" label="Refunded" value={formatMoney(-refunded_cents)} />
       )}
       {chargeback_cents > 0 && (
-        <SummaryRow variant="muted" label="Lost in dispute" value={formatMoney(-chargeback_cents)} />
+        <SummaryRow
+          variant="muted"
+          label="Lost in dispute"
+          value={formatMoney(-chargeback_cents)}
+        />
       )}
       <SummaryRow
         variant="balance"

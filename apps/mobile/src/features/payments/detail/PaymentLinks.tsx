@@ -30,7 +30,11 @@ export function PaymentLinks({ payment }: Props) {
           />
         )}
         {document_id === null ? (
-          <ListItem icon="receipt-outline" title="No invoice yet" subtitle="It goes on the next one" />
+          <ListItem
+            icon="receipt-outline"
+            title="No invoice yet"
+            subtitle="It goes on the next one"
+          />
         ) : (
           <ListItem
             icon="receipt-outline"

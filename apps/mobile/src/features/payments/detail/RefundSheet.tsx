@@ -25,6 +25,7 @@ export function RefundSheet({ payment, onClose }: Props) {
   const [refundableCents] = useState(
     payment.amount_cents + payment.tip_cents - payment.refunded_cents,
   )
+  const isStripe = payment.provider === 'stripe'
   const refundSchema = z.object({
     amount_cents: z
       .number('Enter the amount')
@@ -38,7 +39,8 @@ export function RefundSheet({ payment, onClose }: Props) {
       request.mutate(values, {
         onSuccess: () => {
           onClose()
-          showToast({ message: `${format.formatMoney(values.amount_cents)} refund recorded` })
+          const outcome = isStripe ? 'is on its way back' : 'refund recorded'
+          showToast({ message: `${format.formatMoney(values.amount_cents)} ${outcome}` })
         },
       }),
   })
@@ -47,13 +49,21 @@ export function RefundSheet({ payment, onClose }: Props) {
     <BottomSheet
       visible
       onClose={onClose}
-      title="Record a refund"
-      message="This keeps your records right. Send the money back the way it came."
+      title={isStripe ? 'Refund to their card' : 'Record a refund'}
+      message={
+        isStripe
+          ? 'It reaches them in 5 to 10 days and can’t be undone. Stripe keeps its fee.'
+          : 'This keeps your records right. Send the money back the way it came.'
+      }
       footer={
         <>
           {request.error && <Alert message={getErrorMessage(request.error)} />}
           <Button
-            label="Save refund"
+            label={
+              isStripe
+                ? `Refund ${format.formatMoney(formik.values.amount_cents ?? 0)}`
+                : 'Save refund'
+            }
             loading={request.isPending}
             onPress={() => void formik.submitForm()}
           />

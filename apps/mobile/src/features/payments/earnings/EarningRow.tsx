@@ -13,7 +13,9 @@ export function EarningRow({ payment }: Props) {
   const format = useFormatters()
   const { paid_at, fee_cents, status, refunded_cents } = payment
   const isPartlyRefunded = status === 'succeeded' && refunded_cents > 0
-  const badge = getPaymentBadge(payment) ?? (isPartlyRefunded && ({ label: 'Part refunded', tone: 'neutral' } as const))
+  const badge =
+    getPaymentBadge(payment) ??
+    (isPartlyRefunded && ({ label: 'Part refunded', tone: 'neutral' } as const))
   const isThisYear = format.toWallClock(paid_at).date.startsWith(format.getToday().slice(0, 4))
   const feeText = fee_cents === null ? 'Fee pending' : `Fee ${format.formatMoney(fee_cents)}`
 
@@ -34,7 +36,8 @@ export function EarningRow({ payment }: Props) {
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption" weight="regular" color="textSecondary">
-          {format.formatDate(paid_at, isThisYear ? 'short' : 'full')} · {METHODS[payment.method].label}
+          {format.formatDate(paid_at, isThisYear ? 'short' : 'full')} ·{' '}
+          {METHODS[payment.method].label}
         </Text>
         <Text variant="caption" weight="regular" color="textSecondary">
           Gross {format.formatMoney(getGrossCents(payment))}

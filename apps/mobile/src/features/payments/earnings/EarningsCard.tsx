@@ -9,8 +9,10 @@ import { useFormatters, type Formatters } from '@/formatting/useFormatters'
 import { MonthChart } from './MonthChart'
 
 function describeMonth(month: MonthEarnings, { formatMoney }: Formatters): string {
-  const returned = month.returned_cents > 0 ? ` and ${formatMoney(month.returned_cents)} returned` : ''
-  const pending = month.pending_fee_count > 0 ? ` (${formatCount(month.pending_fee_count, 'fee')} pending)` : ''
+  const returned =
+    month.returned_cents > 0 ? ` and ${formatMoney(month.returned_cents)} returned` : ''
+  const pending =
+    month.pending_fee_count > 0 ? ` (${formatCount(month.pending_fee_count, 'fee')} pending)` : ''
   return `${formatMoney(month.gross_cents)} gross, less ${formatMoney(month.fee_cents)} in fees${returned}${pending}`
 }
 

@@ -34,7 +34,10 @@ export function EarningsList({ filterName, onChangeFilter }: Props) {
 
   const header = (
     <View className="gap-3 pb-3">
-      <View className="absolute -inset-x-5 top-0 bg-primary" style={{ height: sizes.headerOverlap }} />
+      <View
+        className="absolute -inset-x-5 top-0 bg-primary"
+        style={{ height: sizes.headerOverlap }}
+      />
       <EarningsCard
         monthDate={monthDate}
         onSelectMonth={(date) => setMonthDate(date === monthDate ? null : date)}
@@ -45,7 +48,9 @@ export function EarningsList({ filterName, onChangeFilter }: Props) {
           <SectionHeader
             title={monthDate ? `${format.formatDate(monthDate, 'month')} payments` : 'Payments'}
             detail={monthDate ? undefined : 'Net'}
-            action={monthDate ? { label: 'All months', onPress: () => setMonthDate(null) } : undefined}
+            action={
+              monthDate ? { label: 'All months', onPress: () => setMonthDate(null) } : undefined
+            }
           />
           <ChipTabs options={PAYMENT_FILTERS} value={value} onChange={onChangeFilter} />
         </>

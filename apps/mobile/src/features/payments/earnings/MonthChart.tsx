@@ -14,10 +14,17 @@ function abbreviateAmount(cents: number, { exponent, locale }: MoneyFormat): str
   const amount = Math.round(cents / 10 ** exponent)
   if (Math.abs(amount) < 1000) return String(amount)
   const [divisor, suffix] = Math.abs(amount) < 999_500 ? [1e3, 'k'] : [1e6, 'm']
-  return formatDecimal((amount / divisor).toFixed(Math.abs(amount) < 10 * divisor ? 1 : 0), locale) + suffix
+  return (
+    formatDecimal((amount / divisor).toFixed(Math.abs(amount) < 10 * divisor ? 1 : 0), locale) +
+    suffix
+  )
 }
 
-type Props = { months: MonthEarnings[]; selectedDate: string; onSelect: (startDate: string) => void }
+type Props = {
+  months: MonthEarnings[]
+  selectedDate: string
+  onSelect: (startDate: string) => void
+}
 
 export function MonthChart({ months, selectedDate, onSelect }: Props) {
   const format = useFormatters()

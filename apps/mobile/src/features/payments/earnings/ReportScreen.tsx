@@ -76,9 +76,21 @@ export function ReportScreen() {
       />
       <SectionHeader title="What’s in the file" />
       <ListCard>
-        <ListItem icon="cash-outline" title="Payments" subtitle="Gross, tips, refunds, fees and net" />
-        <ListItem icon="calculator-outline" title="Tax" subtitle="Each payment’s share of its invoice’s tax" />
-        <ListItem icon="wallet-outline" title="Expenses" subtitle="Mileage, materials and the rest, at cost" />
+        <ListItem
+          icon="cash-outline"
+          title="Payments"
+          subtitle="Gross, tips, refunds, fees and net"
+        />
+        <ListItem
+          icon="calculator-outline"
+          title="Tax"
+          subtitle="Each payment’s share of its invoice’s tax"
+        />
+        <ListItem
+          icon="wallet-outline"
+          title="Expenses"
+          subtitle="Mileage, materials and the rest, at cost"
+        />
       </ListCard>
     </ScreenLayout>
   )
