@@ -6,7 +6,6 @@ import { MoneyScreen } from '@/features/money/MoneyScreen'
 import { makeDocument } from '@test/documentFactories'
 import { makeClient } from '@test/factories'
 import { ONBOARDING_URL, setPaymentAccount } from '@test/fakeApi/handlers/cardPayments'
-import { setOnline } from 
 import { mockRouter, renderScreen } from '@test/renderScreen'
 
 import { CardPaymentsScreen } from './account/CardPaymentsScreen'
@@ -95,7 +94,7 @@ test('a refund of a card payment updates its status', async () => {
 })
 
 test('a refund is disabled offline', async () => {
-  await renderDetail()
+  const { setOnline } = await renderDetail()
   await screen.findByText('Stripe fee')
 
   await setOnline(false)
@@ -130,7 +129,7 @@ test('a restricted account says what to do', async () => {
 
 test('a draft invoice shows its code once it is marked as sent', async () => {
   const client = makeClient()
-  const draft = makeDocument(client)
+  const draft = makeDocument(client, { status: 'draft' })
   await renderScreen(<PayNowCode ids={{ document_id: draft.id }} />, {
     seed: (api) => {
       api.insert('clients', client)
