@@ -1,7 +1,11 @@
-import { configure } from '@testing-library/react-native'
+import { notifyManager } from '@tanstack/react-query'
+import { act, configure } from '@testing-library/react-native'
 
 // Generous, because it costs nothing when a test passes and CI machines are slow.
 configure({ asyncUtilTimeout: 10_000 })
+
+// TanStack Query notifies components from a timer, which is outside any act() call of a test.
+notifyManager.setNotifyFunction((notify) => act(notify))
 
 jest.mock('expo-router', () => jest.requireActual('./mockRouter').routerModule)
 jest.mock('expo-router/react-navigation', () => jest.requireActual('./mockRouter').routerModule)
