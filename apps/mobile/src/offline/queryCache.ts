@@ -1,8 +1,10 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core'
-import { QueryClient } from '@tanstack/react-query'
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query'
 
 import type { KeyValueStorage } from '@/adapters'
 import { ApiError } from '@/api/ApiError'
+
+import type { Snapshot } from './snapshots'
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -14,7 +16,8 @@ declare module '@tanstack/react-query' {
 /** Raise this when cached responses of an earlier release would break a screen. */
 const CACHE_FORMAT_VERSION = '1'
 const KEY_PREFIX = 'query'
-const MAX_STORED_QUERY_COUNT = 500
+const MAX_UNUSED_QUERY_COUNT = 500
+const MAX_UNUSED_RECORD_COUNT = 10_000
 const STALE_TIME_MS = 30_000
 
 function shouldRetry(failureCount: number, error: Error): boolean {
@@ -30,16 +33,25 @@ async function readQueryEntries(storage: KeyValueStorage): Promise<[string, stri
   )
 }
 
-// Queries never expire by age, since a phone may be offline for weeks; their number is capped.
-async function evictOldestQueries(queryClient: QueryClient, storage: KeyValueStorage) {
-  const queryCache = queryClient.getQueryCache()
-  const evictedQueries = queryCache
-    .getAll()
+function countRecords({ state }: Query): number {
+  return (state.data as Partial<Snapshot> | null | undefined)?.records?.length ?? 1
+}
+
+/**
+ * Queries never expire by age, since a phone may be offline for weeks. The unused ones are capped
+ * instead, because start-up loads them all. A prefetched query is always in use.
+ */
+function evictUnusedQueries(queryCache: QueryCache, storage: KeyValueStorage) {
+  const unusedQueries = queryCache
+    .findAll({ fetchStatus: 'idle' })
+    .filter((query) => query.options.persister && query.getObserversCount() === 0)
     .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
-    .slice(MAX_STORED_QUERY_COUNT)
-  for (const query of evictedQueries) {
+  let recordCount = 0
+  for (const [index, query] of unusedQueries.entries()) {
+    recordCount += countRecords(query)
+    if (index < MAX_UNUSED_QUERY_COUNT && recordCount <= MAX_UNUSED_RECORD_COUNT) continue
     queryCache.remove(query)
-    await storage.removeItem(`${KEY_PREFIX}-${query.queryHash}`)
+    void storage.removeItem(`${KEY_PREFIX}-${query.queryHash}`)
   }
 }
 
@@ -51,7 +63,14 @@ export async function openQueryClient(storage: KeyValueStorage): Promise<QueryCl
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
   })
+  // Only a response evicts, so a phone without a connection loses nothing.
+  const queryCache: QueryCache = new QueryCache({
+    onSuccess: (_data, query) => {
+      if (query.options.persister) evictUnusedQueries(queryCache, storage)
+    },
+  })
   const queryClient = new QueryClient({
+    queryCache,
     defaultOptions: {
       queries: {
         persister: persister.persisterFn,
@@ -65,7 +84,6 @@ export async function openQueryClient(storage: KeyValueStorage): Promise<QueryCl
     },
   })
   await persister.restoreQueries(queryClient)
-  await evictOldestQueries(queryClient, storage)
   await queryClient.invalidateQueries()
   return queryClient
 }
