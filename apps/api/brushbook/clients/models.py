@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey, Index, column, func, select, table
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, validates
 
 from brushbook.clients.normalization import normalize_text
+from brushbook.clock import get_now
 from brushbook.database.base import BusinessRecord
 from brushbook.search.columns import build_search_column, build_search_index
 
@@ -68,6 +69,10 @@ class Client(BusinessRecord):
     @property
     def allergy_alert(self) -> str:
         return "\n".join(dict.fromkeys(filter(None, (self.allergies, self.unreviewed_allergies))))
+
+    def mark_updated(self) -> None:
+        """Make devices read the client again. Call it after a change that affects `unreviewed_allergies`."""
+        self.updated_at = get_now()
 
     @validates("name")
     def _set_normalized_name(self, _key: str, name: str) -> str:

@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, select
 
 from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
@@ -11,9 +11,13 @@ from brushbook.portfolio.consent import unpublish_if_withdrawn
 from brushbook.sync.edits import Edit, Values, apply_changes
 
 
+def build_list_filter(business: Business, *, archived: bool) -> ColumnElement[bool]:
+    archive_filter = Client.archived_at.is_not(None) if archived else Client.archived_at.is_(None)
+    return and_(Client.business_id == business.id, archive_filter)
+
+
 def list_clients(business: Business, query: Values) -> Page[Client]:
-    archive_filter = Client.archived_at.is_not(None) if query["archived"] else Client.archived_at.is_(None)
-    statement = select(Client).where(Client.business_id == business.id, archive_filter)
+    statement = select(Client).where(build_list_filter(business, archived=query["archived"]))
     return paginate(statement, (Client.normalized_name, Client.id), query)
 
 

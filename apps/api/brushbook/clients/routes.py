@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from brushbook.clients import deletion, merging, operations, schemas
+from brushbook.clients.changes import ClientChanges, list_client_changes
 from brushbook.clients.models import Client
 from brushbook.database.pagination import Page
 from brushbook.database.records import get_record_or_404
@@ -15,6 +16,14 @@ blueprint = ArtistBlueprint("clients", __name__, url_prefix="/clients")
 @blueprint.response(200, schemas.ClientPageSchema)
 def list_clients(query: Values) -> Page[Client]:
     return operations.list_clients(get_current_business(), query)
+
+
+@blueprint.get("/changes")
+@blueprint.arguments(schemas.ClientChangesQuerySchema, location="query")
+@blueprint.response(200, schemas.ClientChangesSchema)
+def get_client_changes(query: Values) -> ClientChanges:
+    """List what changed since an earlier response of this route or of `GET /clients`."""
+    return list_client_changes(get_current_business(), query["since"], archived=query["archived"])
 
 
 @blueprint.post("")

@@ -1,5 +1,6 @@
 from marshmallow import Schema, fields, validate
 
+from brushbook.clock import get_now
 from brushbook.web.fields import Email, Instant, Line, Name, Text
 from brushbook.web.schemas import CreateSchema, PageQuerySchema, PageSchema, RecordSchema, ResponseSchema
 
@@ -55,6 +56,19 @@ class ClientQuerySchema(PageQuerySchema):
 
 class ClientPageSchema(PageSchema):
     items = fields.List(fields.Nested(ClientSchema))
+    as_of = Instant(dump_default=get_now)
+
+
+class ClientChangesQuerySchema(Schema):
+    archived = fields.Boolean(load_default=False)
+    since = Instant(required=True, metadata={"description": "The `as_of` of an earlier response."})
+
+
+class ClientChangesSchema(ResponseSchema):
+    as_of = Instant()
+    ids = fields.List(fields.String(), metadata={"description": "Every client of the list, changed or not."})
+    items = fields.List(fields.Nested(ClientSchema))
+    has_more = fields.Boolean(metadata={"description": "`items` is truncated: read `GET /clients` instead."})
 
 
 class ClientMergeSchema(Schema):

@@ -12,7 +12,6 @@ from brushbook.bookings.conflicts import can_confirm_automatically
 from brushbook.bookings.models import Booking
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.bookings.transitions import change_status
-from brushbook.clients.models import Client
 from brushbook.clock import get_now
 from brushbook.database.records import add_record
 from brushbook.database.session import db
@@ -89,8 +88,7 @@ def store_answers(form: SentDocument, answers: dict[str, Answer]) -> None:
     form.viewed_at = form.viewed_at or form.submitted_at
     form.answers = answers
     form.allergy_answer = find_allergy_answer(form.fields, answers)
-    # `Client.unreviewed_allergies` depends on this row.
-    record_change(form.business_id, Client.__tablename__, form.client_id)
+    form.client.mark_updated()
 
 
 def get_answer_prefix(template: Template) -> str:

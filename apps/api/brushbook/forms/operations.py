@@ -19,7 +19,6 @@ from brushbook.forms.mail import mail_sent_document
 from brushbook.forms.merge_values import build_example_values, build_merge_values
 from brushbook.forms.merging import MergeValues
 from brushbook.forms.models import SentDocument, SentDocumentStatus, Template, TemplateType
-from brushbook.live.changes import record_change
 from brushbook.sync.edits import Values
 from brushbook.tokens import generate_token
 
@@ -138,8 +137,8 @@ def renew_link(document: SentDocument) -> SentDocument:
 def delete_sent_document(document: SentDocument) -> None:
     if document.status is SentDocumentStatus.SIGNED:
         raise _build_locked_error(document)
+    document.client.mark_updated()
     db.session.delete(document)
-    record_change(document.business_id, Client.__tablename__, document.client_id)
 
 
 def _check_merge_fields(body: str, merge_values: MergeValues) -> None:

@@ -3,14 +3,12 @@
 from collections.abc import Collection
 
 from brushbook.clients.merging import JOINED_FIELD_NAMES
-from brushbook.clients.models import Client
 from brushbook.clients.operations import update_client
 from brushbook.clients.schemas import ClientUpdateSchema
 from brushbook.clock import get_now
 from brushbook.errors import ConflictError, UnprocessableError
 from brushbook.forms.answers import ProfileField, is_negative, list_answer_rows
 from brushbook.forms.models import SentDocument, SentDocumentStatus
-from brushbook.live.changes import record_change
 from brushbook.sync.edits import Edit, Values
 
 CLIENT_SCHEMA = ClientUpdateSchema()
@@ -28,7 +26,7 @@ def review_form(form: SentDocument, field_ids: Collection[str]) -> SentDocument:
     # The changes build on the current profile, so they count as made now, even when they were queued.
     update_client(form.business, form.client, CLIENT_SCHEMA.load(changes), Edit())
     form.reviewed_at = form.reviewed_at or get_now()
-    record_change(form.business_id, Client.__tablename__, form.client_id)
+    form.client.mark_updated()
     return form
 
 

@@ -6,6 +6,7 @@ import { useRecordEdits } from '@/offline/useRecordEdits'
 
 import {
   getClient,
+  getClientChanges,
   listClients,
   mergeClients,
   previewClientDeletion,
@@ -61,6 +62,7 @@ export function useClientsQuery({ archived = false } = {}) {
     resourceType: 'clients',
     params: { archived },
     fetchPage: (page) => listClients({ query: { archived, ...page } }),
+    fetchDelta: (since) => getClientChanges({ query: { archived, since } }),
     filter: (client) => (client.archived_at !== null) === archived,
     compare: compareNames,
   })

@@ -10,6 +10,7 @@ import { useShallow } from 'zustand/react/shallow'
 import { ApiError, hasErrorCode } from '@/api/ApiError'
 
 import { useAccountData } from './AccountDataContext'
+import { mergeListDelta, type ListDelta } from './listDelta'
 import type { MutationQueue } from './MutationQueue'
 import { isCreate } from './mutations'
 import type { Identified } from './patches'
@@ -51,12 +52,14 @@ type ResourceOptions = {
 }
 
 export type PageParams = { limit: number; cursor?: string }
-type Page<Item> = { items: Item[]; next_cursor?: string | null }
+type Page<Item> = { items: Item[]; next_cursor?: string | null; as_of?: string }
 
 export type ListOptions<Item> = ResourceOptions & {
   /** Every value that `fetchPage`, `filter` or `compare` depends on. */
   params?: object
   fetchPage: (page: PageParams) => Promise<{ data: Page<Item> }>
+  /** For a list of many pages: what changed since the `as_of` of the cached response. */
+  fetchDelta?: (since: string) => Promise<{ data: ListDelta<Item> }>
   /** The server's filter for `params`, so that edited and cached records can be matched offline. */
   filter?: (item: Item) => boolean
   compare?: (left: Item, right: Item) => number
@@ -115,7 +118,29 @@ async function fetchSnapshot<Item>(
 ): Promise<Snapshot<Item>> {
   const { syncCount } = queue.store.getState()
   const { data } = await fetchPage(page)
-  return { records: data.items, syncCount, nextCursor: data.next_cursor }
+  return { records: data.items, syncCount, nextCursor: data.next_cursor, asOf: data.as_of }
+}
+
+async function fetchList<Item extends Identified>(
+  queue: MutationQueue,
+  { fetchPage, fetchDelta }: ListOptions<Item>,
+  cached: Snapshot<Item> | undefined,
+): Promise<Snapshot<Item>> {
+  const { syncCount } = queue.store.getState()
+  if (fetchDelta && cached?.asOf) {
+    const { data: delta } = await fetchDelta(cached.asOf)
+    const records = mergeListDelta(cached.records, delta)
+    if (records) return { records, syncCount, asOf: delta.as_of }
+  }
+
+  let page = await fetchSnapshot(queue, fetchPage, { limit: MAX_PAGE_SIZE })
+  const { asOf } = page
+  const records = [...page.records]
+  while (page.nextCursor) {
+    page = await fetchSnapshot(queue, fetchPage, { limit: MAX_PAGE_SIZE, cursor: page.nextCursor })
+    records.push(...page.records)
+  }
+  return { records, syncCount, asOf }
 }
 
 /** Derives a list's records from its own `snapshots`, the rest of the cache and the queue. */
@@ -171,17 +196,8 @@ export function useListQuery<Item extends Identified>(
   const { queue } = useAccountData()
   const query = useQuery({
     queryKey: createSnapshotKey(options.resourceType, 'list', options.params),
-    queryFn: async (): Promise<Snapshot<Item>> => {
-      let page = await fetchSnapshot(queue, options.fetchPage, { limit: MAX_PAGE_SIZE })
-      const { syncCount } = page
-      const records = [...page.records]
-      while (page.nextCursor) {
-        const nextPage = { limit: MAX_PAGE_SIZE, cursor: page.nextCursor }
-        page = await fetchSnapshot(queue, options.fetchPage, nextPage)
-        records.push(...page.records)
-      }
-      return { records, syncCount }
-    },
+    queryFn: ({ client, queryKey }): Promise<Snapshot<Item>> =>
+      fetchList(queue, options, client.getQueryData<Snapshot<Item>>(queryKey)),
     meta: createMeta(options),
     enabled: options.enabled ?? true,
   })

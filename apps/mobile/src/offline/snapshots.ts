@@ -12,6 +12,8 @@ export type Snapshot<Item = Identified> = {
   records: Item[]
   syncCount: number
   nextCursor?: string | null
+  /** The server's time of the response, for a list that has `fetchDelta`. */
+  asOf?: string
 }
 
 export type SnapshotKind = 'record' | 'list' | 'pages'

@@ -2,7 +2,7 @@ import { buildClient } from '@/api/clients'
 import type { Client, ClientCreate } from '@/api/generated'
 import { zClientCreate } from '@/api/generated/zod.gen'
 
-import { createCollectionRoutes } from '../collection'
+import { createCollectionRoutes, paginate } from '../collection'
 import type { FakeApi } from '../FakeApi'
 import { HttpError, type Routes } from '../routing'
 import { getBusiness } from './business'
@@ -21,15 +21,34 @@ function listBookings(api: FakeApi, clientId: string) {
   return api.list('bookings').filter((booking) => booking.client_id === clientId)
 }
 
+function listClients(api: FakeApi, query: URLSearchParams) {
+  return api
+    .list('clients')
+    .filter((client) => (client.archived_at !== null) === (query.get('archived') === 'true'))
+    .sort((left, right) => left.name.localeCompare(right.name))
+}
+
 export const clientRoutes: Routes = {
   ...createCollectionRoutes({
     table: 'clients',
     path: '/clients',
     build: buildWithinLimit,
     createSchema: zClientCreate,
-    filter: (client, query) => (client.archived_at !== null) === (query.get('archived') === 'true'),
-    compare: (left, right) => left.name.localeCompare(right.name),
   }),
+  'GET /clients': ({ query }, api) => ({
+    ...paginate(listClients(api, query), query),
+    as_of: new Date(api.getNowMs()).toISOString(),
+  }),
+  'GET /clients/changes': ({ query }, api) => {
+    const clients = listClients(api, query)
+    return {
+      as_of: new Date(api.getNowMs()).toISOString(),
+      ids: clients.map(({ id }) => id),
+      // The fake keeps no `updated_at`, so every client counts as changed.
+      items: clients,
+      has_more: false,
+    }
+  },
   'POST /clients/:id/archive': ({ id }, api) =>
     api.update('clients', id, { archived_at: new Date().toISOString() }),
   'POST /clients/:id/restore': ({ id }, api) => api.update('clients', id, { archived_at: null }),
