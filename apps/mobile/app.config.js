@@ -14,11 +14,18 @@ module.exports = {
   ios: {
     bundleIdentifier: 'app.brushbook',
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's "Save Image" action requires it.
+      NSPhotoLibraryAddUsageDescription:
+        'Brushbook saves the images that you choose to your photos.',
+    },
   },
   android: {
     package: 'app.brushbook',
     // The offline cache holds clients' private notes and skin data.
     allowBackup: false,
+    // Expo's project template requests it, and the app does not draw over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -29,7 +36,8 @@ module.exports = {
     'expo-router',
     'expo-font',
     'expo-image',
-    'expo-localization',
+    // The app's text is English, so its layout must not be mirrored.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     'expo-web-browser',
     '@react-native-community/datetimepicker',

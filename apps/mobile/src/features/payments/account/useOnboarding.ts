@@ -1,12 +1,20 @@
-import { openBrowserAsync } from 'expo-web-browser'
+import { dismissBrowser, openBrowserAsync } from 'expo-web-browser'
 import { useEffect } from 'react'
-import { AppState } from 'react-native'
+import { AppState, Linking, Platform } from 'react-native'
 
 import { useBusiness } from '@/api/business'
 import type { PaymentAccount } from '@/api/generated'
 import { useRefreshPaymentAccount, useRequestOnboardingUrl } from '@/api/paymentAccount'
 import { useRegionsQuery } from '@/api/regions'
 import { useConfirm } from '@/components'
+
+/** On iOS, the link on the server's return page reaches the app but leaves the browser open. */
+async function openBrowserUntilReturn(url: string): Promise<void> {
+  const subscription = Linking.addEventListener('url', () => {
+    if (Platform.OS === 'ios') void dismissBrowser()
+  })
+  await openBrowserAsync(url).finally(() => subscription.remove())
+}
 
 /** Opens Stripe's onboarding, and reads the account again when the artist returns from it. */
 export function useOnboarding(account: PaymentAccount | undefined) {
@@ -41,7 +49,7 @@ export function useOnboarding(account: PaymentAccount | undefined) {
     if (!isUnfinished && !(await confirmCountry())) return
     refresh.reset()
     urlRequest.mutate(undefined, {
-      onSuccess: (url) => void openBrowserAsync(url).then(() => refreshAccount()),
+      onSuccess: (url) => void openBrowserUntilReturn(url).then(() => refreshAccount()),
     })
   }
 
