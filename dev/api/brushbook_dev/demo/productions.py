@@ -4,8 +4,9 @@ from brushbook.bookings.models import Booking, BookingKind, LocationType
 from brushbook.bookings.operations import create_booking, update_booking
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.clients.models import Client
-from brushbook.documents.lifecycle import mark_sent
+from brushbook.documents.lifecycle import accept_quote, mark_sent
 from brushbook.documents.models import LineSourceType
+from brushbook.documents.statuses import DocumentType
 from brushbook.expenses.models import ExpenseKind
 from brushbook.expenses.operations import create_expense
 from brushbook.formatting import format_date
@@ -58,6 +59,7 @@ def seed_productions(demo: Demo) -> None:
     _seed_invoiced_day(demo, film)
     _seed_wrapped_day(demo, film)
     _seed_challenge(demo, film)
+    _seed_quote(demo, film)
 
 
 def _add_production(demo: Demo, key: str, client_name: str, values: Values) -> Project:
@@ -125,6 +127,24 @@ def _seed_wrapped_day(demo: Demo, film: Project) -> None:
     }
     for expense_values in (parking, materials):
         create_expense(demo.business, {**billable, **expense_values})
+
+
+def _seed_quote(demo: Demo, film: Project) -> None:
+    values = {
+        "type": DocumentType.QUOTE,
+        "client_id": film.client_id,
+        "booking_id": demo.get_record(Booking, "salt-orchard-prep").id,
+        "line_items": [
+            make_line("Prep day", 42_500),
+            make_line("Day rate", 85_000, "3"),
+            make_line("Kit fee", 7_500, "4"),
+        ],
+        "po_number": film.po_number,
+        "issue_date": demo.get_date(-14),
+    }
+    quote = add_document(demo, "salt-orchard-quote", values)
+    mark_sent(quote)
+    accept_quote(quote)
 
 
 def _seed_challenge(demo: Demo, film: Project) -> None:

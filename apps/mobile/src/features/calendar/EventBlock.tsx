@@ -76,6 +76,8 @@ function NarrowContent({ entry, palette, height }: ContentProps) {
 
 function CompactContent({ entry, palette, height }: ContentProps) {
   const { timeRange, note, summary } = describeEntry(entry, useFormatters())
+  const addNote = (text: string) => [note, text].filter(Boolean).join(' · ')
+  const hasThirdLine = height >= THREE_LINE_HEIGHT
 
   return (
     <View className={`px-2.5 ${height >= TWO_LINE_HEIGHT ? 'py-1.5' : 'flex-1 justify-center'}`}>
@@ -93,9 +95,9 @@ function CompactContent({ entry, palette, height }: ContentProps) {
         <WarningIcons entry={entry} color={palette.warning} />
       </View>
       {height >= TWO_LINE_HEIGHT && (
-        <DetailLine text={[note, timeRange].filter(Boolean).join(' · ')} color={palette.detail} />
+        <DetailLine text={hasThirdLine ? timeRange : addNote(timeRange)} color={palette.detail} />
       )}
-      {height >= THREE_LINE_HEIGHT && <DetailLine text={summary} color={palette.detail} />}
+      {hasThirdLine && <DetailLine text={addNote(summary)} color={palette.detail} />}
     </View>
   )
 }

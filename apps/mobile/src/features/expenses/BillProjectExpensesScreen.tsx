@@ -50,7 +50,13 @@ function ExpenseDraftEditor({ project, type }: { project: Project; type: Documen
   if (!draft && settings && expensesQuery.data) {
     const emptyDraft = buildNewDraft({ type, business, settings, today, clientId })
     const line_items = listUnbilledLines(expensesQuery.data, documents)
-    setDraft(buildDocument({ ...emptyDraft, booking_ids: bookingIds, line_items }, emptyDraft))
+    const terms = {
+      po_number: project.po_number,
+      net_days: project.net_days ?? emptyDraft.net_days,
+    }
+    setDraft(
+      buildDocument({ ...emptyDraft, ...terms, booking_ids: bookingIds, line_items }, emptyDraft),
+    )
   }
 
   if (draft) return <DraftEditor draft={draft} />

@@ -1,10 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { Inquiry } from '@/api/generated'
+import { buildRateCard } from '@/api/rateCards'
 import { toInstant } from '@/formatting/time'
 import { makeInquiry, TIME_ZONE, WEDDING_DATE } from '@test/bridalFactories'
 import { makeBooking, makeBusiness, makeClient } from '@test/factories'
 import type { FakeApi } from '@test/fakeApi'
+import { makeRates } from '@test/productionFactories'
 import { renderScreen } from '@test/renderScreen'
 
 import { InquiryScreen } from './InquiryScreen'
@@ -64,6 +66,19 @@ test('a shoot becomes a production without a timeline', async () => {
 
   expect(api.list('bookings')).toMatchObject([{ kind: 'production' }])
   expect(api.list('timelines')).toEqual([])
+})
+
+test('a shoot is quoted from the rate card', async () => {
+  const { api, waitForSync } = await renderInquiry(
+    makeInquiry({ kind: 'production', headcount: 2 }),
+    (api) => api.insert('rate_cards', buildRateCard({ name: 'Commercial', rates: makeRates() })),
+  )
+
+  await bookInquiry()
+  await waitForSync()
+
+  const amounts = api.list('documents')[0]?.line_items.map(({ unit_cents }) => unit_cents)
+  expect(amounts).toEqual([80000, 16000, 5000])
 })
 
 test('the other bookings of that day are listed', async () => {

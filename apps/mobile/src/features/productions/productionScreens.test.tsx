@@ -154,7 +154,7 @@ describe('invoicing', () => {
     await screen.findByText('$32.00 spent')
 
     expect(screen.getByTestId('project-totals')).toHaveTextContent(
-      '$900.00Quoted$800.00Invoiced$32.00Spent',
+      'Quoted$900.00Invoiced$800.00Spent$32.00',
     )
   })
 })

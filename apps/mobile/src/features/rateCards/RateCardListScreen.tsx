@@ -40,7 +40,7 @@ export function RateCardListScreen() {
                 <RateCardSummary key={card.id} card={card} />
               ))}
               <Text variant="small" color="textSecondary" className="text-center">
-                A job keeps its own copy, so changes here apply to new jobs.
+                Changes here apply to new jobs only.
               </Text>
             </>
           )

@@ -68,7 +68,7 @@ export function DatesField() {
     .map(({ start_at }) => format.toWallClock(start_at).date)
 
   return (
-    <Field label="Dates" hint="Tap every date of the job" error={error}>
+    <Field label="Dates" hint="Tap each date. Shaded ones already have bookings." error={error}>
       <Card className="px-2 py-2">
         <MultipleDatePicker
           today={format.getToday()}

@@ -1,5 +1,5 @@
 import type { Project } from '@/api/generated'
-import { Card, Divider, Metric } from '@/components'
+import { Card, SummaryRow } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 
 import { calculateProjectTotals } from '../billing/projectTotals'
@@ -14,12 +14,10 @@ export function ProjectTotalsCard({ project }: Props) {
   const formatTotal = (cents: number) => (isLoading ? '–' : format.formatMoney(cents))
 
   return (
-    <Card className="flex-row px-2" testID="project-totals">
-      <Metric label="Quoted" value={formatTotal(quotedCents)} />
-      <Divider vertical />
-      <Metric label="Invoiced" value={formatTotal(invoicedCents)} />
-      <Divider vertical />
-      <Metric label="Spent" value={formatTotal(spentCents)} />
+    <Card className="gap-1 pt-3" testID="project-totals">
+      <SummaryRow variant="total" label="Quoted" value={formatTotal(quotedCents)} />
+      <SummaryRow variant="total" label="Invoiced" value={formatTotal(invoicedCents)} />
+      <SummaryRow variant="total" label="Spent" value={formatTotal(spentCents)} />
     </Card>
   )
 }
