@@ -57,7 +57,7 @@ export function usePartyLinkRequests(booking_id: string) {
       getRecordIds,
     }),
     revoke: useOnlineAction({
-      run: (_: void, headers) => revokePartyLink({ path, headers }),
+      run: (_, headers) => revokePartyLink({ path, headers }),
       getRecordIds,
     }),
   }

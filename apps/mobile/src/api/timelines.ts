@@ -72,12 +72,12 @@ export function useTimelineRequests({ id, booking_id }: Timeline) {
 
   return {
     share: useOnlineAction({
-      run: async (_: void, headers) => (await shareTimeline({ path, headers })).data,
+      run: async (_, headers) => (await shareTimeline({ path, headers })).data,
       invalidates: ['timelines'],
       getRecordIds,
     }),
     revokeLink: useOnlineAction({
-      run: (_: void, headers) => revokeTimelineLink({ path, headers }),
+      run: (_, headers) => revokeTimelineLink({ path, headers }),
       invalidates: ['timelines'],
     }),
     downloadPdf: useOnlineAction({
