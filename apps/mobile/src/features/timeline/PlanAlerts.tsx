@@ -18,16 +18,15 @@ type Props = {
 export function PlanAlerts({ booking, draft, plan, isNew, isPartyChanged, onEditOptions }: Props) {
   const shortfall = describeShortfall(booking, draft, plan, useFormatters())
   const unplannedNames = listUnplannedNames(booking, plan)
+  const remedy = plan.limitingMemberId
+    ? 'Move them up or change the times.'
+    : 'Add an artist or change the times.'
   const action = { label: 'Adjust', onPress: onEditOptions }
 
   return (
     <>
       {shortfall && (
-        <Alert
-          title="This doesn’t fit."
-          message={`${shortfall} Add an artist or change the times.`}
-          action={action}
-        />
+        <Alert title="This doesn’t fit." message={`${shortfall} ${remedy}`} action={action} />
       )}
       {isNew && !shortfall && (
         <Alert

@@ -18,7 +18,8 @@ export function ReadyByHeader({ label, time, booking, ceremonyMin, onPress }: Pr
   const format = useFormatters()
   const detailProps = {
     variant: 'small',
-    numberOfLines: 1,
+    numberOfLines: 2,
+    className: 'text-right',
     maxFontSizeMultiplier: MAX_FONT_SCALE,
   } as const
 

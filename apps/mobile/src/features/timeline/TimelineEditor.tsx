@@ -74,7 +74,6 @@ export function TimelineEditor({ booking, timeline, initialDraft }: Props) {
             <Button
               className="flex-1"
               variant="outline"
-              icon="person-add-outline"
               label="Add person"
               onPress={() => openMemberEditor(booking)}
             />
