@@ -33,9 +33,9 @@ async function fillField(page: Page, name: string, text: string) {
   await page.getByRole('textbox', { name, exact: true }).fill(text)
 }
 
-/** Publishes a 60-minute house call with a 15-minute buffer, today from 10:00 to 16:00. */
+/** Publishes a 60-minute house call with a 15-minute buffer, tomorrow from 10:00 to 16:00. */
 async function publishPage({ client }: Artist) {
-  const weekday = new Date(getLocalDate(0)).getUTCDay()
+  const weekday = new Date(getLocalDate(1)).getUTCDay()
   await createAvailabilityWindow({ client, body: { weekday, start_min: 600, end_min: 960 } })
   const service = { name: 'Glam at home', duration_min: 60, buffer_min: 15, price_cents: 15000 }
   await createService({ client, body: { ...service, offered_at: 'mobile' } })
@@ -100,10 +100,12 @@ test('two house calls in a day, from first contact to paid', async ({
 
   const home = await openApp(artist, '/')
   for (const { name } of [dana, tess]) await pressButton(home, new RegExp(`^Confirm.*${name}`))
+  expect((await waitForMail(tess.email, /confirmed/)).text).toContain(tess.address)
+  await home.clock.setSystemTime(getLocalInstant(1, '08:00'))
+  await home.reload()
   await expect(home.getByText('Leave by 9:45 AM')).toBeVisible()
   await expect(home.getByText('Leave by 11:30 AM')).toBeVisible()
   await expect(home.getByRole('button', { name: 'On my way' })).toBeVisible()
-  expect((await waitForMail(tess.email, /confirmed/)).text).toContain(tess.address)
 
   const [first, second] = (await listBookings({ client })).data.items
   const firstApp = await openApp(artist, `/bookings/${first?.id}`)
