@@ -1,8 +1,8 @@
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native'
 
 import type { Booking } from '@/api/generated'
+import { getMemberClientId } from '@/api/partyMembers'
 import { Avatar, HatchedBlock, Icon, Text } from '@/components'
-import { getMemberClientId } from '@/features/party/members'
 import { useMemberAllergies } from '@/features/party/useMemberAllergies'
 import { addMinutesToInstant } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
