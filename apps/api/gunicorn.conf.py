@@ -29,3 +29,5 @@ def post_worker_init(worker: Any) -> None:
     # Exclude the objects of start-up from garbage collection: a full pass over them stalls a request.
     gc.collect()
     gc.freeze()
+    # With the default of 700, a request for a list runs dozens of collections.
+    gc.set_threshold(10_000)

@@ -14,7 +14,7 @@ from brushbook.bookings.schedule import calculate_duration_min, update_schedule
 from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
 from brushbook.database.pagination import Page, paginate
-from brushbook.database.records import add_record, check_id_is_unused, get_record_or_404
+from brushbook.database.records import check_id_is_unused, get_record_or_404, insert_record
 from brushbook.database.session import db
 from brushbook.projects.models import Project
 from brushbook.series.models import Series
@@ -51,9 +51,10 @@ def list_bookings(business: Business, query: Values) -> Page[Booking]:
 def create_booking(business: Business, values: Values, edit: Edit, actor: Actor = Actor.ARTIST) -> Booking:
     values = add_zone_values(business, values)
     booking = Booking(**_get_column_values(values, values["start_at"]))
-    check_id_is_unused(Booking, business, booking.id)
+    if "id" in values:
+        check_id_is_unused(Booking, business, booking.id)
     _apply_relations(business, booking, values, edit)
-    add_record(business, booking)
+    insert_record(business, booking)
     if not values.get("allow_conflict"):
         check_no_conflicts(booking)
     if values.get("notify_client", True):

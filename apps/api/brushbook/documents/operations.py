@@ -4,7 +4,7 @@ from uuid import UUID
 
 from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
-from brushbook.database.records import add_record, check_id_is_unused, get_record_or_404
+from brushbook.database.records import check_id_is_unused, get_record_or_404, insert_record
 from brushbook.database.session import db
 from brushbook.documents import content
 from brushbook.documents.balances import take_unassigned_payments, update_balance
@@ -40,7 +40,8 @@ def create_document(business: Business, values: Values, edit: Edit) -> Document:
         "notes": settings.default_notes,
     }
     document = Document(currency=business.currency, **{**defaults, **content.get_column_values(values)})
-    check_id_is_unused(Document, business, document.id)
+    if "id" in values:
+        check_id_is_unused(Document, business, document.id)
     document.client = get_record_or_404(Client, business, document.client_id)
     bookings = content.link_bookings(business, document, content.get_booking_ids(values) or [])
     content.merge_line_items(document, values.get("line_items", []), edit)
@@ -50,7 +51,7 @@ def create_document(business: Business, values: Values, edit: Edit) -> Document:
     if "deposit_cents" not in values and "deposit_percent" not in values:
         document.deposit_cents = min(sum(booking.deposit_cents for booking in bookings), document.total_cents)
     document.number = assign_number(business, document.type)
-    add_record(business, document)
+    insert_record(business, document)
     update_balance(document)
     return document
 

@@ -9,7 +9,7 @@ from brushbook.bookings.models import Booking
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.businesses.models import Business
 from brushbook.clock import get_now
-from brushbook.database.records import add_record, get_record_or_404
+from brushbook.database.records import get_record_or_404
 from brushbook.database.session import db
 from brushbook.documents.lifecycle import mark_sent
 from brushbook.documents.models import Document
@@ -75,18 +75,20 @@ def send_paperwork(business: Business, values: Values) -> PaperworkLink:
         raise UnprocessableError("paperwork_empty", "The link needs a quote, a template or includes_deposit=true")
     if booking.status in CLOSED_STATUSES:
         raise ConflictError("booking_closed", f"Booking id={booking.id} has status={booking.status}")
-    if values["includes_deposit"]:
-        _request_deposit(booking, values.get("deposit_cents"))
+    deposit_cents = _request_deposit(booking, values.get("deposit_cents")) if values["includes_deposit"] else None
+    merge_values = build_merge_values(business, booking.client, booking, quote, deposit_cents)
 
     link = _get_or_create_link(booking)
-    merge_values = build_merge_values(business, booking.client, booking, quote)
-    link.quote = quote
-    link.contract = _replace_document(booking, link.contract, contract_template, merge_values)
-    link.form = _replace_document(booking, link.form, form_template, merge_values)
-    link.includes_deposit = values["includes_deposit"]
-    link.sent_at = get_now()
+    # Write each row once, with its final values.
+    with db.session.no_autoflush:
+        link.quote = quote
+        link.contract = _replace_document(booking, link.contract, contract_template, merge_values)
+        link.form = _replace_document(booking, link.form, form_template, merge_values)
+        link.includes_deposit = values["includes_deposit"]
+        link.sent_at = get_now()
+        deliver_link(link, values)
     db.session.flush()
-    return deliver_link(link, values)
+    return link
 
 
 def deliver_link(link: PaperworkLink, options: Values) -> PaperworkLink:
@@ -119,11 +121,13 @@ def _send_quote(booking: Booking, values: Values) -> Document | None:
     return quote
 
 
-def _request_deposit(booking: Booking, deposit_cents: int | None) -> None:
-    """A deposit on a sent quote or invoice takes precedence over `deposit_cents`."""
+def _request_deposit(booking: Booking, deposit_cents: int | None) -> int:
+    """Return the required deposit. That of a sent quote or invoice takes precedence over `deposit_cents`."""
     booking.deposit_cents = deposit_cents or booking.deposit_cents
-    if get_booking_deposit(booking).required_cents == 0:
+    required_cents = get_booking_deposit(booking).required_cents
+    if required_cents == 0:
         raise InvalidFieldError("deposit_cents", "Required when neither the booking nor a document has a deposit.")
+    return required_cents
 
 
 def _get_or_create_link(booking: Booking) -> PaperworkLink:
@@ -133,7 +137,9 @@ def _get_or_create_link(booking: Booking) -> PaperworkLink:
     if link is not None:
         db.session.delete(link)
         db.session.flush()
-    return add_record(booking.business, PaperworkLink(booking_id=booking.id, client_id=booking.client_id))
+    link = PaperworkLink(business=booking.business, booking=booking, client_id=booking.client_id)
+    db.session.add(link)
+    return link
 
 
 def _replace_document(
@@ -158,7 +164,8 @@ def _find_or_create_document(booking: Booking, template: Template, merge_values:
     if newest is not None and _get_content(newest) == _get_content(document):
         document = newest
     else:
-        add_record(booking.business, document)
+        document.business = booking.business
+        db.session.add(document)
     if not document.is_complete:
         document.public_token = document.public_token or generate_token()
     return document

@@ -11,7 +11,7 @@ from brushbook.businesses.models import Business
 from brushbook.card_payments.gateway import DisputeStatus
 from brushbook.clients.models import Client
 from brushbook.database.pagination import Page, paginate
-from brushbook.database.records import add_record, check_id_is_unused, get_record_or_404
+from brushbook.database.records import check_id_is_unused, get_record_or_404, insert_record
 from brushbook.database.session import db
 from brushbook.documents.balances import allocate_payment, build_payment_filter, update_affected_balances
 from brushbook.documents.lifecycle import accept_quote, check_is_editable, check_is_not_void, issue_document
@@ -70,7 +70,7 @@ def create_pending_payment(business: Business, target: Document | Booking, value
         payment.booking_id = payment.booking_id or target.booking_id
         payment.document_id = target.id if target.is_invoice else None
         payment.quote_id = target.quote_id if target.is_invoice else target.id
-    return add_record(business, payment)
+    return insert_record(business, payment)
 
 
 def record_succeeded_payment(payment: Payment, *, send_receipt: bool = True) -> Payment:

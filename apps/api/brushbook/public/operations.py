@@ -49,8 +49,7 @@ def book_slot(business: Business, values: Values, idempotency_key: str | None) -
     """Return the values of `PublicBookingSchema`. A repeated `idempotency_key` returns the first booking."""
     lock_business(business)
     booking_values = {name: value for name, value in values.items() if name != "portion"}
-    result = _book_once(business, booking_values, idempotency_key)
-    booking = db.session.get(Booking, UUID(result["id"]))
+    result, booking = _book_once(business, booking_values, idempotency_key)
     if booking is None or not booking.is_awaiting_checkout:
         return result
     result = _build_result(booking)
@@ -65,17 +64,20 @@ def choose_initial_status(business: Business, services: Sequence[Service]) -> Bo
     return BookingStatus.CONFIRMED if business.auto_confirm and is_priced else BookingStatus.REQUESTED
 
 
-def _book_once(business: Business, values: Values, idempotency_key: str | None) -> Values:
+def _book_once(business: Business, values: Values, idempotency_key: str | None) -> tuple[Values, Booking | None]:
+    """Return the result and its booking, which is None if the result is a replay and the booking was deleted."""
     if idempotency_key is None:
-        return _build_result(_create_page_booking(business, values))
+        booking = _create_page_booking(business, values)
+        return _build_result(booking), booking
 
     idempotent_request = build_idempotent_request("visitor", idempotency_key, values)
     stored = find_stored_response(business, idempotent_request)
     if stored is not None:
-        return dict(stored.response_body)
-    result = _build_result(_create_page_booking(business, values))
+        return dict(stored.response_body), db.session.get(Booking, UUID(stored.response_body["id"]))
+    booking = _create_page_booking(business, values)
+    result = _build_result(booking)
     store_response(business, idempotent_request, HTTPStatus.CREATED, result)
-    return result
+    return result, booking
 
 
 def _create_page_booking(business: Business, values: Values) -> Booking:
@@ -94,16 +96,18 @@ def _create_page_booking(business: Business, values: Values) -> Booking:
         "submitted_email": contact["email"],
         "submitted_phone": contact["phone"] or "",
     }
-    if booking := find_resumable_booking(business, values["start_at"], services, location.zone_id, contact):
+    if not is_slot_open(business, build_slot_request(services, location), values["start_at"]):
+        booking = find_resumable_booking(business, values["start_at"], services, location.zone_id, contact)
+        if booking is None:
+            raise SlotUnavailableError(values["start_at"])
         # A name and an address prove nothing, so the new link shows only what this request submitted.
         for name, value in {**submitted_values, "manage_token": generate_token()}.items():
             setattr(booking, name, value)
         store_booking_forms(booking, list_required_forms(services), values.get("intake_answers", {}))
         return booking
 
-    is_open = is_slot_open(business, build_slot_request(services, location), values["start_at"])
     # A blocked client gets the answer of a taken slot, which does not say that the artist knows them.
-    if not is_open or is_contact_blocked(business, contact):
+    if is_contact_blocked(business, contact):
         raise SlotUnavailableError(values["start_at"])
     client = find_or_create_client(business, contact)
     prices = summarize_service_prices(business, services, location.fee_cents)

@@ -4,6 +4,7 @@ from typing import Any, ClassVar
 
 from marshmallow import Schema, ValidationError, fields, validate
 
+from brushbook.database.base import Base
 from brushbook.sync.children import MAX_CHILD_COUNT
 from brushbook.web.fields import Instant, Integer, Line, Sort
 
@@ -16,6 +17,12 @@ class ResponseSchema(Schema):
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.required = True
+
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        """Read a model's attribute directly. The general lookup is slow for the thousands of values in a list."""
+        if isinstance(obj, Base) and "." not in attr:
+            return getattr(obj, attr, default)
+        return super().get_attribute(obj, attr, default)
 
 
 class RecordSchema(ResponseSchema):
