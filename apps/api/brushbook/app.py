@@ -23,6 +23,8 @@ from brushbook.web.rate_limits import limiter
 from brushbook.web.transaction import end_transaction
 
 MAX_BODY_BYTES = 1024 * 1024
+# The default random_page_cost of 4 describes a spinning disk, and makes the planner scan a table to join a few rows.
+POSTGRES_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
@@ -63,7 +65,7 @@ def _build_flask_settings(config: Config) -> dict[str, object]:
             # Parameters hold private data and must stay out of logged exceptions.
             "hide_parameters": True,
             # Generic plans of prepared statements are slow for the range and trigram indexes.
-            "connect_args": {"prepare_threshold": None, "connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+            "connect_args": {"prepare_threshold": None, "connect_timeout": 5, "options": POSTGRES_OPTIONS},
         },
         "RATELIMIT_ENABLED": config.rate_limit_enabled,
         "RATELIMIT_KEY_PREFIX": config.redis_namespace,

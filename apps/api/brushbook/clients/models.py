@@ -18,6 +18,7 @@ class Client(BusinessRecord):
     __table_args__ = (
         Index(None, "business_id", "normalized_name", "id"),
         Index(None, "business_id", "email"),
+        Index("ix_clients_active", "business_id", postgresql_where="archived_at IS NULL"),
         Index("ix_clients_booking_blocked", "business_id", postgresql_where="is_booking_blocked"),
         build_search_index("clients"),
         build_search_index("clients", "name_search_text"),

@@ -16,6 +16,8 @@ from brushbook.documents.totals import calculate_line_amount
 from brushbook.search.columns import build_search_column, build_search_index
 from brushbook.tokens import generate_token
 
+UNPAID_INVOICE_PREDICATE = text("type = 'invoice' AND stored_status IN ('sent', 'partially_paid')")
+
 
 class InvoiceSettings(BusinessRecord):
     """One row per business, with the business's id."""
@@ -80,8 +82,9 @@ class Document(BusinessRecord):
             "due_date",
             "id",
             postgresql_include=["balance_cents"],
-            postgresql_where=text("type = 'invoice' AND stored_status IN ('sent', 'partially_paid')"),
+            postgresql_where=UNPAID_INVOICE_PREDICATE,
         ),
+        Index("ix_documents_unpaid_newest", "business_id", "created_at", "id", postgresql_where=UNPAID_INVOICE_PREDICATE),
     )
 
     client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id", ondelete="CASCADE"))
