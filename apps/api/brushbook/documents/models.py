@@ -84,7 +84,9 @@ class Document(BusinessRecord):
             postgresql_include=["balance_cents"],
             postgresql_where=UNPAID_INVOICE_PREDICATE,
         ),
-        Index("ix_documents_unpaid_newest", "business_id", "created_at", "id", postgresql_where=UNPAID_INVOICE_PREDICATE),
+        Index(
+            "ix_documents_unpaid_newest", "business_id", "created_at", "id", postgresql_where=UNPAID_INVOICE_PREDICATE
+        ),
     )
 
     client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id", ondelete="CASCADE"))

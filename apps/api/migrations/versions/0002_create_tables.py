@@ -212,6 +212,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clients")),
     )
     op.create_index(
+        "ix_clients_active", "clients", ["business_id"], unique=False, postgresql_where="archived_at IS NULL"
+    )
+    op.create_index(
         "ix_clients_booking_blocked", "clients", ["business_id"], unique=False, postgresql_where="is_booking_blocked"
     )
     op.create_index(op.f("ix_clients_business_id_email"), "clients", ["business_id", "email"], unique=False)
@@ -641,6 +644,13 @@ def upgrade() -> None:
         ["business_id", "due_date", "id"],
         unique=False,
         postgresql_include=["balance_cents"],
+        postgresql_where=sa.text("type = 'invoice' AND stored_status IN ('sent', 'partially_paid')"),
+    )
+    op.create_index(
+        "ix_documents_unpaid_newest",
+        "documents",
+        ["business_id", "created_at", "id"],
+        unique=False,
         postgresql_where=sa.text("type = 'invoice' AND stored_status IN ('sent', 'partially_paid')"),
     )
     op.create_table(
@@ -2021,6 +2031,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_mail_attachments_mail_id"), table_name="mail_attachments")
     op.drop_table("mail_attachments")
     op.drop_index(
+        "ix_documents_unpaid_newest",
+        table_name="documents",
+        postgresql_where=sa.text("type = 'invoice' AND stored_status IN ('sent', 'partially_paid')"),
+    )
+    op.drop_index(
         "ix_documents_unpaid",
         table_name="documents",
         postgresql_include=["balance_cents"],
@@ -2083,6 +2098,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_clients_business_id_normalized_name_id"), table_name="clients")
     op.drop_index(op.f("ix_clients_business_id_email"), table_name="clients")
     op.drop_index("ix_clients_booking_blocked", table_name="clients", postgresql_where="is_booking_blocked")
+    op.drop_index("ix_clients_active", table_name="clients", postgresql_where="archived_at IS NULL")
     op.drop_table("clients")
     op.drop_table("calendar_feeds")
     op.drop_index(op.f("ix_blocked_dates_business_id_date"), table_name="blocked_dates")
