@@ -111,7 +111,7 @@ test('a three-day wound effect, from first hold to paid', async ({ artist, openA
     await pressButtons(app, 'Confirm day', /Patch test.*Missing/, /^Record a patch test/)
     await fillField(app, 'Product', 'Silicone adhesive')
     await app.getByRole('tab', { name: 'Passed' }).click()
-    await pressButtons(app, /^Save$/, 'Back')
+    await pressButtons(app, /^Save$/, /^Back$/)
     await expect(getButton(app, /Patch test.*Passed/)).toBeVisible()
   })
 
@@ -122,7 +122,7 @@ test('a three-day wound effect, from first hold to paid', async ({ artist, openA
     await fillField(app, 'Scenes', '31, 32')
     await pressButtons(app, 'Save look')
     await takeFrontPhoto(app)
-    await pressButtons(app, 'Back', /^Wrap$/, 'Back')
+    await pressButtons(app, /^Back$/, /^Wrap$/, /^Back$/)
   })
 
   await test.step('repeat it on day two, and compare offline', async () => {
@@ -136,15 +136,15 @@ test('a three-day wound effect, from first hold to paid', async ({ artist, openA
     await expect(app.getByRole('img', { name: 'Reference photo' })).toBeVisible()
     await expect(app.getByRole('img', { name: 'This day photo' })).toBeVisible()
     await goOnline(app)
-    await pressButtons(app, 'Back', 'Edit')
+    await pressButtons(app, /^Back$/, /^Edit$/)
     await fillField(app, 'Scenes', '40-43')
-    await pressButtons(app, 'Save look', 'Back', /^Wrap$/, 'Back')
+    await pressButtons(app, 'Save look', /^Back$/, /^Wrap$/, /^Back$/)
   })
 
   await test.step('repeat it on day three', async () => {
     await openDay(app, 2)
     await addPerformer(app)
-    await pressButtons(app, 'Confirm day', 'Check in', 'Copy this look', /^Wrap$/, 'Back')
+    await pressButtons(app, 'Confirm day', 'Check in', 'Copy this look', /^Wrap$/, /^Back$/)
   })
 
   await test.step('find a scene and export the continuity book', async () => {
@@ -154,7 +154,7 @@ test('a three-day wound effect, from first hold to paid', async ({ artist, openA
     const downloadEvent = app.waitForEvent('download')
     await pressButtons(app, 'Export continuity book')
     expect(await readFile(await (await downloadEvent).path(), 'latin1')).toMatch(/^%PDF/)
-    await pressButtons(app, 'Back')
+    await pressButtons(app, /^Back$/)
   })
 
   await pressButtons(app, 'Invoice or quote', 'Create invoice', 'Record payment', 'Save payment')

@@ -20,7 +20,10 @@ import {
   goOnline,
   test,
 } from '../harness'
+import { RequestTracker } from '../harness/network'
 import { choosePortraits } from '../harness/portraits'
+
+const IDLE_DURATION_MS = 1000
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last()
@@ -31,7 +34,7 @@ async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
 }
 
 async function publishPage({ client }: Artist) {
-  const weekday = new Date(getLocalDate(0)).getUTCDay()
+  const weekday = new Date(getLocalDate(1)).getUTCDay()
   await createAvailabilityWindow({ client, body: { weekday, start_min: 600, end_min: 960 } })
   const body = { name: 'Event makeup', duration_min: 60, price_cents: 12000 }
   await createService({ client, body })
@@ -119,13 +122,14 @@ test('an upcoming client’s last look opens offline unseen, and its copy syncs'
   openApp,
 }) => {
   const app = await openApp(demoArtist, '/')
-  await app.waitForLoadState('networkidle')
+  const imaniRow = app.getByRole('button', { name: /Imani Cole/ }).first()
+  const requests = new RequestTracker(app)
+  await app.reload()
+  await imaniRow.waitFor()
+  await requests.waitUntilIdle(IDLE_DURATION_MS)
   await goOffline(app)
 
-  await app
-    .getByRole('button', { name: /Imani Cole/ })
-    .first()
-    .click()
+  await imaniRow.click()
   await expect(app.getByText('Espresso 52')).toBeVisible()
   await pressButtons(app, 'Copy this look')
   await goOnline(app)

@@ -33,7 +33,8 @@ def evaluate_bookings(booking_ids: Sequence[UUID]) -> dict[UUID, PatchTestStatus
     bookings = db.session.scalars(
         statement.options(joinedload(Booking.client), selectinload(Booking.party_members))
     ).all()
-    client_ids = {person.client_id for booking in bookings for person in (booking, *booking.party_members)}
+    member_client_ids = {member.client_id for booking in bookings for member in booking.party_members}
+    client_ids = member_client_ids | {booking.client_id for booking in bookings}
     tests = db.session.scalars(select(PatchTest).where(PatchTest.client_id.in_(client_ids - {None}))).all()
     return {booking.id: _evaluate_booking(booking, requirements[booking.id], tests) for booking in bookings}
 
@@ -48,8 +49,8 @@ def _find_requirements(booking_ids: Sequence[UUID]) -> dict[UUID, list[Requireme
         ApplicationPlan.booking_id.in_(booking_ids), ApplicationPlan.patch_test_lead_h.is_not(None)
     )
     requirements = defaultdict(list)
-    for booking_id, party_member_id, lead_h in db.session.execute(union_all(from_services, from_plans)):
-        requirements[booking_id].append(Requirement(party_member_id, lead_h))
+    for row in db.session.execute(union_all(from_services, from_plans)):
+        requirements[row.booking_id].append(Requirement(row.party_member_id, row.patch_test_lead_h))
     return requirements
 
 

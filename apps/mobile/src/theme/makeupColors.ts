@@ -2,12 +2,11 @@
 export const FACE_CHART_COLORS = {
   ink: '#4A3338',
   paper: '#FFFDFA',
-  hair: '#F7F1EA',
-  brow: '#CDBAB2',
+  hair: '#E2D8CE',
   shadow: '#F7EEE8',
   blush: '#FCF2EE',
   highlight: '#FBF5E8',
-  lip: '#F4E3DE',
+  lip: '#B5605A',
 } as const
 
 export type Palette = Record<string, string>

@@ -36,7 +36,7 @@ import { ScheduleCard } from './ScheduleCard'
 import { TurnaroundAlert } from './TurnaroundAlert'
 import { useOtherDays } from './useOtherDays'
 
-const TITLE = 'Application and removal'
+const TITLE = 'Application plan'
 const TURNAROUND_STEP_MIN = 30
 const MAX_TURNAROUND_MIN = 24 * 60
 

@@ -15,7 +15,7 @@ export function ComparePane({ title, subtitle, photo, emptyText }: Props) {
   return (
     <View className="flex-1 gap-2">
       <View
-        className="aspect-[2/3] items-center justify-center gap-2 overflow-hidden rounded-lg bg-surfaceMuted"
+        className="aspect-[3/4] items-center justify-center gap-2 overflow-hidden rounded-lg bg-surfaceMuted"
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       >
         {photo && frame && (
@@ -37,7 +37,7 @@ export function ComparePane({ title, subtitle, photo, emptyText }: Props) {
           </>
         )}
       </View>
-      <View className="px-2">
+      <View>
         <Text variant="title3">{title}</Text>
         <Text variant="small" color="textSecondary">
           {subtitle}

@@ -13,7 +13,12 @@ import {
   findLatestPhoto,
   useLookPhotos,
 } from '@/features/looks/lookPhotos'
-import { describeContinuity, getLookName, joinDetails } from '@/features/looks/lookText'
+import {
+  describeContinuity,
+  formatVisitDate,
+  getLookName,
+  joinDetails,
+} from '@/features/looks/lookText'
 import { usePhotoCapture } from '@/features/photos/usePhotoCapture'
 import { useFormatters } from '@/formatting/useFormatters'
 
@@ -42,7 +47,7 @@ function Comparison({ look }: { look: Look }) {
   const referencePhoto = findLatestPhoto(useLookPhotos(reference), angle)
   const photo = findLatestPhoto(useLookPhotos(look), angle)
   const isToday = format.toWallClock(look.visit_at).date === format.getToday()
-  const formatVisit = ({ visit_at }: Look) => format.formatDate(visit_at, 'medium')
+  const formatVisit = (visit: Look) => formatVisitDate(visit, format)
 
   return (
     <ScreenLayout
@@ -58,7 +63,7 @@ function Comparison({ look }: { look: Look }) {
       }
     >
       <ChipTabs options={ANGLE_OPTIONS} value={angle} onChange={setAngle} />
-      <View className="-mx-3 flex-row gap-2">
+      <View className="flex-row gap-2">
         <ComparePane
           key={referencePhoto?.id ?? 'no-reference'}
           title="Reference"

@@ -8,7 +8,7 @@ import { useFormatters } from '@/formatting/useFormatters'
 
 import { FaceThumbnail } from './chart/FaceThumbnail'
 import { openLook, openNewLook } from './lookNavigation'
-import { describeContinuity, getLookName, joinDetails } from './lookText'
+import { describeContinuity, formatVisitDate, getLookName, joinDetails } from './lookText'
 import {
   listClientIds,
   listPeople,
@@ -68,7 +68,7 @@ function PersonRow({ booking, person, look, previousLook }: RowProps) {
   function describeLook(): string {
     if (look) return joinDetails([getLookName(look), describeContinuity(look)])
     if (!previousLook) return 'Record the look'
-    return `${getLookName(previousLook)} on ${format.formatDate(previousLook.visit_at, 'short')}, ready to copy`
+    return `${getLookName(previousLook)} on ${formatVisitDate(previousLook, format)}, ready to copy`
   }
 
   function openRow() {

@@ -7,7 +7,7 @@ import { useFormatters } from '@/formatting/useFormatters'
 import { FaceChart } from './chart/FaceChart'
 import { FACE_AREAS, groupByArea } from './faceAreas'
 import { openLook } from './lookNavigation'
-import { describeContinuity, getLookName, joinDetails } from './lookText'
+import { describeContinuity, formatVisitDate, getLookName, joinDetails } from './lookText'
 import { ProductSwatch } from './ProductSwatch'
 
 const MAX_PRODUCT_COUNT = 6
@@ -32,7 +32,7 @@ export function LookCard({ look }: Props) {
               {getLookName(look)}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {joinDetails([format.formatDate(look.visit_at, 'medium'), describeContinuity(look)])}
+              {joinDetails([formatVisitDate(look, format), describeContinuity(look)])}
             </Text>
           </View>
           <Icon name="chevron-forward" size={18} color="textSecondary" />

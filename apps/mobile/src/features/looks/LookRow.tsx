@@ -4,7 +4,7 @@ import { useFormatters } from '@/formatting/useFormatters'
 
 import { FaceThumbnail } from './chart/FaceThumbnail'
 import { openLook } from './lookNavigation'
-import { describeContinuity, getLookName, joinDetails } from './lookText'
+import { describeContinuity, formatVisitDate, getLookName, joinDetails } from './lookText'
 
 const SHADE_COUNT = 3
 
@@ -23,7 +23,7 @@ export function LookRow({
       leading={<FaceThumbnail colors={look.face_colors} />}
       title={title}
       subtitle={joinDetails([
-        format.formatDate(look.visit_at, 'medium'),
+        formatVisitDate(look, format),
         describeContinuity(look) || shades.join(', '),
       ])}
       onPress={onPress}

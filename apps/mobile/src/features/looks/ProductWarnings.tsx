@@ -1,6 +1,7 @@
 import type { Booking, LookProduct } from '@/api/generated'
 import { usePatchTestsQuery } from '@/api/patchTests'
 import { Alert } from '@/components'
+import { formatDay } from '@/features/documents/documentText'
 import { useMemberAllergies } from '@/features/party/useMemberAllergies'
 import { findFailedTest } from '@/features/patchTests/patchTestRules'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -22,7 +23,7 @@ export function ProductWarnings({ booking, person, products }: Props) {
     const allergens = findAllergens(product, allergies)
     if (allergens.length > 0) return `matches ${person.name}’s allergy: ${allergens.join(', ')}.`
     const failedTest = findFailedTest(tests, product)
-    return failedTest && `failed a patch test on ${format.formatDate(failedTest.tested_on)}.`
+    return failedTest && `failed a patch test on ${formatDay(failedTest.tested_on, format)}.`
   }
 
   return products.map((product) => {

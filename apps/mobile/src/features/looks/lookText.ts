@@ -1,4 +1,6 @@
 import type { Look, LookProduct } from '@/api/generated'
+import { formatDay } from '@/features/documents/documentText'
+import type { Formatters } from '@/formatting/useFormatters'
 
 export function joinDetails(details: (string | false | undefined)[]): string {
   return details.filter(Boolean).join(' · ')
@@ -17,8 +19,12 @@ export function describeContinuity({ look_number, scenes, story_day }: Look): st
   return joinDetails([
     look_number && `Look ${look_number}`,
     describeScenes(scenes),
-    story_day && `Story day ${story_day}`,
+    story_day && `Day ${story_day}`,
   ])
+}
+
+export function formatVisitDate({ visit_at }: Look, format: Formatters): string {
+  return formatDay(format.toWallClock(visit_at).date, format)
 }
 
 export function getLookName({ character, title }: Look): string {

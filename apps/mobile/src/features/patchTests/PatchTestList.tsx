@@ -1,6 +1,7 @@
 import type { PatchTest } from '@/api/generated'
 import { ListCard, ListItem } from '@/components'
 import { useSheetState } from '@/features/availability/useSheetState'
+import { formatDay } from '@/features/documents/documentText'
 import { joinDetails } from '@/features/looks/lookText'
 import type { PersonKey } from '@/features/looks/people'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -28,10 +29,9 @@ export function PatchTestList({ person, tests, date }: Props) {
             key={test.id}
             title={test.product}
             subtitle={joinDetails([
-              format.formatDate(test.tested_on, 'short'),
+              formatDay(test.tested_on, format),
               test.site,
-              test.result === 'passed' &&
-                `until ${format.formatDate(getLastValidDate(test), 'medium')}`,
+              test.result === 'passed' && `until ${formatDay(getLastValidDate(test), format)}`,
             ])}
             trailing={<PatchTestBadge test={test} date={date} />}
             showChevron={false}

@@ -17,6 +17,7 @@ export const VIEW_BOXES = {
 type Layer = {
   paths: (keyof typeof REGION_PATHS)[]
   blankColor: string
+  blankOpacity?: number
   /** The colour's opacity at the centre and at the edge of the path. */
   opacities: [number, number]
   /** Skin shows through the layer, so its blank colour is drawn only on uncoloured skin. */
@@ -24,12 +25,12 @@ type Layer = {
   isOutlined?: boolean
 }
 
-const { ink, paper, hair, brow, shadow, blush, highlight, lip } = FACE_CHART_COLORS
+const { ink, paper, hair, shadow, blush, highlight, lip } = FACE_CHART_COLORS
 
 /** From back to front. The server draws the same chart in templates/pdf/face_chart.svg. */
 const LAYERS: Layer[] = [
-  { paths: ['neck', 'ears'], blankColor: paper, opacities: [0.8, 0.8] },
-  { paths: ['skin'], blankColor: paper, opacities: [0.6, 0.8] },
+  { paths: ['neck', 'ears'], blankColor: paper, opacities: [0.94, 0.94] },
+  { paths: ['skin'], blankColor: paper, opacities: [0.84, 0.94] },
   {
     paths: ['contour_left', 'contour_right'],
     blankColor: shadow,
@@ -45,9 +46,20 @@ const LAYERS: Layer[] = [
     isSheer: true,
   },
   { paths: ['lid_left', 'lid_right'], blankColor: blush, opacities: [0.7, 1], isSheer: true },
-  { paths: ['brow_left', 'brow_right'], blankColor: brow, opacities: [0.85, 0.85] },
+  {
+    paths: ['brow_left', 'brow_right'],
+    blankColor: ink,
+    blankOpacity: 0.3,
+    opacities: [0.85, 0.85],
+  },
   { paths: ['liner_left', 'liner_right'], blankColor: ink, opacities: [1, 1] },
-  { paths: ['lip_upper', 'lip_lower'], blankColor: lip, opacities: [0.85, 1], isOutlined: true },
+  {
+    paths: ['lip_upper', 'lip_lower'],
+    blankColor: lip,
+    blankOpacity: 0.25,
+    opacities: [0.85, 1],
+    isOutlined: true,
+  },
   { paths: ['hair'], blankColor: hair, opacities: [0.55, 0.7] },
 ]
 
@@ -69,11 +81,13 @@ function RegionLayer({ layer, name, colors }: LayerProps) {
 
   return (
     <G>
-      {!(layer.isSheer && colors.skin) && <Path d={path} fill={layer.blankColor} />}
+      {!(layer.isSheer && colors.skin) && (
+        <Path d={path} fill={layer.blankColor} fillOpacity={layer.blankOpacity ?? 1} />
+      )}
       {color !== undefined && (
         <>
           <Defs>
-            <RadialGradient id={gradientId}>
+            <RadialGradient id={gradientId} cx="50%" cy="50%" r="50%">
               <Stop offset={0.2} stopColor={color} stopOpacity={centerOpacity} />
               <Stop offset={1} stopColor={color} stopOpacity={edgeOpacity} />
             </RadialGradient>

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import type { Look } from '@/api/generated'
 import { usePatchTestsQuery } from '@/api/patchTests'
 import { Card, DescriptionList, Text } from '@/components'
+import { formatDay } from '@/features/documents/documentText'
 import { PatchTestBadge } from '@/features/patchTests/PatchTestBadge'
 import { useFormatters } from '@/formatting/useFormatters'
 
@@ -24,7 +25,7 @@ export function ChartCard({ look }: Props) {
     <>
       <PatchTestBadge test={patchTest} date={visitDate} />
       <Text variant="caption" color="textSecondary">
-        {format.formatDate(patchTest.tested_on, 'short')}
+        {formatDay(patchTest.tested_on, format)}
       </Text>
     </>
   )
@@ -38,7 +39,7 @@ export function ChartCard({ look }: Props) {
         { label: 'Scenes', value: look.scenes.join(', ') },
       ]
     : [
-        { label: 'Visit', value: format.formatDate(visitDate, 'medium') },
+        { label: 'Visit', value: formatDay(visitDate, format) },
         { label: 'Products', value: look.products.length },
       ]
 
