@@ -29,7 +29,7 @@ test('a client’s view reaches the bell live, and its row opens the invoice', a
   await visitor.goto(invoiceUrl)
 
   await app.getByRole('button', { name: 'Activity, 1 unread' }).click()
-  await app.getByRole('button', { name: /^Unread. Dana Reyes opened your link/ }).click()
+  await app.getByRole('button', { name: /^Unread. Dana Reyes. Viewed Invoice/ }).click()
   await expect(app).toHaveURL(/\/documents\//)
 })
 

@@ -48,7 +48,7 @@ def record_paperwork_activity(document: SentDocument, kind: ActivityKind) -> Non
 
 
 def record_party_answer_activity(booking: Booking, member_name: str) -> None:
-    subject = f"Details for {booking.client.name}’s party"
+    subject = f"details for {booking.client.name}’s party"
     _add_activity(booking.client, ActivityKind.SUBMITTED, booking_id=booking.id, name=member_name, subject=subject)
 
 

@@ -4,7 +4,9 @@ from unittest.mock import patch
 
 import pytest
 
+from brushbook.notifications.mailer import MailRejectedError
 from brushbook.reminders import operations
+from tests.support.activity import list_activities
 from tests.support.artist import make_instant
 from tests.support.documents import run_concurrently
 
@@ -127,6 +129,17 @@ def test_after_a_worker_outage_no_reminder_goes_once_the_booking_has_started(art
     artist.create_booking()
 
     assert worker.run_at("2027-06-12 10:01") == []
+
+
+def test_a_refused_reminder_is_listed_once_as_undeliverable(artist, worker, adapters):
+    artist.create_booking()
+    worker.list_delivered_reminders()
+    adapters.mailer.error = MailRejectedError("550")
+
+    worker.run_at("2027-06-11 09:00")
+    worker.run_at("2027-06-11 10:00")
+
+    assert [activity["kind"] for activity in list_activities(artist)] == ["undeliverable"]
 
 
 class TestSmtpOutage:

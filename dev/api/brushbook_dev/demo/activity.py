@@ -37,4 +37,6 @@ def _find_recorded_time(activity: Activity) -> datetime | None:
         return db.session.get_one(Payment, activity.payment_id).paid_at
     if activity.sent_document_id:
         return db.session.get_one(SentDocument, activity.sent_document_id).completed_at
+    if activity.kind is ActivityKind.CANCELLED and activity.start_at:
+        return activity.start_at - timedelta(days=3)
     return None

@@ -17,8 +17,7 @@ export function ActivityRow({ activity }: Props) {
   const showToast = useToast()
   const { account } = useSession()
   const { markRead } = useActivityEdits()
-  const { icon, tone, getTitle } = PRESENTATIONS[activity.kind]
-  const title = getTitle(activity)
+  const { icon, tone, label } = PRESENTATIONS[activity.kind]
   const description = describeActivity(activity, format)
   const age = describeAge(activity, format)
 
@@ -32,28 +31,24 @@ export function ActivityRow({ activity }: Props) {
   return (
     <Pressable
       role="button"
-      aria-label={`${activity.is_read ? '' : 'Unread. '}${title}. ${description}. ${age}`}
+      aria-label={`${activity.is_read ? '' : 'Unread. '}${activity.name}. ${label} ${description}. ${age}`}
       onPress={openRecord}
       className="flex-row items-center gap-3 py-3 active:opacity-60"
     >
       <IconTile round size={40} icon={icon} tone={tone} />
       <View className="flex-1">
-        <Text weight={activity.is_read ? 'regular' : 'semibold'} numberOfLines={3}>
-          {title}
+        <View className="flex-row items-center gap-2">
+          <Text weight={activity.is_read ? 'medium' : 'bold'} numberOfLines={2} className="flex-1">
+            {activity.name}
+          </Text>
+          <Text variant="caption" color={activity.is_read ? 'textSecondary' : 'primary'}>
+            {age}
+          </Text>
+          {!activity.is_read && <View className="h-2 w-2 rounded-full bg-primary" />}
+        </View>
+        <Text variant="small" color={activity.is_read ? 'textSecondary' : 'text'} numberOfLines={3}>
+          {label} {description}
         </Text>
-        <Text variant="small" color="textSecondary" numberOfLines={3}>
-          {description}
-        </Text>
-      </View>
-      <View className="items-end gap-2 self-start pt-0.5">
-        <Text
-          variant="caption"
-          color={activity.is_read ? 'textSecondary' : 'primary'}
-          weight={activity.is_read ? 'regular' : 'semibold'}
-        >
-          {age}
-        </Text>
-        {!activity.is_read && <View className="h-2.5 w-2.5 rounded-full bg-primary" />}
       </View>
     </Pressable>
   )

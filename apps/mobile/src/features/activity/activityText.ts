@@ -4,59 +4,29 @@ import { addDaysToDate } from '@/formatting/time'
 import type { Formatters } from '@/formatting/useFormatters'
 import type { Tone } from '@/theme'
 
-type Presentation = { icon: IconName; tone: Tone; getTitle: (activity: Activity) => string }
+type Presentation = { icon: IconName; tone: Tone; label: string }
 
 export const PRESENTATIONS: Record<Activity['kind'], Presentation> = {
-  requested: {
-    icon: 'calendar-outline',
-    tone: 'warning',
-    getTitle: ({ name }) => `${name} requested a booking`,
-  },
-  booked: { icon: 'calendar-outline', tone: 'success', getTitle: ({ name }) => `${name} booked` },
-  moved: {
-    icon: 'swap-horizontal',
-    tone: 'info',
-    getTitle: ({ name }) => `${name} moved their booking`,
-  },
-  cancelled: { icon: 'close', tone: 'danger', getTitle: ({ name }) => `${name} cancelled` },
-  viewed: { icon: 'eye-outline', tone: 'info', getTitle: ({ name }) => `${name} opened your link` },
-  signed: { icon: 'create-outline', tone: 'success', getTitle: ({ name }) => `${name} signed` },
-  submitted: {
-    icon: 'clipboard-outline',
-    tone: 'success',
-    getTitle: ({ name }) => `${name} filled in a form`,
-  },
-  accepted: {
-    icon: 'checkmark',
-    tone: 'success',
-    getTitle: ({ name }) => `${name} accepted your quote`,
-  },
-  declined: {
-    icon: 'close',
-    tone: 'neutral',
-    getTitle: ({ name }) => `${name} declined your quote`,
-  },
-  paid: { icon: 'wallet-outline', tone: 'success', getTitle: ({ name }) => `${name} paid` },
-  inquired: {
-    icon: 'chatbubble-outline',
-    tone: 'accent',
-    getTitle: ({ name }) => `${name} asked about a date`,
-  },
-  undeliverable: {
-    icon: 'mail-unread-outline',
-    tone: 'danger',
-    getTitle: () => 'An email wasn’t delivered',
-  },
+  requested: { icon: 'calendar-outline', tone: 'warning', label: 'Requested' },
+  booked: { icon: 'calendar-outline', tone: 'success', label: 'Booked' },
+  moved: { icon: 'swap-horizontal', tone: 'info', label: 'Moved to' },
+  cancelled: { icon: 'close', tone: 'danger', label: 'Cancelled' },
+  viewed: { icon: 'eye-outline', tone: 'info', label: 'Viewed' },
+  signed: { icon: 'create-outline', tone: 'success', label: 'Signed' },
+  submitted: { icon: 'clipboard-outline', tone: 'success', label: 'Filled in' },
+  accepted: { icon: 'checkmark', tone: 'success', label: 'Accepted' },
+  declined: { icon: 'close', tone: 'neutral', label: 'Declined' },
+  paid: { icon: 'wallet-outline', tone: 'success', label: 'Paid' },
+  inquired: { icon: 'chatbubble-outline', tone: 'accent', label: 'Asked about' },
+  undeliverable: { icon: 'mail-unread-outline', tone: 'danger', label: 'Email not delivered:' },
 }
 
+/** The text that follows the kind's label. */
 export function describeActivity(activity: Activity, format: Formatters): string {
-  const { kind, name, subject, start_at, amount_cents } = activity
-  const parts = [
-    kind === 'undeliverable' && `To ${name}`,
-    amount_cents !== null && format.formatMoney(amount_cents),
-    subject,
-    start_at !== null && format.formatDateTime(start_at),
-  ]
+  const { kind, subject, start_at, amount_cents } = activity
+  const time = start_at !== null && format.formatDateTime(start_at)
+  const amount = amount_cents !== null && format.formatMoney(amount_cents)
+  const parts = kind === 'paid' ? [amount, subject] : [time, subject, amount]
   return parts.filter(Boolean).join(' · ')
 }
 
