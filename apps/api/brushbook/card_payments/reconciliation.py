@@ -1,6 +1,6 @@
 """The periodic jobs that do what a lost event would have done."""
 
-from contextlib import suppress
+import logging
 from datetime import timedelta
 
 from sqlalchemy import exists, select
@@ -20,14 +20,19 @@ MAX_RUN_TIME = timedelta(seconds=20)
 # How long a slot stays held after its session's end while Stripe cannot say whether the session was paid.
 OUTAGE_GRACE_PERIOD = timedelta(minutes=10)
 
+logger = logging.getLogger(__name__)
+
 
 def reconcile_checkouts() -> None:
     """Settle ended sessions and pending payments, fill in missing fees, then release the holds that are over."""
     deadline = get_now() + MAX_RUN_TIME
     while get_now() < deadline and (checkout := _claim_due_checkout()):
-        with suppress(ApiError):
+        try:
             sync_checkout(checkout)
-        db.session.commit()
+            db.session.commit()
+        except ApiError as error:
+            db.session.rollback()
+            logger.warning("Checkout id=%s was not reconciled: code=%s", checkout.id, error.code)
     _release_expired_holds()
 
 

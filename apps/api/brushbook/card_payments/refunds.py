@@ -10,7 +10,7 @@ from brushbook.card_payments.settlement import MIN_SYNC_DELAY, sync_checkout
 from brushbook.clock import get_now
 from brushbook.database.session import db
 from brushbook.errors import ConflictError, UnprocessableError
-from brushbook.payments.models import Payment, PaymentStatus
+from brushbook.payments.models import RECEIVED_STATUSES, Payment
 
 
 def refund_card_payment(
@@ -18,7 +18,7 @@ def refund_card_payment(
 ) -> Payment:
     """Send money back through Stripe. A retry with the same `idempotency_key` refunds nothing more."""
     checkout = db.session.scalar(select(Checkout).where(Checkout.payment_id == payment.id))
-    if checkout is None or payment.status is not PaymentStatus.SUCCEEDED:
+    if checkout is None or payment.status not in RECEIVED_STATUSES:
         raise ConflictError("payment_not_received", f"Payment id={payment.id} has status={payment.status}")
     if payment.dispute_status in (DisputeStatus.OPEN, DisputeStatus.LOST):
         raise ConflictError("payment_disputed", f"Payment id={payment.id} has dispute_status={payment.dispute_status}")

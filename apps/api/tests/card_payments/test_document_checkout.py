@@ -1,4 +1,5 @@
 from datetime import timedelta
+from urllib.parse import urlsplit
 
 import pytest
 
@@ -226,3 +227,16 @@ def test_pay_link_of_a_booking_names_its_draft(artist, account_id):
     link = artist.get(f"/payments/pay-link?booking_id={booking['id']}").json
 
     assert (link["status"], link["document_id"], link["url"]) == ("draft", draft["id"], None)
+
+
+def test_private_data_reaches_neither_the_pages_nor_stripe(stripe, artist, visitor, account_id):
+    client = artist.create_client(allergies="PRIVATE-MARKER")
+    booking = artist.create_booking(client_id=client["id"], notes="PRIVATE-MARKER")
+    path = urlsplit(artist.get(f"/bookings/{booking['id']}/manage-link").json["url"]).path
+    form_text = visitor.get(f"{path}/checkout").text
+    session_id = open_session(visitor, path)
+    stripe.pay_session(session_id)
+
+    outcome_text = visitor.get(stripe.get_success_path(session_id)).text
+
+    assert "PRIVATE-MARKER" not in f"{form_text}{outcome_text}{stripe.requests}"

@@ -41,7 +41,8 @@ def seed_card_payments(demo: Demo) -> None:
     for job in PAST_JOBS:
         _add_past_job(demo, *job)
     wedding_invoice = demo.get_record(Document, "wedding")
-    is_card = (Payment.method == PaymentMethod.CARD) | (Payment.document_id == wedding_invoice.id)
+    invoice_ids = (wedding_invoice.id, demo.get_record(Document, "sofia-past").id)
+    is_card = (Payment.method == PaymentMethod.CARD) | Payment.document_id.in_(invoice_ids)
     for payment in db.session.scalars(select(Payment).where(Payment.business_id == business.id, is_card)).all():
         _charge_through_stripe(fake, account_ref, payment)
         if payment.document_id == wedding_invoice.id:

@@ -14,7 +14,7 @@
       <strong>Pay the deposit</strong>
       {% if "balance" in amounts %}<span class="small muted">{{ (amounts.balance - cents) | money(business, currency) }} to pay later</span>{% endif %}
       {% else %}
-      <strong>Pay in full</strong>
+      <strong>{{ "Pay in full" if amounts | length > 1 else "Amount due" }}</strong>
       <span class="small muted">Nothing to pay later</span>
       {% endif %}
     </span>

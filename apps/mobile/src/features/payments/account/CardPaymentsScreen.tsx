@@ -28,17 +28,17 @@ const FEATURES = [
   {
     icon: 'calendar-outline',
     title: 'Deposits',
-    subtitle: 'Paid on your page, and the booking confirms itself',
+    subtitle: 'The booking then confirms itself',
   },
   {
     icon: 'receipt-outline',
     title: 'Invoices',
-    subtitle: 'A pay button on every link, with an optional tip',
+    subtitle: 'From their link, with an optional tip',
   },
   {
     icon: 'qr-code-outline',
     title: 'On the day',
-    subtitle: 'Clients scan a code and pay on their own phone',
+    subtitle: 'They scan a code on your phone',
   },
 ] as const
 
@@ -100,15 +100,11 @@ export function CardPaymentsScreen() {
             )}
             <SectionHeader title="Recorded by hand" />
             <ListCard>
-              <ListItem
-                icon="logo-paypal"
-                title="PayPal"
-                subtitle="Record it on the invoice, with its reference and fee"
-              />
+              <ListItem icon="logo-paypal" title="PayPal" subtitle="On the invoice, with its fee" />
               <ListItem
                 icon="cash-outline"
                 title="Cash, transfers and checks"
-                subtitle="They count in your earnings like any other payment"
+                subtitle="They count in your earnings too"
               />
             </ListCard>
           </>
