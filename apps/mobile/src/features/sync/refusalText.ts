@@ -12,8 +12,8 @@ const conflictsSchema = z
   .array(z.object({ client_name: z.string(), start_at: z.string(), end_at: z.string() }))
   .catch([])
 
-const INTERNAL_FIELD_PATTERN = /(^|_)(ids?|sort|deleted|allow_conflict|expected_status)$/
-const ENUM_FIELD_PATTERN = /(^|_)(kind|status|type)$/
+const INTERNAL_FIELD_PATTERN = /(^|_)(ids?|kind|sort|deleted|allow_conflict|expected_status)$/
+const ENUM_FIELD_PATTERN = /(^|_)(status|type)$/
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/
 
 function formatIdentifier(identifier: string): string {
@@ -24,7 +24,9 @@ function formatIdentifier(identifier: string): string {
 /** 'items.0.price_cents' gives 'Price'. */
 function formatFieldName(fieldPath: string): string {
   const fieldName = fieldPath.split('.').findLast((part) => !/^\d+$/.test(part)) ?? fieldPath
-  return formatIdentifier(fieldName.replace(/_(at|bp|cents|id|min)$/, '').replace(/_h$/, '_hours'))
+  return formatIdentifier(
+    fieldName.replace(/^is_|_(at|bp|cents|id|min)$/, '').replace(/_h$/, '_hours'),
+  )
 }
 
 function formatNumber(fieldName: string, value: number, format: Formatters): string {
