@@ -9,7 +9,7 @@ from pillow_heif import register_heif_opener
 
 from brushbook.errors import UnprocessableError
 from brushbook.media.models import JPEG_TYPE, PNG_TYPE, Rendition
-from brushbook.media.orientation import apply_orientation
+from brushbook.media.pixels import UPRIGHT, decode_heif, transform_image
 
 MAX_PIXEL_COUNT = 110_000_000
 # The largest width or height that JPEG can encode.
@@ -22,6 +22,8 @@ JPEG_QUALITY_BY_RENDITION = {Rendition.ORIGINAL: 94, Rendition.LARGE: 85, Rendit
 DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError, ImageCms.PyCMSError)
 
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
+# glibc returns a freed block of over 32 MB to the system. It would retain Pillow's default blocks of 16 MB.
+Image.core.set_block_size(64 * 1024 * 1024)
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 
 
@@ -57,9 +59,12 @@ def _decode_image(content: IO[bytes]) -> tuple[Image.Image, bytes | None]:
         image: Image.Image = Image.open(content, formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_EDGE_PX:
             raise _build_size_error()
-        image.load()
-        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
         icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA", "P") else None
+        if image.format == "HEIF":
+            content.seek(0)
+            image = decode_heif(content)
+        image.load()
+        orientation = image.getexif().get(ExifTags.Base.Orientation, UPRIGHT)
         image = _convert_to_rgb(image)
     except UnidentifiedImageError as error:
         raise UnprocessableError("unsupported_file", "file is not a JPEG, PNG, WebP, HEIC or PDF") from error
@@ -67,7 +72,8 @@ def _decode_image(content: IO[bytes]) -> tuple[Image.Image, bytes | None]:
         raise _build_size_error() from error
     except DECODING_ERRORS as error:
         raise UnprocessableError("corrupt_file", "file is truncated or its image data is damaged") from error
-    return apply_orientation(image, orientation), icc_profile
+    is_transparent = image.mode == "RGBA" and image.getextrema()[3] != (255, 255)
+    return transform_image(image, "RGBA" if is_transparent else "RGB", orientation), icc_profile
 
 
 def _build_size_error() -> UnprocessableError:
@@ -83,11 +89,8 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
     if image.mode == "I;16":
         # `convert` clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 256)
-    if image.has_transparency_data:
-        image = image if image.mode == "RGBA" else image.convert("RGBA")
-        if image.getchannel("A").getextrema() != (255, 255):
-            return image
-    return image if image.mode == "RGB" else image.convert("RGB")
+    mode = "RGBA" if image.has_transparency_data else "RGB"
+    return image if image.mode == mode else image.convert(mode)
 
 
 def _encode_image(image: Image.Image, rendition: Rendition, icc_profile: bytes | None) -> bytes:

@@ -8,7 +8,6 @@ from collections.abc import Iterator
 from itertools import islice
 
 import charset_normalizer
-import openpyxl
 
 from brushbook.clients.importing.table import (
     HEADER_SEARCH_ROW_COUNT,
@@ -77,6 +76,9 @@ def _parse_csv(text: str, delimiter: str) -> Iterator[list[str]]:
 
 def _read_workbook_rows(content: bytes) -> list[Row]:
     """Return the rows of the worksheet that looks most like a client list."""
+    # Imported on first use: openpyxl adds 5 MB to a process, and few processes read a workbook.
+    import openpyxl
+
     try:
         unpacked_bytes = sum(entry.file_size for entry in zipfile.ZipFile(io.BytesIO(content)).infolist())
         if unpacked_bytes > MAX_WORKBOOK_BYTES:
