@@ -56,6 +56,6 @@ export function toApiError(error: unknown): ApiError {
   const body = errorBodySchema.safeParse(data).data
   if (body) return new ApiError(body.code, body.message, status, body.details ?? {})
   // A proxy or a captive portal answered in place of the server.
-  const code = status === 413 ? 'payload_too_large' : 'unexpected_response'
+  const code = status === 413 ? 'body_too_large' : 'unexpected_response'
   return new ApiError(code, error.message, status)
 }

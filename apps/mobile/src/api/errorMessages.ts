@@ -9,6 +9,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   answer_too_long: 'An answer is too long for the profile. Copy it there yourself.',
   application_plan_already_exists:
     'This day was planned on another device. Edit that plan instead.',
+  body_too_large: 'That is too large to save.',
   booking_closed: 'This booking is cancelled or was missed, so it takes no paperwork.',
   booking_conflict: 'This time overlaps another booking.',
   booking_not_missed: 'This booking has been reopened, so there is no fee to charge.',
@@ -30,6 +31,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   email_taken: 'That email now belongs to another account.',
   email_unverified: 'Confirm your email first. We sent you a link.',
   expense_invoiced: 'This expense is on an invoice. Remove its line there first.',
+  export_not_ready: 'Your export isn’t ready yet. Try again in a moment.',
   file_missing: 'This file is no longer on this phone.',
   file_not_saved: 'This phone couldn’t store the file. Free up some space and try again.',
   file_too_large: 'This file is larger than 40 MB.',
@@ -52,7 +54,6 @@ const ERROR_MESSAGES: Record<string, string> = {
   not_found: 'This no longer exists. It may have been deleted on another device.',
   number_already_used: 'That number has been used. Choose a higher one.',
   paperwork_empty: 'Choose at least one step.',
-  payload_too_large: 'That is too large to save.',
   payment_disputed: 'A disputed payment can’t be refunded. Answer the dispute in Stripe.',
   payment_not_manual: 'Only a payment that you recorded yourself can be changed here.',
   payment_not_received: 'This payment was reversed or never arrived.',

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 
+import { hasAllergy } from '@/api/bookingRules'
 import type { Booking } from '@/api/generated'
 import { Avatar, Badge, ListItem } from '@/components'
 import { LeaveByNote } from '@/features/travel/LeaveByNote'
@@ -17,9 +18,8 @@ export function BookingRow({ booking, showDate = false, hasConflict = false }: P
   const timeText = showDate
     ? `${format.formatDate(start_at, 'weekdayShort')} ${format.formatDateTime(start_at)}`
     : format.formatTimeRange(start_at, end_at)
-  const hasAllergy = client.allergies.trim() !== ''
   // Beside a badge, one line is too narrow for both the time and the work.
-  const separator = hasAllergy || hasConflict || status !== 'confirmed' ? '\n' : ' · '
+  const separator = hasAllergy(booking) || hasConflict || status !== 'confirmed' ? '\n' : ' · '
 
   return (
     <ListItem
@@ -30,7 +30,7 @@ export function BookingRow({ booking, showDate = false, hasConflict = false }: P
         <View className="items-end gap-1">
           {status !== 'confirmed' && <BookingStatusBadge booking={booking} />}
           {hasConflict && <Badge tone="danger" icon="alert-circle" label="Overlap" />}
-          {hasAllergy && <Badge tone="danger" icon="warning" label="Allergy" />}
+          {hasAllergy(booking) && <Badge tone="danger" icon="warning" label="Allergy" />}
         </View>
       }
       showChevron={false}

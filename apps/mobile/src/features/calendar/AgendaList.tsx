@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 
+import { hasAllergy } from '@/api/bookingRules'
 import { Badge, EmptyState, ListCard, ListItem, ScreenList, SectionHeader } from '@/components'
 import { BookingStatusBadge } from '@/features/bookings/BookingStatusBadge'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -32,7 +33,6 @@ export function AgendaList({ days, today, onRefresh, onBook }: Props) {
   function renderEntry(entry: DayEntry) {
     const { booking } = entry
     const { timeRange, summary, accessibilityLabel } = describeEntry(entry, format)
-    const hasAllergy = booking.client.allergies !== ''
     return (
       <ListItem
         key={booking.id}
@@ -44,10 +44,10 @@ export function AgendaList({ days, today, onRefresh, onBook }: Props) {
         showChevron={false}
         onPress={() => router.push(`/bookings/${booking.id}`)}
       >
-        {(entry.hasConflict || hasAllergy) && (
+        {(entry.hasConflict || hasAllergy(booking)) && (
           <View className="mt-1 flex-row flex-wrap gap-1">
             {entry.hasConflict && <Badge tone="danger" icon="alert-circle" label="Conflict" />}
-            {hasAllergy && <Badge tone="danger" icon="warning" label="Allergy" />}
+            {hasAllergy(booking) && <Badge tone="danger" icon="warning" label="Allergy" />}
           </View>
         )}
       </ListItem>

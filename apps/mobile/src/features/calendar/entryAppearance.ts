@@ -1,3 +1,4 @@
+import { hasAllergy } from '@/api/bookingRules'
 import { describeLocation, describeStatus, describeWork } from '@/features/bookings/bookingText'
 import type { Formatters } from '@/formatting/useFormatters'
 import type { ColorName } from '@/theme'
@@ -52,7 +53,7 @@ export function describeEntry({ booking, hasConflict }: DayEntry, format: Format
     summary,
     note,
     hasConflict && 'Conflict',
-    booking.client.allergies && 'Allergy',
+    hasAllergy(booking) && 'Allergy',
   ]
   return {
     timeRange,

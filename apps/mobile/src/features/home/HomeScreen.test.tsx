@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
+import { PARTY_MEMBER_DEFAULTS } from '@/api/bookingChanges'
+import { createId } from '@/offline/ids'
 import { makeBooking, makeClient, makeInstant, makeService } from '@test/factories'
 import { mockRouter, renderScreen } from '@test/renderScreen'
 
@@ -52,6 +54,44 @@ test('the next job shows the client’s allergy', async () => {
   await renderHome(makeCurrentJob())
 
   expect(within(await screen.findByTestId('next-job')).getByText(/Latex/)).toBeOnTheScreen()
+})
+
+test('the next job shows a party member’s allergy', async () => {
+  const member = {
+    ...PARTY_MEMBER_DEFAULTS,
+    id: createId(),
+    name: 'Tess',
+    sort: 0,
+    allergies: 'Lanolin',
+  }
+
+  await renderHome({ ...makeCurrentJob(), kind: 'party', party_members: [member] })
+
+  expect(within(await screen.findByTestId('next-job')).getByText(/Lanolin/)).toBeOnTheScreen()
+})
+
+test('a booking is flagged when only a party member has an allergy', async () => {
+  const bride = makeClient({ name: 'Imani Cole' })
+  const member = {
+    ...PARTY_MEMBER_DEFAULTS,
+    id: createId(),
+    name: 'Tess',
+    sort: 0,
+    allergies: 'Lanolin',
+  }
+  const start_at = makeInstant('10:00', 3)
+
+  await renderHome(makeBooking({ client: bride, start_at, kind: 'party', party_members: [member] }))
+
+  expect(await screen.findByText('Allergy')).toBeOnTheScreen()
+})
+
+test('a request that awaits its checkout says so', async () => {
+  const request = makeBooking({ client, status: 'requested' })
+
+  await renderHome({ ...request, checkout_expires_at: new Date().toISOString() })
+
+  expect(await screen.findByText(/Waiting for their deposit/)).toBeOnTheScreen()
 })
 
 test('the next job can be checked in', async () => {

@@ -55,14 +55,14 @@ export function HomeScreen() {
       onRefresh={refreshScreen}
     >
       <NextJobSection />
+      <TodaySection />
       <RequestsSection />
       <InquiriesSection />
-      <TodaySection />
       <HomeHoldsSection />
       <MissingPaperworkSection />
       <UnpaidInvoicesSection />
-      <SetupSection />
       <UpcomingSection />
+      <SetupSection />
     </ScreenLayout>
   )
 }

@@ -7,6 +7,7 @@ import { AllergyAlert } from '@/features/bookings/AllergyAlert'
 import { describeLocation, describeWork } from '@/features/bookings/bookingText'
 import { CheckInButton } from '@/features/bookings/CheckInButton'
 import { useClientContact } from '@/features/bookings/useClientContact'
+import { PartyAllergyAlerts } from '@/features/party/PartyAllergyAlerts'
 import { useClientAvatar } from '@/features/photos/useClientAvatar'
 import { LeaveByNote } from '@/features/travel/LeaveByNote'
 import { TripButtons } from '@/features/travel/TripButtons'
@@ -50,6 +51,7 @@ export function NextJobCard({ booking }: Props) {
         <Avatar hasRing name={client.name} source={avatarSource} size={60} />
       </Pressable>
       <AllergyAlert allergies={client.allergies} />
+      <PartyAllergyAlerts booking={booking} />
       <OnTheDayRow booking={booking} />
       <TripButtons booking={booking} />
       <View className="flex-row gap-2">

@@ -42,11 +42,16 @@ function RequestRow({ booking }: { booking: Booking }) {
   const format = useFormatters()
   const { confirmBooking, cancelBooking } = useBookingTransitions()
   const { name } = booking.client
+  const subtitleLines = [
+    format.formatDateTime(booking.start_at),
+    describeWork(booking),
+    booking.checkout_expires_at && 'Waiting for their deposit',
+  ]
 
   return (
     <ListItem
       title={name}
-      subtitle={`${format.formatDateTime(booking.start_at)}\n${describeWork(booking)}`}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
       onPress={() => router.push(`/bookings/${booking.id}`)}
       actions={
         <View className="max-w-[60%] flex-row flex-wrap justify-end py-1">

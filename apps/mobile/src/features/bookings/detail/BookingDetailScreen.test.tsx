@@ -34,6 +34,15 @@ test('the total adds the prices of the services', async () => {
   expect(screen.getByText('$125.00')).toBeOnTheScreen()
 })
 
+test('a one-off studio booking has no party, travel or production sections', async () => {
+  await renderDetail(makeBooking({ client }))
+
+  expect(screen.getByText('Services')).toBeOnTheScreen()
+  expect(
+    screen.queryByText(/party|timeline|expense|parking|leave by|application/i),
+  ).not.toBeOnTheScreen()
+})
+
 test('a party member is listed with their own service', async () => {
   const member = { ...PARTY_MEMBER_DEFAULTS, id: createId(), name: 'Tess Moreau', sort: 0 }
   const items = [{ name: 'Party makeup', party_member_id: member.id }]

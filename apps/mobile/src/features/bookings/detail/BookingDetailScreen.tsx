@@ -64,24 +64,24 @@ function BookingDetail({ booking }: { booking: Booking }) {
       footer={<BookingFooter booking={booking} />}
       onRefresh={refreshScreen}
     >
-      <CheckoutNotice booking={booking} />
-      <ConflictSection booking={booking} />
-      <CancellationFeeSection booking={booking} />
       <AllergyAlert allergies={booking.client.allergies} />
       <PartyAllergyAlerts booking={booking} />
+      <ConflictSection booking={booking} />
+      <CheckoutNotice booking={booking} />
+      <CancellationFeeSection booking={booking} />
       <HeadcountNotice booking={booking} />
       <ScheduleSection booking={booking} />
-      <SeriesSection booking={booking} />
       <TripSection booking={booking} />
       <TimelineSection booking={booking} />
-      <NotesSection booking={booking} />
-      <BookingLooksSection booking={booking} />
-      <BookingPhotosSection booking={booking} />
-      <PartySection booking={booking} />
       <ServicesSection booking={booking} />
       <ReadinessSection booking={booking} />
+      <NotesSection booking={booking} />
+      <PartySection booking={booking} />
+      <BookingLooksSection booking={booking} />
+      <BookingPhotosSection booking={booking} />
       <BookingMoneySection booking={booking} />
       <ExpensesSection booking={booking} />
+      <SeriesSection booking={booking} />
       <BookingProjectSection booking={booking} />
       <PageSubmissionSection booking={booking} />
       <ClientSection booking={booking} />

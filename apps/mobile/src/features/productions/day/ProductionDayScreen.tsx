@@ -53,26 +53,26 @@ export function ProductionDayScreen({ booking }: Props) {
       onRefresh={refreshScreen}
     >
       <DayTimesCard booking={booking} rates={project?.rates ?? null} />
-      <ConflictSection booking={booking} />
       <AllergyAlert allergies={booking.client.allergies} />
       <PartyAllergyAlerts booking={booking} />
+      <ConflictSection booking={booking} />
       <HoldSection booking={booking} />
-      <DayRatesSection booking={booking} project={project} />
       {!project?.rates && <CancellationFeeSection booking={booking} />}
+      <TripSection booking={booking} />
+      <DayRatesSection booking={booking} project={project} />
       <ServicesSection booking={booking} />
       {project && <BillToSection project={project} />}
+      <ReadinessSection booking={booking} />
       <ApplicationSection booking={booking} />
+      <NotesSection booking={booking} />
       <PartySection booking={booking} />
       <BookingLooksSection booking={booking} />
+      <BookingPhotosSection booking={booking} />
       {project && <AttachmentsSection project={project} />}
       {project && <CrewSection project={project} />}
-      <SeriesSection booking={booking} />
-      <TripSection booking={booking} />
-      <NotesSection booking={booking} />
-      <BookingPhotosSection booking={booking} />
-      <ReadinessSection booking={booking} />
-      <ExpensesSection booking={booking} />
       <BookingMoneySection booking={booking} />
+      <ExpensesSection booking={booking} />
+      <SeriesSection booking={booking} />
       <BookingProjectSection booking={booking} />
       <ClientSection booking={booking} />
       <ActivitySection booking={booking} />
