@@ -86,6 +86,8 @@ def _list_bookings(business: Business) -> list[FeedBooking]:
             Booking.business_id == business.id,
             Booking.start_at.between(get_now() - PAST_PERIOD, get_now() + FUTURE_PERIOD),
             Booking.status.in_((*BLOCKING_STATUSES, BookingStatus.COMPLETED)),
+            # An unpaid checkout expires long before a calendar app fetches the feed again.
+            Booking.checkout_expires_at.is_(None),
         )
         .order_by(Booking.start_at, Booking.id)
         .limit(MAX_BOOKING_COUNT)

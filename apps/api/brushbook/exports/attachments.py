@@ -17,7 +17,7 @@ from brushbook.documents.pdf import render_document_pdf
 from brushbook.forms.models import SentDocument, TemplateType
 from brushbook.forms.pdf import render_contract_pdf
 from brushbook.looks.models import Look
-from brushbook.looks.pdf import render_continuity_book
+from brushbook.looks.pdf import render_continuity_book, render_look_pdf
 from brushbook.media.files import open_media_file
 from brushbook.media.models import Media, Photo, Rendition
 from brushbook.projects.models import Project, ProjectKind
@@ -38,6 +38,7 @@ def list_attachments(business: Business) -> list[Attachment]:
         *_list_document_pdfs(business),
         *_list_contract_pdfs(business),
         *_list_timeline_pdfs(business),
+        *_list_look_pdfs(business),
         *_list_continuity_books(business),
         *_list_uploads(business),
     ]
@@ -64,6 +65,15 @@ def _list_contract_pdfs(business: Business) -> Iterator[Attachment]:
 def _list_timeline_pdfs(business: Business) -> Iterator[Attachment]:
     for timeline in db.session.scalars(select(Timeline).filter_by(business_id=business.id)):
         yield Attachment(f"timelines/{timeline.id}.pdf", partial(render_timeline_pdf, timeline))
+
+
+def _list_look_pdfs(business: Business) -> Iterator[Attachment]:
+    for look_id in db.session.scalars(select(Look.id).where(Look.business_id == business.id)):
+        yield Attachment(f"looks/{look_id}.pdf", partial(_render_look, business, look_id))
+
+
+def _render_look(business: Business, look_id: UUID) -> bytes:
+    return render_look_pdf(business, db.session.get_one(Look, look_id))
 
 
 def _list_continuity_books(business: Business) -> Iterator[Attachment]:

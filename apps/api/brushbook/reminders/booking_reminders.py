@@ -38,6 +38,7 @@ def find_summary_reminders(business: Business, _settings: ReminderSettings) -> I
     tomorrow = business.today + timedelta(days=1)
     statement = _select_bookings(business).where(
         Booking.status.in_(BLOCKING_STATUSES),
+        Booking.checkout_expires_at.is_(None),
         Booking.start_at >= get_instant(tomorrow, business.zone),
         Booking.start_at < get_instant(tomorrow + timedelta(days=1), business.zone),
     )

@@ -58,11 +58,12 @@ def test_export_holds_every_original_upload(demo):
     assert original_by_media_id.items() <= read_content_by_stem(demo.archive).items()
 
 
-def test_export_holds_a_pdf_of_every_document_contract_and_timeline(demo):
+def test_export_holds_a_pdf_of_every_document_contract_timeline_and_look(demo):
     expected_stems = [
         *(document.number for document in demo.rows_by_table["documents"]),
         *(str(row.id) for row in demo.rows_by_table["sent_documents"] if row.type == "contract"),
         *(str(timeline.id) for timeline in demo.rows_by_table["timelines"]),
+        *(str(look.id) for look in demo.rows_by_table["looks"]),
     ]
 
     content_by_stem = read_content_by_stem(demo.archive)

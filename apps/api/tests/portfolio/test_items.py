@@ -17,6 +17,13 @@ def create_client_item(artist, photo_consent):
     return create_portfolio_item(artist, photo_id=create_photo(artist, client_id=client["id"])["id"])
 
 
+def create_member_item(artist, member_client):
+    members = [{"name": member_client["name"], "client_id": member_client["id"]}]
+    booking = artist.create_booking(kind="party", party_members=members)
+    photo = create_photo(artist, booking_id=booking["id"], party_member_id=booking["party_members"][0]["id"])
+    return create_portfolio_item(artist, photo_id=photo["id"])
+
+
 def test_item_is_private_by_default(artist):
     assert create_portfolio_item(artist)["public"] is False
 
@@ -121,6 +128,22 @@ def test_withdrawing_consent_unpublishes(artist):
     publish_item(artist, item)
 
     artist.patch(f"/clients/{item['photo']['client_id']}", {"photo_consent": False})
+
+    assert [item["public"] for item in list_items(artist)] == [False]
+
+
+def test_party_member_who_withdrew_consent_cannot_be_published(artist):
+    item = create_member_item(artist, artist.create_client(name="Tess Moreau", photo_consent=False))
+
+    assert publish_item(artist, item, consent_confirmed=True).json["code"] == "consent_withdrawn"
+
+
+def test_party_member_withdrawing_consent_unpublishes(artist):
+    member_client = artist.create_client(name="Tess Moreau")
+    item = create_member_item(artist, member_client)
+    assert publish_item(artist, item, consent_confirmed=True).json["public"] is True
+
+    artist.patch(f"/clients/{member_client['id']}", {"photo_consent": False})
 
     assert [item["public"] for item in list_items(artist)] == [False]
 
