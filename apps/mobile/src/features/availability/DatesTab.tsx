@@ -9,12 +9,12 @@ import {
   QueryBoundary,
   SectionHeader,
   Text,
+  useSheetState,
 } from '@/components'
 import { useFormatters, type Formatters } from '@/formatting/useFormatters'
 
 import { ExtraHoursSheet } from './ExtraHoursSheet'
 import { TimeOffSheet } from './TimeOffSheet'
-import { useSheetState } from './useSheetState'
 import { formatPeriod } from './weeklyHours'
 
 export function DatesTab() {

@@ -2,9 +2,8 @@ import { useFormik } from 'formik'
 import { View } from 'react-native'
 import { z } from 'zod'
 
-import { Chip, createValidator, Field, FormSwitch, IconButton, Link } from '@/components'
+import { Chip, createValidator, Field, FormSheet, FormSwitch, IconButton, Link } from '@/components'
 
-import { FormSheet } from './FormSheet'
 import { PeriodFields, periodSchema } from './PeriodFields'
 import {
   DEFAULT_PERIOD,

@@ -3,11 +3,10 @@ import { z } from 'zod'
 
 import { useExtraHoursEdits } from '@/api/extraHours'
 import type { ExtraHours } from '@/api/generated'
-import { Button, createValidator, FormDateField } from '@/components'
+import { Button, createValidator, FormDateField, FormSheet } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 import { diffValues } from '@/offline/patches'
 
-import { FormSheet } from './FormSheet'
 import { PeriodFields, periodSchema } from './PeriodFields'
 import { DEFAULT_PERIOD } from './weeklyHours'
 

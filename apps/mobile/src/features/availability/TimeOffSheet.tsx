@@ -9,13 +9,13 @@ import {
   createValidator,
   DateField,
   FormDateField,
+  FormSheet,
   FormSwitch,
   FormTextField,
 } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 import { diffValues } from '@/offline/patches'
 
-import { FormSheet } from './FormSheet'
 import { PeriodFields, periodSchema } from './PeriodFields'
 import { DEFAULT_PERIOD } from './weeklyHours'
 

@@ -1,9 +1,8 @@
 import { View } from 'react-native'
 
-import { ListCard, ListItem, Text } from '@/components'
+import { ListCard, ListItem, Text, useSheetState } from '@/components'
 
 import { DayHoursSheet } from './DayHoursSheet'
-import { useSheetState } from './useSheetState'
 import {
   formatPeriod,
   listDayPeriods,

@@ -1,15 +1,8 @@
 import type { ReactNode } from 'react'
 
-import { hasErrorCode } from '@/api/ApiError'
 import type { Booking } from '@/api/generated'
-import {
-  CardSkeleton,
-  EmptyState,
-  ListSkeleton,
-  navigateBack,
-  QueryBoundary,
-  ScreenLayout,
-} from '@/components'
+import { CardSkeleton, ListSkeleton } from '@/components'
+import { RecordFallbackScreen } from '@/features/navigation/RecordFallbackScreen'
 import type { QueryResult } from '@/offline/queries'
 
 type Props = {
@@ -23,27 +16,20 @@ export function BookingBoundary({ query, navigationTitle, children }: Props) {
   if (query.data) return children(query.data)
 
   return (
-    <ScreenLayout navigation="back" navigationTitle={navigationTitle}>
-      {hasErrorCode(query.error, 'not_found') ? (
-        <EmptyState
-          motif="calendar"
-          title="This booking is gone"
-          message="It may have been deleted along with its client."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      ) : (
-        <QueryBoundary
-          query={query}
-          skeleton={
-            <>
-              <ListSkeleton rowCount={2} />
-              <CardSkeleton />
-            </>
-          }
-        >
-          {children}
-        </QueryBoundary>
-      )}
-    </ScreenLayout>
+    <RecordFallbackScreen
+      query={query}
+      navigationTitle={navigationTitle}
+      notFound={{
+        motif: 'calendar',
+        title: 'This booking is gone',
+        message: 'It may have been deleted along with its client.',
+      }}
+      skeleton={
+        <>
+          <ListSkeleton rowCount={2} />
+          <CardSkeleton />
+        </>
+      }
+    />
   )
 }

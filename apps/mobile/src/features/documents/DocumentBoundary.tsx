@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react'
 
-import { hasErrorCode } from '@/api/ApiError'
 import { useDocumentQuery } from '@/api/documents'
 import type { Document } from '@/api/generated'
-import { EmptyState, navigateBack, QueryBoundary, ScreenLayout } from '@/components'
+import { RecordFallbackScreen } from '@/features/navigation/RecordFallbackScreen'
 
 type Props = { documentId: string; children: (document: Document) => ReactNode }
 
@@ -13,16 +12,13 @@ export function DocumentBoundary({ documentId, children }: Props) {
   if (query.data) return children(query.data)
 
   return (
-    <ScreenLayout navigation="back" navigationTitle="Money">
-      {hasErrorCode(query.error, 'not_found') ? (
-        <EmptyState
-          title="This document is gone"
-          message="It may have been deleted on another device."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      ) : (
-        <QueryBoundary query={query}>{children}</QueryBoundary>
-      )}
-    </ScreenLayout>
+    <RecordFallbackScreen
+      query={query}
+      navigationTitle="Money"
+      notFound={{
+        title: 'This document is gone',
+        message: 'It may have been deleted on another device.',
+      }}
+    />
   )
 }

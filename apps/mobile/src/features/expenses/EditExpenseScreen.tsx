@@ -1,20 +1,12 @@
 import { router } from 'expo-router'
 
-import { hasErrorCode } from '@/api/ApiError'
 import { useBookingQuery } from '@/api/bookings'
 import { useBookingDocumentsQuery } from '@/api/documents'
 import { useExpenseEdits, useExpenseQuery } from '@/api/expenses'
 import type { Expense } from '@/api/generated'
-import {
-  Banner,
-  EmptyState,
-  FormSkeleton,
-  ListCard,
-  navigateBack,
-  QueryBoundary,
-  ScreenLayout,
-} from '@/components'
+import { Banner, FormSkeleton, ListCard } from '@/components'
 import { BookingRow } from '@/features/bookings/BookingRow'
+import { RecordFallbackScreen } from '@/features/navigation/RecordFallbackScreen'
 import { diffValues } from '@/offline/patches'
 
 import { findInvoiceId } from './expenseAmounts'
@@ -28,19 +20,13 @@ export function EditExpenseScreen({ expenseId }: Props) {
 
   if (expenseQuery.data) return <EditExpenseForm expense={expenseQuery.data} />
   return (
-    <ScreenLayout navigation="close" navigationTitle="Expense">
-      {hasErrorCode(expenseQuery.error, 'not_found') ? (
-        <EmptyState
-          motif="money"
-          title="This expense was deleted"
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      ) : (
-        <QueryBoundary query={expenseQuery} skeleton={<FormSkeleton />}>
-          {() => null}
-        </QueryBoundary>
-      )}
-    </ScreenLayout>
+    <RecordFallbackScreen
+      query={expenseQuery}
+      navigation="close"
+      navigationTitle="Expense"
+      notFound={{ motif: 'money', title: 'This expense was deleted' }}
+      skeleton={<FormSkeleton />}
+    />
   )
 }
 

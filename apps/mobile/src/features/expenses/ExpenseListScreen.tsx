@@ -15,8 +15,8 @@ import {
   ScreenLayout,
   ScreenList,
   Text,
+  useSheetState,
 } from '@/components'
-import { useSheetState } from '@/features/availability/useSheetState'
 import { formatDecimal } from '@/formatting/money'
 import { addDaysToDate, addMonthsToDate } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'

@@ -3,8 +3,7 @@ import { z } from 'zod'
 
 import { useBusiness, useBusinessEdits } from '@/api/business'
 import { zBusiness } from '@/api/generated/zod.gen'
-import { createValidator, FormMoneyField, FormRadioGroup } from '@/components'
-import { FormSheet } from '@/features/availability/FormSheet'
+import { createValidator, FormMoneyField, FormRadioGroup, FormSheet } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 
 import { expenseFormSchema } from './expenseFormValues'

@@ -6,8 +6,16 @@ import { useBookingEdits } from '@/api/bookings'
 import { getErrorMessage } from '@/api/errorMessages'
 import type { Booking } from '@/api/generated'
 import { useHolds, useSendChallengeMail } from '@/api/holds'
-import { Banner, Button, ListCard, ListItem, SectionHeader, Text, useToast } from '@/components'
-import { useSheetState } from '@/features/availability/useSheetState'
+import {
+  Banner,
+  Button,
+  ListCard,
+  ListItem,
+  SectionHeader,
+  Text,
+  useSheetState,
+  useToast,
+} from '@/components'
 import { toEpochMs } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useNow } from '@/formatting/useNow'

@@ -5,8 +5,14 @@ import { useBusiness } from '@/api/business'
 import { getErrorMessage } from '@/api/errorMessages'
 import type { Inquiry } from '@/api/generated'
 import { useDeclineInquiry } from '@/api/inquiries'
-import { Alert, createValidator, FormTextField, navigateBack, useToast } from '@/components'
-import { FormSheet } from '@/features/availability/FormSheet'
+import {
+  Alert,
+  createValidator,
+  FormSheet,
+  FormTextField,
+  navigateBack,
+  useToast,
+} from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 
 import { writeDeclineMessage } from './inquiryText'

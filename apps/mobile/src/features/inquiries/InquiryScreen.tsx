@@ -2,7 +2,6 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 import { View } from 'react-native'
 
-import { hasErrorCode } from '@/api/ApiError'
 import { useBridalSettingsEdits, useBridalSettingsQuery } from '@/api/bridalSettings'
 import type { Inquiry } from '@/api/generated'
 import { useInquiryEdits, useInquiryQuery } from '@/api/inquiries'
@@ -10,21 +9,20 @@ import {
   Badge,
   Button,
   Card,
-  EmptyState,
   IconButton,
   ListCard,
   ListItem,
   ListSkeleton,
   navigateBack,
-  QueryBoundary,
   ScreenLayout,
   SectionHeader,
   Text,
   useConfirm,
+  useSheetState,
 } from '@/components'
-import { useSheetState } from '@/features/availability/useSheetState'
 import { describeHeadcount } from '@/features/bookings/bookingText'
 import { ContactRow } from '@/features/clients/ContactRow'
+import { RecordFallbackScreen } from '@/features/navigation/RecordFallbackScreen'
 import { PartyServiceFields } from '@/features/party/PartyServiceFields'
 import { useFormatters } from '@/formatting/useFormatters'
 import { useIsOnline } from '@/offline/useIsOnline'
@@ -41,19 +39,12 @@ export function InquiryScreen({ inquiryId }: { inquiryId: string }) {
   if (query.data) return <InquiryDetail inquiry={query.data} />
 
   return (
-    <ScreenLayout navigation="back" navigationTitle="Inquiry">
-      {hasErrorCode(query.error, 'not_found') ? (
-        <EmptyState
-          motif="calendar"
-          title="This inquiry is gone"
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      ) : (
-        <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />}>
-          {() => null}
-        </QueryBoundary>
-      )}
-    </ScreenLayout>
+    <RecordFallbackScreen
+      query={query}
+      navigationTitle="Inquiry"
+      notFound={{ motif: 'calendar', title: 'This inquiry is gone' }}
+      skeleton={<ListSkeleton rowCount={3} />}
+    />
   )
 }
 

@@ -1,16 +1,9 @@
 import type { ReactNode } from 'react'
 
-import { hasErrorCode } from '@/api/ApiError'
 import type { Look } from '@/api/generated'
 import { useLookQuery } from '@/api/looks'
-import {
-  CardSkeleton,
-  EmptyState,
-  ListSkeleton,
-  navigateBack,
-  QueryBoundary,
-  ScreenLayout,
-} from '@/components'
+import { CardSkeleton, ListSkeleton } from '@/components'
+import { RecordFallbackScreen } from '@/features/navigation/RecordFallbackScreen'
 
 type Props = { lookId: string; navigationTitle: string; children: (look: Look) => ReactNode }
 
@@ -20,27 +13,20 @@ export function LookBoundary({ lookId, navigationTitle, children }: Props) {
   if (query.data) return children(query.data)
 
   return (
-    <ScreenLayout navigation="back" navigationTitle={navigationTitle}>
-      {hasErrorCode(query.error, 'not_found') ? (
-        <EmptyState
-          motif="palette"
-          title="This look is gone"
-          message="It was deleted, or its person left the booking."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      ) : (
-        <QueryBoundary
-          query={query}
-          skeleton={
-            <>
-              <CardSkeleton />
-              <ListSkeleton rowCount={4} />
-            </>
-          }
-        >
-          {children}
-        </QueryBoundary>
-      )}
-    </ScreenLayout>
+    <RecordFallbackScreen
+      query={query}
+      navigationTitle={navigationTitle}
+      notFound={{
+        motif: 'palette',
+        title: 'This look is gone',
+        message: 'It was deleted, or its person left the booking.',
+      }}
+      skeleton={
+        <>
+          <CardSkeleton />
+          <ListSkeleton rowCount={4} />
+        </>
+      }
+    />
   )
 }

@@ -10,9 +10,9 @@ import {
   ListItem,
   SectionHeader,
   useConfirm,
+  useSheetState,
   useToast,
 } from '@/components'
-import { useSheetState } from '@/features/availability/useSheetState'
 import { AnswerList } from '@/features/paperwork/AnswerList'
 import { useFormatters } from '@/formatting/useFormatters'
 

@@ -1,6 +1,5 @@
 import type { PatchTest } from '@/api/generated'
-import { ListCard, ListItem } from '@/components'
-import { useSheetState } from '@/features/availability/useSheetState'
+import { ListCard, ListItem, useSheetState } from '@/components'
 import { formatDay } from '@/features/documents/documentText'
 import { joinDetails } from '@/features/looks/lookText'
 import type { PersonKey } from '@/features/looks/people'

@@ -11,13 +11,13 @@ import {
   createValidator,
   Field,
   FormDateField,
+  FormSheet,
   FormStepper,
   FormSwitch,
   FormTextField,
   SegmentedControl,
   useConfirm,
 } from '@/components'
-import { FormSheet } from '@/features/availability/FormSheet'
 import { lineSchema, notesSchema } from '@/features/looks/editor/lookFormValues'
 import type { PersonKey } from '@/features/looks/people'
 import { formatCount } from '@/formatting/text'

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 
-import { hasErrorCode } from '@/api/ApiError'
 import type { Project } from '@/api/generated'
 import { useProjectQuery } from '@/api/projects'
-import { EmptyState, ListSkeleton, navigateBack, QueryBoundary, ScreenLayout } from '@/components'
+import { ListSkeleton } from '@/components'
+import { RecordFallbackScreen } from '@/features/navigation/RecordFallbackScreen'
 
 type Props = {
   projectId: string
@@ -17,19 +17,15 @@ export function ProjectBoundary({ projectId, navigationTitle, children }: Props)
   if (query.data) return children(query.data)
 
   return (
-    <ScreenLayout navigation="back" navigationTitle={navigationTitle}>
-      {hasErrorCode(query.error, 'not_found') ? (
-        <EmptyState
-          motif="calendar"
-          title="This project is gone"
-          message="Its bookings are still in your calendar."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      ) : (
-        <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />}>
-          {children}
-        </QueryBoundary>
-      )}
-    </ScreenLayout>
+    <RecordFallbackScreen
+      query={query}
+      navigationTitle={navigationTitle}
+      notFound={{
+        motif: 'calendar',
+        title: 'This project is gone',
+        message: 'Its bookings are still in your calendar.',
+      }}
+      skeleton={<ListSkeleton rowCount={3} />}
+    />
   )
 }

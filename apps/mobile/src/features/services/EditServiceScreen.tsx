@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 
-import { hasErrorCode } from '@/api/ApiError'
 import { useServiceEdits, useServiceQuery } from '@/api/services'
-import { EmptyState, FormSkeleton, navigateBack, QueryBoundary, ScreenLayout } from '@/components'
+import { FormSkeleton } from '@/components'
+import { RecordFallbackScreen } from '@/features/navigation/RecordFallbackScreen'
 import { diffValues } from '@/offline/patches'
 
 import { ServiceForm } from './ServiceForm'
@@ -24,18 +24,12 @@ export function EditServiceScreen() {
     )
   }
   return (
-    <ScreenLayout navigation="close" navigationTitle="Edit service">
-      {hasErrorCode(serviceQuery.error, 'not_found') ? (
-        <EmptyState
-          motif="palette"
-          title="This service was deleted"
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      ) : (
-        <QueryBoundary query={serviceQuery} skeleton={<FormSkeleton />}>
-          {() => null}
-        </QueryBoundary>
-      )}
-    </ScreenLayout>
+    <RecordFallbackScreen
+      query={serviceQuery}
+      navigation="close"
+      navigationTitle="Edit service"
+      notFound={{ motif: 'palette', title: 'This service was deleted' }}
+      skeleton={<FormSkeleton />}
+    />
   )
 }

@@ -1,7 +1,6 @@
 import { View } from 'react-native'
 
-import { Checkbox, IconButton, ListCard } from '@/components'
-import { useSheetState } from '@/features/availability/useSheetState'
+import { Checkbox, IconButton, ListCard, useSheetState } from '@/components'
 import { formatMoney, type MoneyFormat } from '@/formatting/money'
 import { formatDuration } from '@/formatting/time'
 

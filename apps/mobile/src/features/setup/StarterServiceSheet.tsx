@@ -2,8 +2,14 @@ import { useFormik } from 'formik'
 import { View } from 'react-native'
 import { z } from 'zod'
 
-import { createValidator, FormMoneyField, FormNumberField, FormTextField, Text } from '@/components'
-import { FormSheet } from '@/features/availability/FormSheet'
+import {
+  createValidator,
+  FormMoneyField,
+  FormNumberField,
+  FormSheet,
+  FormTextField,
+  Text,
+} from '@/components'
 import {
   durationSchema,
   priceSchema,

@@ -2,8 +2,14 @@ import { useFormik } from 'formik'
 import { View } from 'react-native'
 import { z } from 'zod'
 
-import { createValidator, FormTextField, FormTimeField, ListCard, Stepper } from '@/components'
-import { FormSheet } from '@/features/availability/FormSheet'
+import {
+  createValidator,
+  FormSheet,
+  FormTextField,
+  FormTimeField,
+  ListCard,
+  Stepper,
+} from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 
 import { resizeArtistNames, type TimelineDraft } from './draft'

@@ -2,8 +2,14 @@ import { useState } from 'react'
 import { View } from 'react-native'
 
 import type { Booking, Timeline } from '@/api/generated'
-import { Button, Card, EmptyState, ScreenLayout, useUnsavedChangesGuard } from '@/components'
-import { useSheetState } from '@/features/availability/useSheetState'
+import {
+  Button,
+  Card,
+  EmptyState,
+  ScreenLayout,
+  useSheetState,
+  useUnsavedChangesGuard,
+} from '@/components'
 import { openMemberEditor } from '@/features/party/partyNavigation'
 import { useFormatters } from '@/formatting/useFormatters'
 

@@ -9,10 +9,10 @@ import {
   createValidator,
   FormMoneyField,
   FormNumberField,
+  FormSheet,
   FormTextField,
   useConfirm,
 } from '@/components'
-import { FormSheet } from '@/features/availability/FormSheet'
 import { MAX_MINUTES } from '@/features/bookings/editor/bookingFormValues'
 import { shortTextSchema } from '@/features/documents/editor/documentFormValues'
 import { priceSchema } from '@/features/services/serviceFormValues'

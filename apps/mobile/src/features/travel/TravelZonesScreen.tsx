@@ -12,8 +12,8 @@ import {
   ScreenLayout,
   SectionHeader,
   Text,
+  useSheetState,
 } from '@/components'
-import { useSheetState } from '@/features/availability/useSheetState'
 import { useFormatters } from '@/formatting/useFormatters'
 
 import { describeFee, describeTrip, OFFERED_AT_LABELS } from './travelText'

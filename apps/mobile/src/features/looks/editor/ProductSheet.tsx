@@ -9,12 +9,12 @@ import {
   ChipTabs,
   createValidator,
   Field,
+  FormSheet,
   FormTextField,
   Icon,
   ListCard,
   ListItem,
 } from '@/components'
-import { FormSheet } from '@/features/availability/FormSheet'
 
 import { AREA_NAMES, FACE_AREAS } from '../faceAreas'
 import { describeProduct, splitList } from '../lookText'

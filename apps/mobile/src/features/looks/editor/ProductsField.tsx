@@ -2,8 +2,7 @@ import { useFormikContext } from 'formik'
 
 import type { Booking, LookProduct } from '@/api/generated'
 import { buildProduct } from '@/api/looks'
-import { IconButton, ListCard, ListItem } from '@/components'
-import { useSheetState } from '@/features/availability/useSheetState'
+import { IconButton, ListCard, ListItem, useSheetState } from '@/components'
 
 import { applyProductColors, FACE_AREAS, groupByArea } from '../faceAreas'
 import { describeProduct, joinDetails } from '../lookText'

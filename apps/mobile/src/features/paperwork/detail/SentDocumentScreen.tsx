@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 
-import { hasErrorCode } from '@/api/ApiError'
 import { isComplete, useSentDocumentQuery } from '@/api/sentDocuments'
-import { EmptyState, navigateBack, QueryBoundary, ScreenLayout } from '@/components'
+import { RecordFallbackScreen } from '@/features/navigation/RecordFallbackScreen'
 
 import { PendingDocument } from './PendingDocument'
 import { SignedContract } from './SignedContract'
@@ -17,17 +16,14 @@ export function SentDocumentScreen() {
   if (document?.type === 'contract') return <SignedContract contract={document} />
   if (document) return <SubmittedForm form={document} />
   return (
-    <ScreenLayout navigation="back" navigationTitle="Paperwork">
-      {hasErrorCode(query.error, 'not_found') ? (
-        <EmptyState
-          motif="document"
-          title="This document is gone"
-          message="It may have been withdrawn or replaced."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      ) : (
-        <QueryBoundary query={query}>{() => null}</QueryBoundary>
-      )}
-    </ScreenLayout>
+    <RecordFallbackScreen
+      query={query}
+      navigationTitle="Paperwork"
+      notFound={{
+        motif: 'document',
+        title: 'This document is gone',
+        message: 'It may have been withdrawn or replaced.',
+      }}
+    />
   )
 }

@@ -1,8 +1,7 @@
 import type { ComponentProps } from 'react'
 
 import type { Project } from '@/api/generated'
-import { Button } from '@/components'
-import { useSheetState } from '@/features/availability/useSheetState'
+import { Button, useSheetState } from '@/components'
 
 import { BillDaysSheet } from './BillDaysSheet'
 

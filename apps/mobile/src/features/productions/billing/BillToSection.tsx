@@ -9,14 +9,14 @@ import { useProjectEdits } from '@/api/projects'
 import {
   createValidator,
   FormNumberField,
+  FormSheet,
   FormTextField,
   ListCard,
   ListItem,
   SectionHeader,
   Text,
+  useSheetState,
 } from '@/components'
-import { FormSheet } from '@/features/availability/FormSheet'
-import { useSheetState } from '@/features/availability/useSheetState'
 import { ClientPicker } from '@/features/bookings/pickers/ClientPicker'
 import { describeNetDays } from '@/features/documents/documentText'
 import { diffValues } from '@/offline/patches'

@@ -1,8 +1,7 @@
 import { Pressable, View } from 'react-native'
 
 import type { Booking, Rates } from '@/api/generated'
-import { Card, Divider, Icon, Text, type IconName } from '@/components'
-import { useSheetState } from '@/features/availability/useSheetState'
+import { Card, Divider, Icon, Text, useSheetState, type IconName } from '@/components'
 import { describeLocation } from '@/features/bookings/bookingText'
 import { getDepartureTime } from '@/features/travel/departure'
 import { useOpenMaps } from '@/features/travel/useOpenMaps'

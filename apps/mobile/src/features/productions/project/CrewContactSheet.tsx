@@ -3,8 +3,7 @@ import { z } from 'zod'
 
 import type { CrewContact, Project } from '@/api/generated'
 import { useProjectEdits } from '@/api/projects'
-import { Button, createValidator, FormTextField, useToast } from '@/components'
-import { FormSheet } from '@/features/availability/FormSheet'
+import { Button, createValidator, FormSheet, FormTextField, useToast } from '@/components'
 import { createId } from '@/offline/ids'
 import { diffValues } from '@/offline/patches'
 

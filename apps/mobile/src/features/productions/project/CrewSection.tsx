@@ -1,8 +1,7 @@
 import { View } from 'react-native'
 
 import type { CrewContact, Project } from '@/api/generated'
-import { Avatar, IconButton, ListCard, ListItem, SectionHeader } from '@/components'
-import { useSheetState } from '@/features/availability/useSheetState'
+import { Avatar, IconButton, ListCard, ListItem, SectionHeader, useSheetState } from '@/components'
 import { useClientContact } from '@/features/bookings/useClientContact'
 
 import { CrewContactSheet } from './CrewContactSheet'

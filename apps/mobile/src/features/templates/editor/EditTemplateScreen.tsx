@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 
-import { hasErrorCode } from '@/api/ApiError'
 import { useTemplateEdits, useTemplateQuery } from '@/api/templates'
-import { EmptyState, FormSkeleton, navigateBack, QueryBoundary, ScreenLayout } from '@/components'
+import { FormSkeleton } from '@/components'
+import { RecordFallbackScreen } from '@/features/navigation/RecordFallbackScreen'
 import { diffValues } from '@/offline/patches'
 
 import { TemplateEditor } from './TemplateEditor'
@@ -25,18 +25,12 @@ export function EditTemplateScreen() {
     )
   }
   return (
-    <ScreenLayout navigation="close" navigationTitle="Edit template">
-      {hasErrorCode(templateQuery.error, 'not_found') ? (
-        <EmptyState
-          motif="document"
-          title="This template was deleted"
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      ) : (
-        <QueryBoundary query={templateQuery} skeleton={<FormSkeleton />}>
-          {() => null}
-        </QueryBoundary>
-      )}
-    </ScreenLayout>
+    <RecordFallbackScreen
+      query={templateQuery}
+      navigation="close"
+      navigationTitle="Edit template"
+      notFound={{ motif: 'document', title: 'This template was deleted' }}
+      skeleton={<FormSkeleton />}
+    />
   )
 }

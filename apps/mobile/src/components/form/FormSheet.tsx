@@ -1,7 +1,9 @@
 import { FormikProvider, type FormikContextType } from 'formik'
 import type { ReactNode } from 'react'
 
-import { BottomSheet, Button, useConfirmDiscard } from '@/components'
+import { BottomSheet } from '../BottomSheet'
+import { Button } from '../Button'
+import { useConfirmDiscard } from '../useUnsavedChangesGuard'
 
 type Props<Values> = {
   title: string
