@@ -26,11 +26,11 @@
 <meta name="twitter:card" content="{{ 'summary_large_image' if items else 'summary' }}">
 {% endmacro %}
 
-{# The row of looks that overlaps the booking page's header. #}
+{# The row of looks that overlaps the booking page's header. Only the first competes with the style sheets for bandwidth. #}
 {% macro strip(selection, items) %}
 <nav class="strip" aria-label="Portfolio">
   {% for item in items %}
-  <a class="strip-look" href="{{ look_url(selection, item) }}">{{ image(item.image, item.title, is_lazy=loop.index > 4) }}</a>
+  <a class="strip-look" href="{{ look_url(selection, item) }}">{{ image(item.image, item.title, is_lazy=not loop.first) }}</a>
   {% endfor %}
   <a class="strip-look strip-more" href="{{ gallery_url(selection) }}">{{ ui.icon("arrow-right") }}See all work</a>
 </nav>
