@@ -10,12 +10,15 @@ from sqlalchemy import event, text
 
 from brushbook.adapters import Adapters
 from brushbook.app import create_app
+from brushbook.card_payments.stripe_gateway import StripeGateway
 from brushbook.config import load_config
 from brushbook.database.session import db
 from brushbook.media.storage import DirectoryStorage
+from brushbook_dev.fake_stripe.model import FAKE_STRIPE_CONFIG
 from tests.support.artist import Artist
 from tests.support.database import create_temporary_database
 from tests.support.mailbox import Mailbox, RecordingMailer
+from tests.support.stripe import StripeDouble
 
 START_TIME = datetime(2027, 6, 1, 12, tzinfo=UTC)
 
@@ -118,3 +121,17 @@ def record_queries(app):
         event.remove(engine, "before_cursor_execute", append_statement)
 
     return record
+
+
+@pytest.fixture
+def stripe_config():
+    return FAKE_STRIPE_CONFIG
+
+
+@pytest.fixture
+def stripe(app, adapters, stripe_config, tmp_path, monkeypatch):
+    double = StripeDouble(tmp_path, app)
+    with double.serve() as base_url:
+        gateway = StripeGateway(stripe_config, base_url)
+        monkeypatch.setitem(app.extensions, "brushbook.adapters", replace(adapters, payment_gateway=gateway))
+        yield double

@@ -1,26 +1,8 @@
-from dataclasses import replace
-
 import pytest
 
-from brushbook.card_payments.stripe_gateway import StripeGateway
-from brushbook_dev.fake_stripe.model import FAKE_STRIPE_CONFIG
 from tests.support.documents import create_sent_document
 from tests.support.public_page import PublicPage
-from tests.support.stripe import StripeDouble, open_invoice_session
-
-
-@pytest.fixture
-def stripe_config():
-    return FAKE_STRIPE_CONFIG
-
-
-@pytest.fixture
-def stripe(app, adapters, stripe_config, tmp_path, monkeypatch):
-    double = StripeDouble(tmp_path, app)
-    with double.serve() as base_url:
-        gateway = StripeGateway(stripe_config, base_url)
-        monkeypatch.setitem(app.extensions, "brushbook.adapters", replace(adapters, payment_gateway=gateway))
-        yield double
+from tests.support.stripe import open_invoice_session
 
 
 @pytest.fixture

@@ -23,6 +23,7 @@ from tests.support.forms import (
 from tests.support.looks import FOUNDATION, create_look, create_patch_test
 from tests.support.media import create_photo, create_portfolio_item
 from tests.support.public_page import PublicPage
+from tests.support.stripe import open_invoice_session
 from tests.support.travel import create_zone
 
 MARKER_PREFIX = "zqmarker"
@@ -50,7 +51,7 @@ def make_markers(resource):
 class Scenario:
     """Runs every flow that sends mail or publishes a page. `responses` holds what the visitor's writes returned."""
 
-    def __init__(self, artist, visitor):
+    def __init__(self, artist, visitor, stripe):
         self.artist = artist
         self.visitor = visitor
         self.responses = []
@@ -74,6 +75,7 @@ class Scenario:
         self._pay_invoice()
         self._book_house_calls()
         self._share_with_party()
+        self._pay_by_card(stripe)
         photo = create_photo(artist, client_id=self.client["id"], booking_id=self.booking["id"])
         create_portfolio_item(artist, photo_id=photo["id"], public=True, consent_confirmed=True)
 
@@ -107,6 +109,8 @@ class Scenario:
             self.invoice["public_url"],
             f"{self.invoice['public_url']}/pdf",
             self.artist.get(f"/documents/{self.invoice['id']}/preview").json["url"],
+            f"{self.invoice['public_url']}/checkout",
+            self.checkout_outcome_path,
             self.party_path,
             f"{self.party_path}/sent",
             self.timeline_path,
@@ -177,3 +181,10 @@ class Scenario:
         self.invoice = create_sent_document(self.artist, **link_to_booking(self.booking))
         self.artist.post(f"/documents/{self.invoice['id']}/send", {"attach_pdf": True})
         record_payment(self.artist, self.invoice, 5000)
+
+    def _pay_by_card(self, stripe):
+        stripe.connect_account(self.artist)
+        invoice = create_sent_document(self.artist, **link_to_booking(self.booking))
+        session_id = open_invoice_session(self.visitor, invoice)
+        stripe.pay_session(session_id)
+        self.checkout_outcome_path = stripe.get_success_path(session_id)

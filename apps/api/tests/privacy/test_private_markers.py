@@ -23,9 +23,9 @@ def socket_events(app, monkeypatch):
 
 
 @pytest.fixture
-def scenario(artist, visitor, socket_events, caplog):
+def scenario(artist, visitor, stripe, socket_events, caplog):
     caplog.set_level(logging.DEBUG)
-    return Scenario(artist, visitor)
+    return Scenario(artist, visitor, stripe)
 
 
 def read_text(content):
