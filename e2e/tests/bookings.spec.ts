@@ -103,6 +103,7 @@ test('a returning client is booked on a chosen date in 6 taps from Home', async 
 
   await getButton(page, 'New booking').click()
   await getButton(page, /Dana Reyes$/).click()
+  await expect(getButton(page, 'Remove Event makeup')).toBeVisible()
   // Three taps: the field, the day and "Done".
   await pickValue(page, 'Date', getLocalDate(DAY_OFFSET))
   await getButton(page, 'Save booking').click()

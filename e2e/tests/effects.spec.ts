@@ -133,8 +133,9 @@ test('a three-day wound effect, from first hold to paid', async ({ artist, openA
     await pressButtons(app, 'Copy this look')
     await takeFrontPhoto(app)
     await pressButtons(app, 'Compare with the reference')
-    await expect(app.getByRole('img', { name: 'Reference photo' })).toBeVisible()
-    await expect(app.getByRole('img', { name: 'This day photo' })).toBeVisible()
+    // During its cross-fade, an image is two elements.
+    await expect(app.getByRole('img', { name: 'Reference photo' }).last()).toBeVisible()
+    await expect(app.getByRole('img', { name: 'This day photo' }).last()).toBeVisible()
     await goOnline(app)
     await pressButtons(app, /^Back$/, /^Edit$/)
     await fillField(app, 'Scenes', '40-43')

@@ -8,6 +8,7 @@ import {
   listBookings,
   listDocuments,
   listExpenses,
+  listTravelZones,
   updateBusiness,
 } from '@/api/generated'
 
@@ -93,6 +94,7 @@ test('two house calls in a day, from first contact to paid', async ({
   const zonesApp = await openApp(artist, '/travel-zones')
   await addZone(zonesApp, 'Town', '20', '15')
   await addZone(zonesApp, 'County', '45', '45')
+  await expect.poll(async () => (await listTravelZones({ client })).data.items).toHaveLength(2)
 
   await requestHouseCall(visitor, business.page_url, dana, '10:00 AM')
   // 11:00, then the buffer, the trip back and the trip out.
