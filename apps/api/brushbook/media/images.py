@@ -23,7 +23,7 @@ DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError, Ima
 
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
 # glibc returns a freed block of over 32 MB to the system. It would retain Pillow's default blocks of 16 MB.
-Image.core.set_block_size(64 * 1024 * 1024)
+Image.core.set_block_size(64 * 1024 * 1024)  # type: ignore[attr-defined]
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 
 
@@ -72,7 +72,7 @@ def _decode_image(content: IO[bytes]) -> tuple[Image.Image, bytes | None]:
         raise _build_size_error() from error
     except DECODING_ERRORS as error:
         raise UnprocessableError("corrupt_file", "file is truncated or its image data is damaged") from error
-    is_transparent = image.mode == "RGBA" and image.getextrema()[3] != (255, 255)
+    is_transparent = image.mode == "RGBA" and image.getextrema()[-1] != (255, 255)
     return transform_image(image, "RGBA" if is_transparent else "RGB", orientation), icc_profile
 
 

@@ -49,8 +49,8 @@ def _find_requirements(booking_ids: Sequence[UUID]) -> dict[UUID, list[Requireme
         ApplicationPlan.booking_id.in_(booking_ids), ApplicationPlan.patch_test_lead_h.is_not(None)
     )
     requirements = defaultdict(list)
-    for row in db.session.execute(union_all(from_services, from_plans)):
-        requirements[row.booking_id].append(Requirement(row.party_member_id, row.patch_test_lead_h))
+    for row in db.session.execute(union_all(from_services, from_plans)).mappings():
+        requirements[row["booking_id"]].append(Requirement(row["party_member_id"], row["patch_test_lead_h"]))
     return requirements
 
 
