@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, func, select, union
+from sqlalchemy import ColumnElement, CompoundSelect, Select, SQLColumnExpression, any_, func, select, union
 from sqlalchemy.orm import contains_eager, selectinload
 
 from brushbook.bookings.models import Booking, PartyMember
@@ -26,13 +26,14 @@ def list_looks(business: Business, query: Values) -> Page[Look]:
     if client_ids := query.get("client_ids"):
         check_clients_exist(business, client_ids)
         statement = statement.where(
-            Look.booking_id.in_(_select_booking_ids(client_ids)),
+            _match_ids(Look.booking_id, _select_booking_ids(select(Client.id).where(Client.id.in_(client_ids)))),
             func.coalesce(PartyMember.client_id, Booking.client_id).in_(client_ids),
         )
     if "project_id" in query:
         statement = statement.where(Booking.project_id == get_record_or_404(Project, business, query["project_id"]).id)
     if query.get("upcoming"):
-        statement = statement.where(Look.booking_id.in_(_select_booking_ids(select_upcoming_client_ids(business))))
+        booking_ids = _select_booking_ids(select_upcoming_client_ids(business))
+        statement = statement.where(_match_ids(Look.booking_id, booking_ids))
     return paginate(statement, (Look.created_at, Look.id), query, descending=True)
 
 
@@ -65,14 +66,19 @@ def check_clients_exist(business: Business, client_ids: list[UUID]) -> None:
 
 def select_upcoming_client_ids(business: Business) -> CompoundSelect[Any]:
     """Select the clients of the upcoming bookings, and the client records of their party members."""
-    is_upcoming_member = PartyMember.booking_id.in_(select_upcoming(Booking.id, business))
+    is_upcoming_member = _match_ids(PartyMember.booking_id, select_upcoming(Booking.id, business))
     return union(select_upcoming(Booking.client_id, business), select(PartyMember.client_id).where(is_upcoming_member))
 
 
-def _select_booking_ids(client_ids: list[UUID] | CompoundSelect[Any]) -> CompoundSelect[Any]:
+def _match_ids(column: SQLColumnExpression[Any], ids: Select[Any] | CompoundSelect[Any]) -> ColumnElement[bool]:
+    """Equivalent to `column.in_(ids)`, for which the planner scans the table instead of the index of `column`."""
+    return any_(func.array(ids.scalar_subquery())) == column
+
+
+def _select_booking_ids(client_ids: Select[Any] | CompoundSelect[Any]) -> CompoundSelect[Any]:
     return union(
-        select(Booking.id).where(Booking.client_id.in_(client_ids)).correlate(None),
-        select(PartyMember.booking_id).where(PartyMember.client_id.in_(client_ids)).correlate(None),
+        select(Booking.id).where(_match_ids(Booking.client_id, client_ids)).correlate(None),
+        select(PartyMember.booking_id).where(_match_ids(PartyMember.client_id, client_ids)).correlate(None),
     )
 
 
