@@ -8,6 +8,8 @@ from sqlalchemy import Column, Table, or_, select
 from brushbook.clients.models import Client
 from brushbook.database.base import Base
 from brushbook.database.session import db
+from brushbook.media.models import Photo
+from brushbook.media.photos import list_client_photo_ids
 
 
 def list_referencing_columns() -> list[Column[Any]]:
@@ -21,14 +23,13 @@ def list_referencing_columns() -> list[Column[Any]]:
 
 
 def find_cascaded_ids(client: Client) -> dict[str, list[UUID]]:
-    """Return, by table name, the ids of the rows that the database deletes with `client`, at any depth."""
-    ids_by_table_name = {Client.__tablename__: [client.id]}
+    """Return, by table name, the ids of the rows that are deleted with `client`, at any depth."""
+    ids_by_table_name = {Client.__tablename__: [client.id], Photo.__tablename__: list_client_photo_ids(client)}
     # `sorted_tables` lists a table after the tables that it refers to.
     for table in Base.metadata.sorted_tables:
         if row_ids := _find_dependent_ids(table, ids_by_table_name):
-            ids_by_table_name[table.name] = row_ids
-    del ids_by_table_name[Client.__tablename__]
-    return ids_by_table_name
+            ids_by_table_name[table.name] = list({*row_ids, *ids_by_table_name.get(table.name, [])})
+    return {name: row_ids for name, row_ids in ids_by_table_name.items() if row_ids and name != Client.__tablename__}
 
 
 def _find_dependent_ids(table: Table, ids_by_table_name: dict[str, list[UUID]]) -> list[UUID]:

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, delete, select
 
 from brushbook.bookings.members import check_is_member
-from brushbook.bookings.models import Booking
+from brushbook.bookings.models import Booking, PartyMember
 from brushbook.businesses.models import Business
 from brushbook.clients.models import Client
 from brushbook.clock import get_now
@@ -57,9 +57,16 @@ def delete_photo(photo: Photo) -> None:
     _delete_photos(photo.business_id, Photo.id == photo.id)
 
 
+def list_client_photo_ids(client: Client) -> list[UUID]:
+    """Return the ids of the client's own photos and of those taken of them in another client's party."""
+    member_ids = select(PartyMember.id).where(PartyMember.client_id == client.id)
+    own_ids = select(Photo.id).where(Photo.client_id == client.id)
+    return list(db.session.scalars(own_ids.union(select(Photo.id).where(Photo.party_member_id.in_(member_ids)))))
+
+
 def delete_client_photos(client: Client) -> None:
     """Delete the client's photos, their portfolio items and, after the commit, their files."""
-    _delete_photos(client.business_id, Photo.client_id == client.id)
+    _delete_photos(client.business_id, Photo.id.in_(list_client_photo_ids(client)))
 
 
 def _delete_photos(business_id: UUID, condition: ColumnElement[bool]) -> None:

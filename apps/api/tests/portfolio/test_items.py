@@ -148,6 +148,17 @@ def test_party_member_withdrawing_consent_unpublishes(artist):
     assert [item["public"] for item in list_items(artist)] == [False]
 
 
+def test_deleting_a_party_members_client_removes_their_photos(artist):
+    member_client = artist.create_client(name="Tess Moreau")
+    create_member_item(artist, member_client)
+    preview = artist.get(f"/clients/{member_client['id']}/deletion-preview").json
+
+    artist.delete(f"/clients/{member_client['id']}")
+
+    assert preview["record_counts"] == {"photos": 1, "portfolio_items": 1}
+    assert (artist.get("/photos").json["items"], list_items(artist)) == ([], [])
+
+
 def test_list_query_count_is_bounded(artist, record_queries):
     for _ in range(3):
         create_portfolio_item(artist, pair_photo_id=create_photo(artist)["id"])
