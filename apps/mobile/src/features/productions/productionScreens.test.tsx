@@ -5,15 +5,17 @@ import { buildExpense } from '@/api/expenses'
 import type { Booking, Document, Expense } from '@/api/generated'
 import { ConflictProvider } from '@/features/bookings/conflicts/ConflictProvider'
 import { BookingDetailScreen } from '@/features/bookings/detail/BookingDetailScreen'
+import { NewBookingScreen } from '@/features/bookings/editor/NewBookingScreen'
 import { NewDocumentScreen } from '@/features/documents/editor/NewDocumentScreen'
+import { BillProjectExpensesScreen } from '@/features/expenses/BillProjectExpensesScreen'
 import { HomeHoldsSection } from '@/features/holds/HomeHoldsSection'
 import { ProjectScreen } from '@/features/projects/ProjectScreen'
 import { RateCardForm } from '@/features/rateCards/RateCardForm'
 import { addMinutesToInstant, toWallClock } from '@/formatting/time'
 import { makeDocument } from '@test/documentFactories'
-import { makeClient, makeInstant, TEST_TIME_ZONE } from '@test/factories'
+import { makeBooking, makeClient, makeInstant, TEST_TIME_ZONE } from '@test/factories'
 import { makeDay, makeHold, makeProduction } from '@test/productionFactories'
-import { renderScreen } from '@test/renderScreen'
+import { mockRouter, renderScreen } from '@test/renderScreen'
 
 import { PlanDaysScreen } from './planning/PlanDaysScreen'
 
@@ -247,4 +249,44 @@ test('a rate card with only a day rate derives its other day rates', async () =>
   expect(api.list('rate_cards')).toMatchObject([
     { rates: { half_day_rate_cents: 48000, prep_day_rate_cents: 40000 } },
   ])
+})
+
+describe('build sessions and materials', () => {
+  const params = { client_id: client.id, project_id: project.id, title: 'Lifecast', kind: 'single' }
+
+  test('adding a lifecast opens the editor for the project', async () => {
+    await renderProduction(<ProjectScreen projectId={project.id} />, {})
+
+    await pressButtons('Add event', 'Lifecast')
+
+    expect(mockRouter.push).toHaveBeenCalledWith({ pathname: '/bookings/new', params })
+  })
+
+  test('a lifecast is saved as a booking of the project', async () => {
+    const earlierVisit = makeBooking({ client, start_at: makeInstant('10:00', -40) })
+    const { api, waitForSync } = await renderProduction(<NewBookingScreen params={params} />, {
+      bookings: [earlierVisit],
+    })
+    await screen.findByRole('button', { name: 'Remove Event makeup' })
+
+    await pressButtons('Save booking')
+    await waitForSync()
+
+    expect(api.list('bookings')).toContainEqual(
+      expect.objectContaining({ title: 'Lifecast', project_id: project.id }),
+    )
+  })
+
+  test('an invoice from the expenses of a project has their markup', async () => {
+    const materials = { project_id: project.id, kind: 'prosthetic', markup_percent: 25 } as const
+    const { api, waitForSync } = await renderProduction(
+      <BillProjectExpensesScreen params={{ project_id: project.id, type: 'invoice' }} />,
+      { expenses: [makeExpense(materials)] },
+    )
+
+    await pressButtons('Save draft')
+    await waitForSync()
+
+    expect(api.list('documents')[0]?.line_items).toMatchObject([{ unit_cents: 4000 }])
+  })
 })
