@@ -13,13 +13,15 @@ from brushbook.media.photos import list_client_photo_ids
 
 
 def list_referencing_columns() -> list[Column[Any]]:
+    """Return the columns sorted by name: `Table.foreign_keys` is a set, whose order differs between processes."""
     client_table = Base.metadata.tables[Client.__tablename__]
-    return [
+    columns = [
         foreign_key.parent
         for table in Base.metadata.tables.values()
         for foreign_key in table.foreign_keys
         if foreign_key.references(client_table)
     ]
+    return sorted(columns, key=str)
 
 
 def find_cascaded_ids(client: Client) -> dict[str, list[UUID]]:
