@@ -1,7 +1,9 @@
 import { defineConfig } from '@playwright/test'
 
 import { BASE_CONFIG } from './harness/baseConfig'
-import { DEVICES } from './harness/devices'
+import { DEVICES, listSelectedDeviceNames } from './harness/devices'
+
+const [firstDeviceName = 'phone'] = listSelectedDeviceNames()
 
 export default defineConfig(BASE_CONFIG, {
   testDir: 'screenshots',
@@ -10,9 +12,5 @@ export default defineConfig(BASE_CONFIG, {
   workers: 1,
   // The server's clock starts at this time of today, so every run shows the same part of the day.
   metadata: { serverTimeOfDay: '07:38' },
-  use: { deviceScaleFactor: 2 },
-  projects: Object.entries(DEVICES).map(([name, { viewport, isMobile }]) => ({
-    name,
-    use: { viewport, isMobile, hasTouch: isMobile },
-  })),
+  use: { deviceScaleFactor: 2, viewport: DEVICES[firstDeviceName].viewport },
 })

@@ -95,6 +95,16 @@ export function createDemoCopy(): Promise<DemoCopy> {
   return postDevRoute('/dev/demo')
 }
 
+/** A copy of the demo whose names are padded to 60 characters. */
+export function createLongNameDemoCopy(): Promise<DemoCopy> {
+  return postDevRoute('/dev/demo/long-names')
+}
+
+/** A business with the benchmark's large data. It has no registered records. */
+export function createLargeAccount(): Promise<DemoCopy> {
+  return postDevRoute('/dev/large-account')
+}
+
 export async function signInDemoArtist(demoCopy: DemoCopy): Promise<Artist> {
   const account = await signInAccount(demoCopy)
   const { data: business } = await getBusiness({ client: account.client })

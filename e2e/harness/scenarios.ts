@@ -11,11 +11,13 @@ import {
   createAccount,
   createArtist,
   createDemoCopy,
+  createLargeAccount,
+  createLongNameDemoCopy,
   type DemoCopy,
   signInDemoArtist,
 } from './artists'
 import { writeContactSheets } from './contactSheet'
-import { type Device, type DeviceName, DEVICES } from './devices'
+import { type DeviceName, DEVICES, listSelectedDeviceNames } from './devices'
 import { getApiUrl } from './environment'
 import { test } from './fixtures'
 import { goOffline, isApiRequest, RequestTracker } from './network'
@@ -28,8 +30,8 @@ export type Scenario = {
   /** A route of the app or, with `surface: 'public'`, a path or URL of the server. */
   path: string | ((artist: Artist) => string | Promise<string>)
   surface?: 'app' | 'public'
-  /** `demo` (the default), a `new` empty business, a user with `no-business`, or `signed-out`. */
-  account?: 'demo' | 'new' | 'no-business' | 'signed-out'
+  /** `demo` (the default), a `new` or `large` business, a user with `no-business`, or `signed-out`. */
+  account?: 'demo' | 'new' | 'large' | 'no-business' | 'signed-out'
   /** Creates data through `artist.client` before the page opens. */
   prepare?: (artist: Artist) => Promise<unknown>
   /** Runs after the page has loaded. */
@@ -44,18 +46,25 @@ export type Scenario = {
   fullPage?: boolean
 }
 
+const HAS_LONG_NAMES = process.env.SCREENSHOT_LONG_NAMES === 'true'
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'artifacts/screenshots')
 const DEFAULT_STATE_PATHS = /^(?!\/(auth\/.*|account|business|health)$)/
 const IDLE_DURATION_MS = 600
 // Longer than the delay between the retries of a failed query.
 const ERROR_IDLE_DURATION_MS = 2000
+const LAYOUT_IDLE_DURATION_MS = 300
 
 // Scenarios share one copy of the demo business until one of them writes to it.
 let sharedDemoCopy: DemoCopy | undefined
+let sharedLargeAccount: DemoCopy | undefined
 
 async function getArtist({ account }: Scenario): Promise<Artist> {
   if (account === 'new') return createArtist()
-  sharedDemoCopy ??= await createDemoCopy()
+  if (account === 'large') {
+    sharedLargeAccount ??= await createLargeAccount()
+    return signInDemoArtist(sharedLargeAccount)
+  }
+  sharedDemoCopy ??= await (HAS_LONG_NAMES ? createLongNameDemoCopy() : createDemoCopy())
   return signInDemoArtist(sharedDemoCopy)
 }
 
@@ -70,16 +79,16 @@ async function getSignedInAccount(scenario: Scenario, artist: Artist): Promise<A
 }
 
 /** `<device>/<feature>`. The first title is the scenario file; `testInfo.file` is this module. */
-function getOutputDirectory({ project, titlePath: [fileName = ''] }: TestInfo): string {
-  return path.join(OUTPUT_DIRECTORY, project.name, path.parse(fileName).name)
+function getOutputDirectory(
+  { titlePath: [fileName = ''] }: TestInfo,
+  deviceName: DeviceName,
+): string {
+  const variantName = HAS_LONG_NAMES ? `${deviceName}-long-names` : deviceName
+  return path.join(OUTPUT_DIRECTORY, variantName, path.parse(fileName).name)
 }
 
-function getImagePath(testInfo: TestInfo, scenario: Scenario): string {
-  return path.join(getOutputDirectory(testInfo), `${scenario.name}.png`)
-}
-
-function getDevice({ project }: TestInfo): Device {
-  return DEVICES[project.name as DeviceName]
+function getImagePath(testInfo: TestInfo, deviceName: DeviceName, scenario: Scenario): string {
+  return path.join(getOutputDirectory(testInfo, deviceName), `${scenario.name}.png`)
 }
 
 async function interceptApi(page: Page, scenario: Scenario, tracker: RequestTracker) {
@@ -116,10 +125,11 @@ async function openScenario(page: Page, scenario: Scenario, artist: Artist) {
 
 async function captureScenario(page: Page, scenario: Scenario, testInfo: TestInfo) {
   const { state, prepare, steps } = scenario
-  const device = getDevice(testInfo)
-  const imagePath = getImagePath(testInfo, scenario)
+  const deviceNames = listSelectedDeviceNames()
   const idleDurationMs = state === 'error' ? ERROR_IDLE_DURATION_MS : IDLE_DURATION_MS
-  rmSync(imagePath, { force: true })
+  for (const deviceName of deviceNames) {
+    rmSync(getImagePath(testInfo, deviceName, scenario), { force: true })
+  }
 
   const artist = await getArtist(scenario)
   const tracker = new RequestTracker(page)
@@ -131,10 +141,23 @@ async function captureScenario(page: Page, scenario: Scenario, testInfo: TestInf
 
   if (state === 'offline') await goOffline(page)
   await steps?.(page, artist)
-  if (device.fontScale !== 1) await scaleText(page, device.fontScale)
-  if (scenario.fullPage) await expandViewport(page, device.viewport)
-  await tracker.waitUntilIdle(steps ? idleDurationMs : IDLE_DURATION_MS)
-  await page.screenshot({ path: imagePath, animations: 'disabled' })
+  if (steps) await tracker.waitUntilIdle(idleDurationMs)
+
+  // Resizing the page for each device is several times faster than loading it again.
+  for (const deviceName of deviceNames) {
+    const { viewport, fontScale } = DEVICES[deviceName]
+    await page.setViewportSize(viewport)
+    if (fontScale !== 1) await scaleText(page, fontScale)
+    await tracker.waitUntilIdle(LAYOUT_IDLE_DURATION_MS)
+    if (scenario.fullPage) {
+      await expandViewport(page, viewport)
+      await tracker.waitUntilIdle(IDLE_DURATION_MS)
+    }
+    await page.screenshot({
+      path: getImagePath(testInfo, deviceName, scenario),
+      animations: 'disabled',
+    })
+  }
 
   if (tracker.hasWritten && artist.email === sharedDemoCopy?.email) sharedDemoCopy = undefined
 }
@@ -146,13 +169,15 @@ export function defineScenarios(scenarios: Scenario[]): void {
   }
 
   test.afterAll(async ({ browser }, testInfo) => {
-    const imagePaths = scenarios.map((scenario) => getImagePath(testInfo, scenario))
-    const pathPrefix = getOutputDirectory(testInfo)
-    await writeContactSheets(
-      browser,
-      getDevice(testInfo),
-      imagePaths.filter(existsSync),
-      pathPrefix,
-    )
+    for (const deviceName of listSelectedDeviceNames()) {
+      const imagePaths = scenarios.map((scenario) => getImagePath(testInfo, deviceName, scenario))
+      const pathPrefix = getOutputDirectory(testInfo, deviceName)
+      await writeContactSheets(
+        browser,
+        DEVICES[deviceName],
+        imagePaths.filter(existsSync),
+        pathPrefix,
+      )
+    }
   })
 }

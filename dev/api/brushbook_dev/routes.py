@@ -1,11 +1,17 @@
 """The routes under /dev, which only the dev server has."""
 
 from dataclasses import asdict
+from random import Random
 
 from flask import Blueprint, Response, jsonify, make_response, render_template, request
+from sqlalchemy import text
 
+from brushbook.database.session import db
 from brushbook_dev.accounts import DEV_PASSWORD, create_verified_user
 from brushbook_dev.demo import create_demo
+from brushbook_dev.demo.context import Demo
+from brushbook_dev.demo.long_names import use_long_names
+from brushbook_dev.generated_data import LARGE_SIZE, generate_dataset
 from brushbook_dev.mailbox import FileMailer
 
 MAILBOX_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src * data:"
@@ -30,7 +36,21 @@ def create_dev_blueprint(mailer: FileMailer) -> Blueprint:
 
     @blueprint.post("/demo")
     def create_demo_copy() -> tuple[Response, int]:
-        demo = create_demo()
-        return jsonify(email=demo.business.owner.email, password=DEV_PASSWORD, record_ids=demo.get_record_ids()), 201
+        return _describe_demo(create_demo()), 201
+
+    @blueprint.post("/demo/long-names")
+    def create_long_name_demo_copy() -> tuple[Response, int]:
+        with use_long_names():
+            return _describe_demo(create_demo()), 201
+
+    @blueprint.post("/large-account")
+    def create_large_account() -> tuple[Response, int]:
+        business = generate_dataset(LARGE_SIZE, Random()).business
+        db.session.execute(text("ANALYZE"))
+        return jsonify(email=business.owner.email, password=DEV_PASSWORD, record_ids={}), 201
 
     return blueprint
+
+
+def _describe_demo(demo: Demo) -> Response:
+    return jsonify(email=demo.business.owner.email, password=DEV_PASSWORD, record_ids=demo.get_record_ids())

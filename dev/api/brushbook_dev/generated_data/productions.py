@@ -1,11 +1,11 @@
 from sqlalchemy import update
 
-from bench.dataset import Dataset, Row
 from brushbook.bookings.models import Booking, BookingKind
 from brushbook.database.session import db
 from brushbook.productions.models import CrewContact
 from brushbook.projects.models import Project, ProjectKind
 from brushbook.rate_cards.models import RateCard
+from brushbook_dev.generated_data.dataset import Dataset, Row
 
 RATE_CARD_COUNT = 4
 CREW_SIZE = 4

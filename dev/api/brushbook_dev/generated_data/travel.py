@@ -1,9 +1,9 @@
-from bench.dataset import Dataset, Row
 from brushbook.bookings.models import Booking
 from brushbook.businesses.models import DistanceUnit
 from brushbook.expenses.models import Expense
 from brushbook.series.models import Series
 from brushbook.travel.models import TravelZone
+from brushbook_dev.generated_data.dataset import Dataset, Row
 
 ZONE_COUNT = 4
 BOOKINGS_PER_EXPENSE = 2

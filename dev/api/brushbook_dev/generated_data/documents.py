@@ -2,12 +2,12 @@ from datetime import timedelta
 
 from sqlalchemy import insert
 
-from bench.dataset import Dataset, Row
 from brushbook.bookings.models import Booking
 from brushbook.database.session import db
 from brushbook.documents.models import Document, DocumentBooking, InvoiceSettings, LineItem
 from brushbook.documents.statuses import DocumentStatus, DocumentType
 from brushbook.payments.models import Payment, PaymentMethod, PaymentStatus
+from brushbook_dev.generated_data.dataset import Dataset, Row
 
 LINE_CENTS = (14_000, 2500)
 TOTAL_CENTS = sum(LINE_CENTS)

@@ -1,5 +1,5 @@
-from bench.dataset import Dataset
 from brushbook.services.models import Service
+from brushbook_dev.generated_data.dataset import Dataset
 
 SERVICE_COUNT = 8
 

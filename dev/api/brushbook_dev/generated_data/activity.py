@@ -1,8 +1,8 @@
 from datetime import timedelta
 
-from bench.dataset import Dataset, Row
 from brushbook.activity.models import Activity, ActivityKind
 from brushbook.bookings.models import Booking
+from brushbook_dev.generated_data.dataset import Dataset, Row
 
 UNREAD_ROW_COUNT = 60
 

@@ -1,10 +1,10 @@
 from datetime import timedelta
 
-from bench.dataset import Dataset, Row
 from brushbook.bookings.models import Booking, BookingItem
 from brushbook.bookings.statuses import BookingStatus
 from brushbook.clients.models import Client
 from brushbook.services.models import Service
+from brushbook_dev.generated_data.dataset import Dataset, Row
 
 BOOKED_DAY_COUNT = 60
 START_HOURS = (9, 12, 15)

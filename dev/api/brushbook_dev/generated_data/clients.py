@@ -1,6 +1,6 @@
-from bench.dataset import Dataset, Row
 from brushbook.clients.models import Client
 from brushbook.clients.normalization import normalize_text
+from brushbook_dev.generated_data.dataset import Dataset, Row
 
 GIVEN_NAMES = ("Amara", "Camille", "Dana", "Hana", "Imani", "Lena", "Noor", "Odile", "Priya", "Sofía", "Tess", "Zuri")
 SYLLABLES = ("al", "ber", "co", "dan", "es", "fi", "gar", "ha", "ito", "ka", "lin", "mo", "na", "rey", "son", "vé")

@@ -1,5 +1,5 @@
-from bench.dataset import Dataset, Row
 from brushbook.availability.models import AvailabilityWindow, BlockedDate, ExtraHours
+from brushbook_dev.generated_data.dataset import Dataset, Row
 
 
 def generate_availability(dataset: Dataset) -> None:

@@ -1,6 +1,5 @@
 from sqlalchemy import update
 
-from bench.dataset import Dataset, Row
 from brushbook.bookings.models import Booking, PartyMember
 from brushbook.database.session import db
 from brushbook.inquiries.models import Inquiry, InquiryStatus
@@ -8,6 +7,7 @@ from brushbook.party.models import PartyAnswer, PartyLink
 from brushbook.party.questions import STANDARD_FIELDS
 from brushbook.projects.models import Project, ProjectKind
 from brushbook.timelines.models import Timeline
+from brushbook_dev.generated_data.dataset import Dataset, Row
 
 BOOKINGS_PER_WEDDING = 20
 PARTY_SIZE = 7

@@ -3,13 +3,13 @@ from io import BytesIO
 
 from PIL import ExifTags, Image, ImageChops
 
-from bench.dataset import Dataset, Row
 from brushbook.bookings.models import Booking
 from brushbook.media.files import save_media_files
 from brushbook.media.images import ProcessedFile, process_image
 from brushbook.media.models import Media, Photo
 from brushbook.portfolio.models import PortfolioItem
 from brushbook_dev.demo.context import PORTRAIT_DIRECTORY
+from brushbook_dev.generated_data.dataset import Dataset, Row
 
 PORTFOLIO_ITEM_COUNT = 50
 CATEGORIES = ("Bridal", "Evening", "Editorial")

@@ -1,11 +1,12 @@
-"""Bulk data. A feature adds a module and one line to GENERATORS."""
+"""Bulk data for the benchmark and the large account. A feature adds a module and one line to GENERATORS."""
 
 from collections.abc import Callable
 from random import Random
 
 from sqlalchemy import text
 
-from bench.data import (
+from brushbook.database.session import db
+from brushbook_dev.generated_data import (
     activity,
     availability,
     bookings,
@@ -20,8 +21,7 @@ from bench.data import (
     services,
     travel,
 )
-from bench.dataset import Dataset, Size
-from brushbook.database.session import db
+from brushbook_dev.generated_data.dataset import Dataset, Size
 
 USUAL_SIZE = Size(client_count=500, booking_count=2_000)
 LARGE_SIZE = Size(client_count=5_000, booking_count=20_000)
@@ -49,15 +49,16 @@ GENERATORS: tuple[Callable[[Dataset], None], ...] = (
 )
 
 
+def generate_dataset(size: Size, random: Random) -> Dataset:
+    dataset = Dataset(businesses.generate_business(random), size, random)
+    for generate_rows in GENERATORS:
+        generate_rows(dataset)
+    return dataset
+
+
 def generate_data(size_name: str, seed: int) -> Dataset:
     random = Random(seed)
-    datasets = [
-        Dataset(businesses.generate_business(index), size, random)
-        for index, size in enumerate(BUSINESS_SIZES[size_name])
-    ]
-    for dataset in datasets:
-        for generate_rows in GENERATORS:
-            generate_rows(dataset)
+    datasets = [generate_dataset(size, random) for size in BUSINESS_SIZES[size_name]]
     db.session.commit()
     with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         connection.execute(text("VACUUM ANALYZE"))

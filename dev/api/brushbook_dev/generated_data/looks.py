@@ -1,10 +1,10 @@
-from bench.dataset import Dataset, Row
 from brushbook.application_plans.models import ApplicationPlan
 from brushbook.bookings.models import Booking
 from brushbook.clients.models import Client
 from brushbook.looks.models import FaceArea, Look, LookProduct
 from brushbook.patch_tests.models import PatchTest, PatchTestResult
 from brushbook_dev.demo.looks import WOUND_PLAN
+from brushbook_dev.generated_data.dataset import Dataset, Row
 
 AREAS = (FaceArea.SKIN, FaceArea.BROWS, FaceArea.EYES, FaceArea.CHEEKS, FaceArea.LIPS)
 SHADE_COUNT = 30

@@ -1,8 +1,8 @@
-from bench.dataset import Dataset, Row
 from brushbook.bookings.models import Booking
 from brushbook.forms.merging import MergeField, render_body, render_sections
 from brushbook.forms.models import SentDocument, SentDocumentStatus, Template, TemplateType
 from brushbook.forms.starters import load_starters
+from brushbook_dev.generated_data.dataset import Dataset, Row
 
 PAPERWORK_SHARE = 0.25
 MERGE_VALUES: dict[str, str] = dict.fromkeys(MergeField, "Sample value")
