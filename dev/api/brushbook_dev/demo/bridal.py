@@ -41,10 +41,12 @@ def seed_bridal(demo: Demo) -> None:
     update_bridal_settings(demo.business, settings, Edit())
     _seed_projects(demo)
     wedding = demo.get_record(Booking, "wedding")
-    for member in wedding.party_members:
-        for name, value in MEMBER_DETAILS[member.name].items():
-            setattr(member, name, value)
-        demo.register_record(member.name, member)
+    for name, details in MEMBER_DETAILS.items():
+        # The long-name variant of the demo appends a suffix to each name.
+        member = next(member for member in wedding.party_members if member.name.startswith(name))
+        for attribute, value in details.items():
+            setattr(member, attribute, value)
+        demo.register_record(name, member)
     _seed_timeline(demo, wedding)
     _seed_party_answers(demo, wedding)
     _seed_inquiries(demo)
@@ -64,12 +66,11 @@ def _add_project(demo: Demo, client_name: str, title_by_booking_key: dict[str, s
 
 
 def _seed_timeline(demo: Demo, wedding: Booking) -> None:
-    member_ids = {member.name: str(member.id) for member in wedding.party_members}
     shared = {"party_member_id": None, "artist_index": None, "duration_min": 15}
     person_entries = [
         {
             "type": "person",
-            "party_member_id": member_ids[name],
+            "party_member_id": str(demo.get_record(PartyMember, name).id),
             "artist_index": artist_index,
             "offset_min": offset_min,
             "duration_min": duration_min,

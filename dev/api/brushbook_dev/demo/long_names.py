@@ -26,6 +26,6 @@ def use_long_names() -> Iterator[None]:
 
 def _pad_names(_session: Session, record: object) -> None:
     for attribute in NAME_ATTRIBUTES:
-        name = getattr(record, attribute, "")
+        name = vars(record).get(attribute)
         if name and len(name) < NAME_LENGTH:
             setattr(record, attribute, (name + NAME_SUFFIX)[:NAME_LENGTH].strip())
