@@ -1,8 +1,17 @@
+import { randomUUID } from 'node:crypto'
+
 import type { Page } from '@playwright/test'
 
-import { deleteTimeline, listTimelines, sharePartyLink, updateBooking } from '@/api/generated'
+import {
+  createBooking,
+  createClient,
+  deleteTimeline,
+  listTimelines,
+  sharePartyLink,
+  updateBooking,
+} from '@/api/generated'
 
-import { defineScenarios, type Artist } from '../harness'
+import { defineScenarios, type Artist, getLocalInstant } from '../harness'
 
 const getWeddingId = (artist: Artist) => artist.getDemoId('bookings', 'wedding')
 const getWeddingPath =
@@ -46,6 +55,15 @@ async function setImpossibleReadyBy(artist: Artist) {
   await updateBooking({ client: artist.client, path, body: { party_members: [member] } })
 }
 
+function createEmptyParty(suffix: string) {
+  return async ({ client }: Artist) => {
+    const client_id = (await createClient({ client, body: { name: 'Dana Reyes' } })).data.id
+    const times = { start_at: getLocalInstant(3, '08:00'), end_at: getLocalInstant(3, '11:30') }
+    const booking = await createBooking({ client, body: { client_id, kind: 'party', ...times } })
+    return `/bookings/${booking.data.id}${suffix}`
+  }
+}
+
 const timelinePath = getWeddingPath('/timeline')
 const dayPath = getWeddingPath('/on-the-day')
 
@@ -62,17 +80,25 @@ defineScenarios([
   },
   { name: 'timeline-send', path: timelinePath, steps: pressButtons('Send timeline') },
   { name: 'timeline-error', path: timelinePath, state: 'error' },
+  { name: 'timeline-loading', path: timelinePath, state: 'loading' },
+  { name: 'timeline-empty', path: createEmptyParty('/timeline'), account: 'new' },
+  { name: 'day-empty', path: createEmptyParty('/on-the-day'), account: 'new' },
   { name: 'day', path: dayPath, fullPage: true },
   { name: 'member', path: getMemberPath() },
   { name: 'member-edit', path: getMemberPath('/edit'), fullPage: true },
+  { name: 'member-new', path: getWeddingPath('/members/new'), steps: pressButtons('Save person') },
+  { name: 'member-missing', path: getWeddingPath(`/members/${randomUUID()}`) },
   { name: 'match-answer', path: getWeddingPath(), steps: pressButtons(/^Cami\b/) },
   { name: 'inquiry', path: getInquiryPath('wedding'), fullPage: true },
   { name: 'inquiry-shoot', path: getInquiryPath('shoot') },
   { name: 'inquiry-decline', path: getInquiryPath('wedding'), steps: pressButtons('Decline') },
+  { name: 'inquiry-missing', path: `/inquiries/${randomUUID()}` },
   { name: 'project', path: getProjectPath() },
+  { name: 'project-loading', path: getProjectPath(), state: 'loading' },
   { name: 'project-edit', path: getProjectPath('/edit') },
   { name: 'project-choose', path: getWeddingPath('/project') },
   { name: 'settings', path: '/bridal-settings', fullPage: true },
+  { name: 'settings-new', path: '/bridal-settings', account: 'new' },
   {
     name: 'page-ask',
     surface: 'public',

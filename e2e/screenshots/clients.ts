@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto'
+
 import type { Page } from '@playwright/test'
 
-import { createClient } from '@/api/generated'
+import { archiveClient, createClient } from '@/api/generated'
 
 import { defineScenarios, type Artist } from '../harness'
 
@@ -31,12 +33,33 @@ async function createLongProfile({ client }: Artist) {
   return `/clients/${(await createClient({ client, body })).data.id}`
 }
 
+async function createBlankProfile({ client }: Artist) {
+  return `/clients/${(await createClient({ client, body: { name: 'Tess Moreau' } })).data.id}`
+}
+
+function archiveJules({ client, getDemoId }: Artist) {
+  return archiveClient({ client, path: { client_id: getDemoId('clients', 'Jules Tanaka') } })
+}
+
 const danaPath = getProfilePath('Dana Reyes')
 
 defineScenarios([
   { name: 'list', path: '/clients' },
   { name: 'list-empty', path: '/clients', account: 'new' },
   { name: 'list-error', path: '/clients', state: 'error' },
+  { name: 'list-loading', path: '/clients', state: 'loading' },
+  {
+    name: 'list-no-match',
+    path: '/clients',
+    steps: (page) => page.getByRole('searchbox').fill('Zed'),
+  },
+  {
+    name: 'archive-empty',
+    path: '/clients',
+    steps: (page) => page.getByRole('tab', { name: 'Archived' }).click(),
+  },
+  { name: 'profile-loading', path: danaPath, state: 'loading' },
+  { name: 'profile-missing', path: `/clients/${randomUUID()}` },
   { name: 'overview', path: danaPath },
   { name: 'overview-offline', path: danaPath, state: 'offline' },
   { name: 'overview-company', path: getProfilePath('Northlight Pictures'), fullPage: true },
@@ -44,6 +67,11 @@ defineScenarios([
   ...['skin', 'history', 'photos', 'documents', 'notes'].map((tab) => ({
     name: `tab-${tab}`,
     path: getProfilePath('Dana Reyes', `?tab=${tab}`),
+  })),
+  ...['overview', 'skin', 'history', 'documents', 'notes'].map((tab) => ({
+    name: `blank-${tab}`,
+    account: 'new' as const,
+    path: async (artist: Artist) => `${await createBlankProfile(artist)}?tab=${tab}`,
   })),
   { name: 'editor', path: getProfilePath('Dana Reyes', '/edit'), fullPage: true },
   { name: 'editor-error', path: '/clients/new', steps: pressButtons('Save client') },
@@ -55,7 +83,9 @@ defineScenarios([
   },
   { name: 'delete-refused', path: danaPath, steps: pressButtons('More actions', /Delete$/) },
   { name: 'duplicates', path: '/clients/duplicates' },
+  { name: 'duplicates-empty', path: '/clients/duplicates', account: 'new' },
   { name: 'merge-choose', path: getProfilePath('Lena Fischer', '/merge') },
   { name: 'merge-review', path: '/clients/duplicates', steps: pressButtons('Merge…') },
   { name: 'limit', path: '/clients/new', account: 'new', prepare: fillClientLimit },
+  { name: 'profile-archived', path: getProfilePath('Jules Tanaka'), prepare: archiveJules },
 ])

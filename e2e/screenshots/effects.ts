@@ -24,6 +24,7 @@ defineScenarios([
     steps: (page) => page.getByRole('searchbox').fill('41'),
   },
   { name: 'continuity-empty', path: getPath('projects', 'beauty-story', '/continuity') },
+  { name: 'continuity-error', path: continuityPath, state: 'error', statePaths: /looks/ },
   { name: 'patch-tests', path: patchTestsPath },
   {
     name: 'patch-test-sheet',

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import type { Page } from '@playwright/test'
 
 import { type Artist, defineScenarios } from '../harness'
@@ -14,6 +16,8 @@ defineScenarios([
   { name: 'mileage-rate', path: '/expenses', steps: (page) => pressButton(page, /^Mileage rate/) },
   { name: 'empty', path: '/expenses', account: 'new' },
   { name: 'error', path: '/expenses', state: 'error' },
+  { name: 'loading', path: '/expenses', state: 'loading' },
+  { name: 'missing', path: `/expenses/${randomUUID()}` },
   {
     name: 'new-mileage',
     path: (artist) => `/expenses/new?kind=mileage&booking_id=${getWeddingId(artist)}`,
@@ -39,5 +43,9 @@ defineScenarios([
     name: 'bill',
     path: (artist) => `/bookings/${getWeddingId(artist)}`,
     steps: (page) => pressButton(page, /^Bill /),
+  },
+  {
+    name: 'bill-project',
+    path: (artist) => `/expenses/bill?project_id=${artist.getDemoId('projects', 'low-tide')}`,
   },
 ])

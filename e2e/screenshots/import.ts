@@ -27,6 +27,7 @@ const guestNames = Array.from({ length: 40 }, (_, index) => `Guest ${index + 1}`
 
 defineScenarios([
   { name: 'choose', path: PATH },
+  { name: 'choose-offline', path: PATH, state: 'offline' },
   { name: 'unreadable', path: PATH, steps: (page) => chooseFile(page, '\0\0') },
   { name: 'preview', path: PATH, steps: (page) => chooseFile(page, CLIENTS_CSV), fullPage: true },
   {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import type { Page } from '@playwright/test'
 
 import { type Artist, defineScenarios } from '../harness'
@@ -27,6 +29,8 @@ defineScenarios([
   { name: 'record-wound', path: getPath('looks', 'low-tide-2') },
   { name: 'record-loading', path: isoldePath, state: 'loading', statePaths: /looks/ },
   { name: 'record-error', path: isoldePath, state: 'error', statePaths: /looks/ },
+  { name: 'record-missing', path: `/looks/${randomUUID()}` },
+  { name: 'editor-continuity', path: getPath('looks', 'production', '/edit') },
   { name: 'editor', path: getPath('looks', 'dana-trial', '/edit'), fullPage: true },
   { name: 'editor-new', path: getPath('bookings', 'sofia-past', '/look'), fullPage: true },
   {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import type { Page } from '@playwright/test'
 
 import { type Artist, defineScenarios } from '../harness'
@@ -33,6 +35,11 @@ defineScenarios([
     name: 'viewer',
     path: getTrialPath,
     steps: (page) => getButton(page, 'Check-out photo 1').click(),
+  },
+  {
+    name: 'viewer-missing',
+    path: (artist) =>
+      `/photos/${randomUUID()}?clientId=${artist.getDemoId('clients', 'Dana Reyes')}`,
   },
   {
     name: 'capture-empty',

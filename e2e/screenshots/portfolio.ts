@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import type { Page } from '@playwright/test'
 
 import { type Artist, defineScenarios } from '../harness'
@@ -29,6 +31,8 @@ defineScenarios([
   { name: 'editor-offline', path: getItemPath('Isolde', '/edit'), state: 'offline' },
   { name: 'reorder', path: '/portfolio/reorder' },
   { name: 'limit', path: '/portfolio/limit' },
+  { name: 'viewer-missing', path: `/portfolio/${randomUUID()}` },
+  { name: 'editor-missing', path: `/portfolio/${randomUUID()}/edit` },
   {
     name: 'consent',
     path: '/portfolio',

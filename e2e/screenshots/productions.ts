@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import type { Page } from '@playwright/test'
 
 import {
@@ -6,6 +8,7 @@ import {
   confirmBooking,
   createBooking,
   createClient,
+  createProject,
   updateBooking,
 } from '@/api/generated'
 
@@ -48,6 +51,12 @@ async function addHoldsToday({ client }: Artist) {
   }
 }
 
+async function createEmptyProject({ client }: Artist) {
+  const client_id = (await createClient({ client, body: { name: 'Halden Studio' } })).data.id
+  const body = { client_id, kind: 'production', title: 'Spring campaign' } as const
+  return `/projects/${(await createProject({ client, body })).data.id}`
+}
+
 defineScenarios([
   { name: 'day', path: getDayPath('production') },
   { name: 'day-full', path: getDayPath('production'), fullPage: true },
@@ -75,6 +84,8 @@ defineScenarios([
   { name: 'invoice-days', path: getProjectPath(), steps: pressButtons('Invoice or quote') },
   { name: 'project', path: getProjectPath() },
   { name: 'project-full', path: getProjectPath(), fullPage: true },
+  { name: 'project-empty', path: createEmptyProject, account: 'new', fullPage: true },
+  { name: 'project-missing', path: `/projects/${randomUUID()}` },
   { name: 'project-rates', path: getProjectPath('/rates'), fullPage: true },
   { name: 'planner', path: `/productions/new?date=${getLocalDate(9)}`, fullPage: true },
   { name: 'planner-errors', path: '/productions/new', steps: pressButtons('Hold days') },
@@ -88,6 +99,12 @@ defineScenarios([
   { name: 'rate-cards-empty', path: '/rate-cards', account: 'new' },
   { name: 'rate-cards-error', path: '/rate-cards', state: 'error' },
   { name: 'rate-card-new', path: '/rate-cards/new' },
+  {
+    name: 'rate-card-edit',
+    path: ({ getDemoId }) => `/rate-cards/${getDemoId('rate_cards', 'Commercial')}`,
+    fullPage: true,
+  },
+  { name: 'rate-card-missing', path: `/rate-cards/${randomUUID()}` },
   {
     name: 'challenge',
     path: getDayPath('second-hold'),

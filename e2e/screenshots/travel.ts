@@ -35,6 +35,7 @@ defineScenarios([
   { name: 'zone-editor', path: '/travel-zones', steps: (page) => pressButton(page, /^Hudson/) },
   { name: 'zones-empty', path: '/travel-zones', account: 'new' },
   { name: 'zones-error', path: '/travel-zones', state: 'error' },
+  { name: 'zones-loading', path: '/travel-zones', state: 'loading' },
   { name: 'home', path: '/', timeOfDay: '07:10' },
   { name: 'house-call', path: getBookingPath('house-call'), fullPage: true },
   { name: 'house-call-editor', path: getBookingPath('house-call', '/edit'), fullPage: true },
