@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 
 from brushbook.businesses.models import Business
 from brushbook.card_payments.checkouts import has_unsettled_checkout
+from brushbook.clients.changes import delete_with_tombstone
 from brushbook.clients.models import Client
 from brushbook.clients.operations import archive_client
 from brushbook.clients.references import find_cascaded_ids
@@ -34,7 +35,7 @@ def delete_client(business: Business, client: Client) -> None:
         return
     cascaded_ids = find_cascaded_ids(client)
     delete_client_photos(client)
-    db.session.delete(client)
+    delete_with_tombstone(client)
     for table_name in cascaded_ids:
         record_change(business.id, table_name)
 

@@ -3,6 +3,7 @@ from typing import Any
 from sqlalchemy import update
 
 from brushbook.businesses.models import Business
+from brushbook.clients.changes import delete_with_tombstone
 from brushbook.clients.models import Client
 from brushbook.clients.normalization import normalize_text
 from brushbook.clients.references import list_referencing_columns
@@ -34,7 +35,7 @@ def merge_clients(business: Business, client: Client, duplicate: Client) -> Clie
     db.session.flush()
     _move_references(business, client, duplicate)
     unpublish_if_withdrawn(client)
-    db.session.delete(duplicate)
+    delete_with_tombstone(duplicate)
     db.session.flush()
     # Columns that are computed from linked records now include the moved ones.
     db.session.refresh(client)

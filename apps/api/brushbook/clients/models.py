@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from brushbook.clients.normalization import normalize_text
 from brushbook.clock import get_now
-from brushbook.database.base import BusinessRecord
+from brushbook.database.base import BusinessRecord, Record
 from brushbook.search.columns import build_search_column, build_search_index
 
 # The columns of `forms.models.SentDocument` that are read here. That module imports this one.
@@ -18,6 +18,7 @@ class Client(BusinessRecord):
     __table_args__ = (
         Index(None, "business_id", "normalized_name", "id"),
         Index(None, "business_id", "email"),
+        Index(None, "business_id", "updated_at"),
         Index("ix_clients_active", "business_id", postgresql_where="archived_at IS NULL"),
         Index("ix_clients_booking_blocked", "business_id", postgresql_where="is_booking_blocked"),
         build_search_index("clients"),
@@ -79,3 +80,13 @@ class Client(BusinessRecord):
     def _set_normalized_name(self, _key: str, name: str) -> str:
         self.normalized_name = normalize_text(name)
         return name
+
+
+class ClientTombstone(Record):
+    """The id of a deleted client, so that devices can remove it from their stored list."""
+
+    __tablename__ = "client_tombstones"
+    __table_args__ = (Index(None, "business_id", "created_at"),)
+
+    business_id: Mapped[UUID] = mapped_column(ForeignKey("businesses.id", ondelete="CASCADE"))
+    client_id: Mapped[UUID]

@@ -66,8 +66,9 @@ class ClientChangesQuerySchema(Schema):
 
 class ClientChangesSchema(ResponseSchema):
     as_of = Instant()
-    ids = fields.List(fields.String(), metadata={"description": "Every client of the list, changed or not."})
     items = fields.List(fields.Nested(ClientSchema))
+    removed_ids = fields.List(fields.UUID(), metadata={"description": "Clients that were deleted or left this list."})
+    total_count = fields.Integer(metadata={"description": "The length of the whole list."})
     has_more = fields.Boolean(metadata={"description": "`items` is truncated: read `GET /clients` instead."})
 
 

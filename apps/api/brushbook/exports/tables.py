@@ -8,7 +8,16 @@ from brushbook.businesses.models import Business
 from brushbook.database.base import Base
 
 INTERNAL_TABLES = frozenset(
-    {"auth_sessions", "checkouts", "exports", "idempotency_records", "login_codes", "mail_attachments", "outbound_mail"}
+    {
+        "auth_sessions",
+        "checkouts",
+        "client_tombstones",
+        "exports",
+        "idempotency_records",
+        "login_codes",
+        "mail_attachments",
+        "outbound_mail",
+    }
 )
 INTERNAL_COLUMNS = frozenset({"reminder_check_at", "field_versions", "normalized_name"})
 SECRET_COLUMN_SUFFIXES = ("password_hash", "secret", "token")

@@ -43,14 +43,46 @@ def test_edit_shortly_before_since_is_sent(artist, clock):
     assert [client["id"] for client in get_changes(artist, since)["items"]] == [client_id]
 
 
-def test_ids_omit_deleted_and_archived_clients(artist, read_list):
-    kept_id, deleted_id, archived_id = (artist.create_client(name=name)["id"] for name in ("Ada", "Bea", "Cy"))
+def test_deleted_client_is_removed(artist, read_list):
+    client_id = artist.create_client()["id"]
     since = read_list()
 
-    artist.delete(f"/clients/{deleted_id}")
-    artist.post(f"/clients/{archived_id}/archive")
+    artist.delete(f"/clients/{client_id}")
 
-    assert get_changes(artist, since)["ids"] == [kept_id]
+    assert get_changes(artist, since)["removed_ids"] == [client_id]
+
+
+def test_archived_client_is_removed(artist, read_list):
+    client_id = artist.create_client()["id"]
+    since = read_list()
+
+    artist.post(f"/clients/{client_id}/archive")
+
+    assert get_changes(artist, since)["removed_ids"] == [client_id]
+
+
+def test_merged_duplicate_is_removed(artist, read_list):
+    kept_id, duplicate_id = (artist.create_client(name=name)["id"] for name in ("Ada", "Bea"))
+    since = read_list()
+
+    artist.post(f"/clients/{kept_id}/merge", {"duplicate_id": duplicate_id})
+
+    assert get_changes(artist, since)["removed_ids"] == [duplicate_id]
+
+
+def test_deletion_before_since_is_not_sent(artist, read_list):
+    artist.delete(f"/clients/{artist.create_client()['id']}")
+
+    assert get_changes(artist, read_list())["removed_ids"] == []
+
+
+def test_total_count_includes_unchanged_clients(artist, read_list):
+    artist.create_client(name="Ada")
+    since = read_list()
+
+    artist.create_client(name="Bea")
+
+    assert get_changes(artist, since)["total_count"] == 2
 
 
 def test_has_more_is_set_beyond_one_page(artist, read_list, monkeypatch):

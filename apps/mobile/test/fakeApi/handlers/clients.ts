@@ -43,9 +43,11 @@ export const clientRoutes: Routes = {
     const clients = listClients(api, query)
     return {
       as_of: new Date(api.getNowMs()).toISOString(),
-      ids: clients.map(({ id }) => id),
-      // The fake keeps no `updated_at`, so every client counts as changed.
+      // The fake keeps no `updated_at` and no tombstones, so every client counts as changed, and a
+      // removal shows only in `total_count`.
       items: clients,
+      removed_ids: [],
+      total_count: clients.length,
       has_more: false,
     }
   },
