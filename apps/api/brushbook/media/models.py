@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import ForeignKey, Index, column, select, table
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from brushbook.clock import get_now
 from brushbook.config import get_config
@@ -13,6 +13,9 @@ JPEG_TYPE = "image/jpeg"
 PNG_TYPE = "image/png"
 PDF_TYPE = "application/pdf"
 EXTENSION_BY_CONTENT_TYPE = {JPEG_TYPE: "jpg", PNG_TYPE: "png", PDF_TYPE: "pdf"}
+
+# The columns of `bookings.models.PartyMember` that are read here. That module imports this one.
+_party_members = table("party_members", column("id"), column("client_id"))
 
 
 class Rendition(StrEnum):
@@ -74,6 +77,10 @@ class Photo(BusinessRecord):
     # Set when the photo shows a member of the booking's party.
     party_member_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("party_members.id", ondelete="SET NULL"), index=True
+    )
+    # The client record of that member, if they have one.
+    member_client_id: Mapped[UUID | None] = column_property(
+        select(_party_members.c.client_id).where(_party_members.c.id == party_member_id).scalar_subquery()
     )
     media_id: Mapped[UUID] = mapped_column(ForeignKey("media.id", ondelete="CASCADE"), index=True)
     stage: Mapped[PhotoStage] = mapped_column(default=PhotoStage.FINISHED)

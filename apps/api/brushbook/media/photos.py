@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, select
+from sqlalchemy import ColumnElement, CompoundSelect, Select, delete, select
 
 from brushbook.bookings.members import check_is_member
 from brushbook.bookings.models import Booking, PartyMember
@@ -23,7 +23,8 @@ UPCOMING_PERIOD = timedelta(days=60)
 def list_photos(business: Business, query: Values) -> Page[Photo]:
     statement = select(Photo).where(Photo.business_id == business.id)
     if "client_id" in query:
-        statement = statement.where(Photo.client_id == get_record_or_404(Client, business, query["client_id"]).id)
+        client = get_record_or_404(Client, business, query["client_id"])
+        statement = statement.where(Photo.id.in_(select_client_photo_ids(client)))
     if "booking_id" in query:
         statement = statement.where(Photo.booking_id == get_record_or_404(Booking, business, query["booking_id"]).id)
     if query["upcoming"]:
@@ -57,11 +58,15 @@ def delete_photo(photo: Photo) -> None:
     _delete_photos(photo.business_id, Photo.id == photo.id)
 
 
-def list_client_photo_ids(client: Client) -> list[UUID]:
-    """Return the ids of the client's own photos and of those taken of them in another client's party."""
+def select_client_photo_ids(client: Client) -> CompoundSelect[UUID]:
+    """Select the ids of the client's own photos and of those taken of them in another client's party."""
     member_ids = select(PartyMember.id).where(PartyMember.client_id == client.id)
     own_ids = select(Photo.id).where(Photo.client_id == client.id)
-    return list(db.session.scalars(own_ids.union(select(Photo.id).where(Photo.party_member_id.in_(member_ids)))))
+    return own_ids.union(select(Photo.id).where(Photo.party_member_id.in_(member_ids)))
+
+
+def list_client_photo_ids(client: Client) -> list[UUID]:
+    return list(db.session.scalars(select_client_photo_ids(client)))
 
 
 def delete_client_photos(client: Client) -> None:

@@ -48,13 +48,14 @@ class PhotoCreateSchema(CreateSchema, PhotoFieldsSchema):
 class PhotoSchema(RecordSchema, PhotoFieldsSchema):
     """`width` and `height` are null until the upload has arrived."""
 
+    member_client_id = fields.UUID(allow_none=True, metadata={"description": "The client record of the party member."})
     url = fields.String(attribute="media.url")
     width = fields.Integer(attribute="media.width", allow_none=True)
     height = fields.Integer(attribute="media.height", allow_none=True)
 
 
 class PhotoQuerySchema(PageQuerySchema):
-    client_id = fields.UUID()
+    client_id = fields.UUID(metadata={"description": "Matches `client_id` or `member_client_id`."})
     booking_id = fields.UUID()
     upcoming = fields.Boolean(load_default=False, metadata={"description": "Of clients booked in the next 60 days."})
 

@@ -19,6 +19,19 @@ def test_photo_of_a_booking_is_listed_under_its_client(artist):
     assert list_photo_ids(artist, f"client_id={booking['client_id']}") == [photo["id"]]
 
 
+def test_party_photo_is_listed_under_a_member_who_became_a_client(artist):
+    booking = artist.create_booking(kind="party", party_members=[{"name": "Tess Moreau"}])
+    member_id = booking["party_members"][0]["id"]
+    create_photo(artist, booking_id=booking["id"])
+    member_photo = create_photo(artist, booking_id=booking["id"], party_member_id=member_id)
+    client_id = artist.create_client(name="Tess Moreau")["id"]
+
+    artist.patch(f"/bookings/{booking['id']}", {"party_members": [{"id": member_id, "client_id": client_id}]})
+
+    photos = artist.get(f"/photos?client_id={client_id}").json["items"]
+    assert [(photo["id"], photo["member_client_id"]) for photo in photos] == [(member_photo["id"], client_id)]
+
+
 def test_client_must_be_the_bookings_client(artist):
     values = {"booking_id": artist.create_booking()["id"], "client_id": artist.create_client()["id"]}
 

@@ -26,6 +26,7 @@ export function buildPhoto(values: PhotoCreate): Photo {
     client_id: null,
     booking_id: null,
     party_member_id: null,
+    member_client_id: null,
     stage: 'finished',
     angle: null,
     taken_at: new Date().toISOString(),
@@ -41,15 +42,18 @@ function compareOldestFirst(left: Photo, right: Photo): number {
   return Date.parse(left.taken_at) - Date.parse(right.taken_at)
 }
 
-/** A client's photos, oldest first. Every screen of that client shares this one request. */
+/**
+ * A client's photos, with those of them in other clients' parties, oldest first. Every screen of
+ * that client shares this one request.
+ */
 export function useClientPhotosQuery(clientId: string | undefined) {
   return useListQuery({
     resourceType: 'photos',
     params: { client_id: clientId },
     fetchPage: (page) => listPhotos({ query: { client_id: clientId, ...page } }),
-    filter: (photo) => photo.client_id === clientId,
+    filter: (photo) => photo.client_id === clientId || photo.member_client_id === clientId,
     compare: compareOldestFirst,
-    invalidatedBy: ['media', 'clients'],
+    invalidatedBy: ['media', 'clients', 'bookings'],
     enabled: clientId !== undefined,
   })
 }

@@ -9,7 +9,7 @@ import { PhotoConsentRow } from '@/features/portfolio/PhotoConsentRow'
 import { useFormatters } from '@/formatting/useFormatters'
 
 import { groupByVisit } from './photoGroups'
-import { openPhotoViewer } from './photoNavigation'
+import { openClientPhotoViewer } from './photoNavigation'
 import { PhotoSourceSheet } from './PhotoSourceSheet'
 import { buildClientTarget } from './photoTargets'
 import { StagePhotos } from './StagePhotos'
@@ -78,7 +78,11 @@ export function ClientPhotos({ client }: Props) {
               action={addButton}
             />
           ) : (
-            <VisitPhotoList clientId={client.id} photos={photos} onPressPhoto={openPhotoViewer} />
+            <VisitPhotoList
+              clientId={client.id}
+              photos={photos}
+              onPressPhoto={(photo) => openClientPhotoViewer(photo, client.id)}
+            />
           )
         }
       </QueryBoundary>

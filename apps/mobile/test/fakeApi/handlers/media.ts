@@ -47,7 +47,9 @@ export const mediaRoutes: Routes = {
     path: '/photos',
     build: buildServerPhoto,
     createSchema: zPhotoCreate,
-    filter: (photo, query) => !query.has('client_id') || photo.client_id === query.get('client_id'),
+    filter: (photo, query) =>
+      !query.has('client_id') ||
+      [photo.client_id, photo.member_client_id].includes(query.get('client_id')),
   }),
   ...createCollectionRoutes({
     table: 'portfolio_items',
