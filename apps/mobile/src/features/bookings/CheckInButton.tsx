@@ -3,12 +3,16 @@ import { router } from 'expo-router'
 import type { Booking } from '@/api/generated'
 import { Button } from '@/components'
 import { openPhotoCapture } from '@/features/photos/photoNavigation'
+import { TimeClockButton } from '@/features/productions/day/TimeClockButton'
 
 import { useBookingTransitions } from './useBookingTransitions'
 
 type Props = { booking: Booking }
 
-/** Checks a booking in and opens the camera, or checks it out and opens the check-out. It fills its row. */
+/**
+ * Checks a booking in and opens the camera, or checks it out and opens the check-out. On a
+ * production day it records the call or the wrap instead. It fills its row.
+ */
 export function CheckInButton({ booking }: Props) {
   const { checkIn, checkOut } = useBookingTransitions()
   const isCheckedIn = booking.status === 'checked_in'
@@ -23,6 +27,7 @@ export function CheckInButton({ booking }: Props) {
     }
   }
 
+  if (booking.kind === 'production') return <TimeClockButton booking={booking} className="flex-1" />
   return (
     <Button
       className="flex-1"

@@ -2,18 +2,17 @@ import { router } from 'expo-router'
 import { View } from 'react-native'
 
 import { isHold, isReleasedHold } from '@/api/bookingRules'
-import { useBookingEdits } from '@/api/bookings'
 import { useBookingDocumentsQuery } from '@/api/documents'
 import type { Booking, Project } from '@/api/generated'
-import { Button, useToast } from '@/components'
+import { Button } from '@/components'
 import { BookingFooter } from '@/features/bookings/detail/BookingFooter'
-import { useBookingTransitions } from '@/features/bookings/useBookingTransitions'
 import { HoldButtons } from '@/features/holds/HoldButtons'
 import { useHoldActions } from '@/features/holds/useHoldActions'
 import { useFormatters } from '@/formatting/useFormatters'
 
 import { BillDaysButton } from '../billing/BillDaysButton'
 import { findBookingInvoice, listOpenLines } from '../billing/dayLines'
+import { TimeClockButton } from './TimeClockButton'
 
 type Props = { booking: Booking; project: Project | undefined }
 
@@ -58,29 +57,4 @@ export function DayFooter({ booking, project }: Props) {
     return <BillDaysButton project={project} label="Invoice days" />
   }
   return <BookingFooter booking={booking} />
-}
-
-/** Records the actual call or wrap. Unlike an appointment's button, it opens no camera. */
-function TimeClockButton({ booking }: { booking: Booking }) {
-  const format = useFormatters()
-  const showToast = useToast()
-  const { transitionBooking } = useBookingEdits()
-  const { undoLastTransition } = useBookingTransitions()
-  const isCheckedIn = booking.status === 'checked_in'
-
-  function recordTime() {
-    transitionBooking(booking, isCheckedIn ? 'check-out' : 'check-in')
-    showToast({
-      message: `${isCheckedIn ? 'Wrapped' : 'Checked in'} at ${format.formatTime(new Date())}`,
-      action: { label: 'Undo', onPress: () => void undoLastTransition(booking) },
-    })
-  }
-
-  return (
-    <Button
-      icon={isCheckedIn ? 'flag-outline' : 'time-outline'}
-      label={isCheckedIn ? 'Wrap' : 'Check in'}
-      onPress={recordTime}
-    />
-  )
 }
