@@ -39,11 +39,6 @@ export function isBlockingStatus(status: BookingStatus): boolean {
   return status === 'requested' || status === 'confirmed' || status === 'checked_in'
 }
 
-/** Whether the client, or anyone in the party or cast, has an allergy on the booking. */
-export function hasAllergy({ client, party_members }: Booking): boolean {
-  return [client, ...party_members].some(({ allergies }) => allergies.trim() !== '')
-}
-
 /** The fields that a transition at the instant `now` sets. */
 export function getTransitionFields(booking: Booking, status: BookingStatus, now: string) {
   return {

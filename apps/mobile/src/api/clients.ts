@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 
-import { useListQuery, useRecordQuery } from '@/offline/queries'
+import { useListQuery, useRecordQuery, type ListOptions } from '@/offline/queries'
 import { useOnlineAction } from '@/offline/useOnlineAction'
 import { useRecordEdits } from '@/offline/useRecordEdits'
 
@@ -57,14 +57,28 @@ function compareNames(left: Client, right: Client): number {
   return nameCollator.compare(left.name, right.name)
 }
 
-export function useClientsQuery({ archived = false } = {}) {
-  return useListQuery({
+function createListOptions(archived: boolean): ListOptions<Client> {
+  return {
     resourceType: 'clients',
     params: { archived },
     fetchPage: (page) => listClients({ query: { archived, ...page } }),
     fetchDelta: (since) => getClientChanges({ query: { archived, since } }),
+  }
+}
+
+export function useClientsQuery({ archived = false } = {}) {
+  return useListQuery({
+    ...createListOptions(archived),
     filter: (client) => (client.archived_at !== null) === archived,
     compare: compareNames,
+  })
+}
+
+/** Unsorted. It shares the request and the cache entry of `useClientsQuery`. */
+export function useClientsWithAllergiesQuery() {
+  return useListQuery({
+    ...createListOptions(false),
+    filter: (client) => getAllergyAlert(client) !== '',
   })
 }
 

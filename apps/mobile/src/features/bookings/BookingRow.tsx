@@ -1,7 +1,6 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 
-import { hasAllergy } from '@/api/bookingRules'
 import type { Booking } from '@/api/generated'
 import { Avatar, Badge, ListItem } from '@/components'
 import { LeaveByNote } from '@/features/travel/LeaveByNote'
@@ -9,17 +8,20 @@ import { useFormatters } from '@/formatting/useFormatters'
 
 import { BookingStatusBadge } from './BookingStatusBadge'
 import { describeWork } from './bookingText'
+import { useAllergyCheck } from './useAllergyCheck'
 
 type Props = { booking: Booking; showDate?: boolean; hasConflict?: boolean }
 
 export function BookingRow({ booking, showDate = false, hasConflict = false }: Props) {
   const format = useFormatters()
+  const checkAllergy = useAllergyCheck()
+  const hasAllergy = checkAllergy(booking)
   const { client, start_at, end_at, status } = booking
   const timeText = showDate
     ? `${format.formatDate(start_at, 'weekdayShort')} ${format.formatDateTime(start_at)}`
     : format.formatTimeRange(start_at, end_at)
   // Beside a badge, one line is too narrow for both the time and the work.
-  const separator = hasAllergy(booking) || hasConflict || status !== 'confirmed' ? '\n' : ' · '
+  const separator = hasAllergy || hasConflict || status !== 'confirmed' ? '\n' : ' · '
 
   return (
     <ListItem
@@ -30,7 +32,7 @@ export function BookingRow({ booking, showDate = false, hasConflict = false }: P
         <View className="items-end gap-1">
           {status !== 'confirmed' && <BookingStatusBadge booking={booking} />}
           {hasConflict && <Badge tone="danger" icon="alert-circle" label="Overlap" />}
-          {hasAllergy(booking) && <Badge tone="danger" icon="warning" label="Allergy" />}
+          {hasAllergy && <Badge tone="danger" icon="warning" label="Allergy" />}
         </View>
       }
       showChevron={false}

@@ -1,7 +1,6 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 
-import { hasAllergy } from '@/api/bookingRules'
 import { Badge, EmptyState, ListCard, ListItem, ScreenList, SectionHeader } from '@/components'
 import { BookingStatusBadge } from '@/features/bookings/BookingStatusBadge'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -44,10 +43,10 @@ export function AgendaList({ days, today, onRefresh, onBook }: Props) {
         showChevron={false}
         onPress={() => router.push(`/bookings/${booking.id}`)}
       >
-        {(entry.hasConflict || hasAllergy(booking)) && (
+        {(entry.hasConflict || entry.hasAllergy) && (
           <View className="mt-1 flex-row flex-wrap gap-1">
             {entry.hasConflict && <Badge tone="danger" icon="alert-circle" label="Conflict" />}
-            {hasAllergy(booking) && <Badge tone="danger" icon="warning" label="Allergy" />}
+            {entry.hasAllergy && <Badge tone="danger" icon="warning" label="Allergy" />}
           </View>
         )}
       </ListItem>

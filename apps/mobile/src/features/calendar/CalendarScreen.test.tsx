@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import type { Booking } from '@/api/generated'
+import { makePartyAnswer } from '@test/bridalFactories'
 import { makeBooking, makeClient, makeInstant } from '@test/factories'
 import { mockRouter, renderScreen } from '@test/renderScreen'
 
@@ -40,6 +41,19 @@ test('starts a booking at the tapped hour', async () => {
 test('names an allergy on the entry', async () => {
   const client = makeClient({ allergies: 'Latex' })
   await renderCalendar([makeBooking({ client, start_at: makeInstant('10:00') })])
+
+  expect(await screen.findByRole('button', { name: /^Dana Reyes.*Allergy$/ })).toBeOnTheScreen()
+})
+
+test('names an allergy that only a party answer holds', async () => {
+  const booking = makeBooking({ kind: 'party', start_at: makeInstant('10:00') })
+  await renderScreen(<CalendarScreen />, {
+    seed: (api) => {
+      api.insert('clients', makeClient(booking.client))
+      api.insert('bookings', booking)
+      api.insert('party_answers', makePartyAnswer({ booking_id: booking.id, allergies: 'Latex' }))
+    },
+  })
 
   expect(await screen.findByRole('button', { name: /^Dana Reyes.*Allergy$/ })).toBeOnTheScreen()
 })

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 
-import { hasAllergy, isHold } from '@/api/bookingRules'
+import { isHold } from '@/api/bookingRules'
 import { AvatarGroup, Badge, Icon, Text, type IconName } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 import type { ColorName } from '@/theme'
@@ -118,7 +118,7 @@ function DetailedContent({ entry, palette, height }: ContentProps) {
         >
           {[entry.hasConflict && 'Conflict', note, summary].filter(Boolean).join(' · ')}
         </Text>
-        {hasAllergy(booking) && <Badge tone="danger" icon="warning" label="Allergy" />}
+        {entry.hasAllergy && <Badge tone="danger" icon="warning" label="Allergy" />}
       </View>
       <Text
         variant="title2"
@@ -162,7 +162,7 @@ function DetailLine({ icon, text, color }: { icon?: IconName; text: string; colo
 function WarningIcons({ entry, color }: { entry: DayEntry; color: ColorName }) {
   return (
     <>
-      {hasAllergy(entry.booking) && <Icon name="warning" size={14} color={color} />}
+      {entry.hasAllergy && <Icon name="warning" size={14} color={color} />}
       {entry.hasConflict && <Icon name="alert-circle" size={15} color={color} />}
     </>
   )

@@ -20,7 +20,7 @@ function makeBooking(time: string, durationMin = 60, values = {}) {
 }
 
 function layOut(bookings: Booking[], date = DATE) {
-  return layOutDay(date, bookings, [], TIME_ZONE)
+  return layOutDay(date, bookings, [], TIME_ZONE, () => false)
 }
 
 test('positions travel, appointment and buffer in the business time zone', () => {
@@ -77,7 +77,7 @@ test('starts a tapped hour after the buffer that runs into it', () => {
 test('shows a blocked range on the dates between its ends', () => {
   const blockedDate = buildBlockedDate({ date: '2027-06-10', end_date: '2027-06-14' })
 
-  expect(layOutDay(DATE, [], [blockedDate], TIME_ZONE).timeOff).toMatchObject([
+  expect(layOutDay(DATE, [], [blockedDate], TIME_ZONE, () => false).timeOff).toMatchObject([
     { startMin: 0, endMin: 1440 },
   ])
 })

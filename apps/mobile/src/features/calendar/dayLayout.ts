@@ -1,5 +1,6 @@
 import { findConflicts, getBusyInterval, isHold } from '@/api/bookingRules'
 import type { BlockedDate, Booking } from '@/api/generated'
+import type { AllergyCheck } from '@/features/bookings/useAllergyCheck'
 import { compareRanks } from '@/features/holds/holdRules'
 import { addMinutesToInstant, toWallClock, type Instant } from '@/formatting/time'
 
@@ -11,6 +12,7 @@ export const MIN_DRAWN_MIN = 30
 export type DayEntry = {
   booking: Booking
   hasConflict: boolean
+  hasAllergy: boolean
   busyStartMin: number
   startMin: number
   endMin: number
@@ -28,12 +30,17 @@ export function layOutDay(
   bookings: Booking[],
   blockedDates: BlockedDate[],
   timeZone: string,
+  checkAllergy: AllergyCheck,
 ): DayLayout {
   const entries = bookings
     .filter((booking) => booking.status !== 'cancelled')
     .map((booking) => buildEntry(booking, date, timeZone))
     .filter((entry) => entry.busyStartMin < entry.busyEndMin)
-    .map((entry) => ({ ...entry, hasConflict: findConflicts(entry.booking, bookings).length > 0 }))
+    .map((entry) => ({
+      ...entry,
+      hasConflict: findConflicts(entry.booking, bookings).length > 0,
+      hasAllergy: checkAllergy(entry.booking),
+    }))
     .sort((left, right) => left.busyStartMin - right.busyStartMin)
   return { date, entries: assignColumns(entries), timeOff: listTimeOff(date, blockedDates) }
 }
@@ -71,6 +78,7 @@ function buildEntry(booking: Booking, date: string, timeZone: string): DayEntry 
   return {
     booking,
     hasConflict: false,
+    hasAllergy: false,
     busyStartMin: toMinute(new Date(busyInterval.startMs)),
     startMin: toMinute(booking.start_at),
     endMin: toMinute(booking.end_at),

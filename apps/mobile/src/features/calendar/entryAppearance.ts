@@ -1,4 +1,3 @@
-import { hasAllergy } from '@/api/bookingRules'
 import { describeLocation, describeStatus, describeWork } from '@/features/bookings/bookingText'
 import type { Formatters } from '@/formatting/useFormatters'
 import type { ColorName } from '@/theme'
@@ -43,7 +42,7 @@ export function getEntryPalette({ booking, hasConflict }: DayEntry): EntryPalett
   return booking.kind === 'single' ? PALETTES.single : PALETTES.group
 }
 
-export function describeEntry({ booking, hasConflict }: DayEntry, format: Formatters) {
+export function describeEntry({ booking, hasConflict, hasAllergy }: DayEntry, format: Formatters) {
   const timeRange = format.formatTimeRange(booking.start_at, booking.end_at)
   const summary = describeWork(booking)
   const note = booking.status === 'confirmed' ? null : describeStatus(booking)
@@ -53,7 +52,7 @@ export function describeEntry({ booking, hasConflict }: DayEntry, format: Format
     summary,
     note,
     hasConflict && 'Conflict',
-    hasAllergy(booking) && 'Allergy',
+    hasAllergy && 'Allergy',
   ]
   return {
     timeRange,
