@@ -52,7 +52,7 @@ def _list_overlapping_bookings(booking: Booking) -> list[Booking]:
             Booking.status.in_(BLOCKING_STATUSES),
             build_overlap_filter(Interval(booking.busy_start_at, booking.busy_end_at)),
         )
-        .order_by(Booking.start_at)
+        .order_by(Booking.start_at, Booking.created_at)
     )
     return list(db.session.scalars(statement))
 

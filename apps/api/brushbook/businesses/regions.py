@@ -44,6 +44,6 @@ def list_regions() -> Regions:
     ]
     return Regions(
         countries=sorted(countries, key=lambda country: country.name),
-        currencies=sorted(currencies, key=lambda currency: currency.name),
+        currencies=sorted(currencies, key=lambda currency: (currency.name, currency.code)),
         timezones=sorted(name for name in TIMEZONE_NAMES if name == "UTC" or "/" in name),
     )

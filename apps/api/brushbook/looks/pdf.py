@@ -43,7 +43,7 @@ def _build_sort_key(look: Look) -> tuple[object, ...]:
 
 def _render_sheets(business: Business, title: str, looks: Sequence[Look]) -> bytes:
     statement = select(Photo).where(Photo.booking_id.in_({look.booking_id for look in looks}), Photo.angle.is_not(None))
-    photos = db.session.scalars(statement.order_by(Photo.taken_at)).all()
+    photos = db.session.scalars(statement.order_by(Photo.taken_at, Photo.created_at)).all()
     return render_pdf("pdf/looks.html", business, title=title, sheets=[_build_sheet(look, photos) for look in looks])
 
 

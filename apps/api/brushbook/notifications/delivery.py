@@ -22,7 +22,7 @@ def send_due_mail() -> None:
         mail = db.session.scalar(
             select(OutboundMail)
             .where(OutboundMail.send_at <= get_now())
-            .order_by(OutboundMail.send_at)
+            .order_by(OutboundMail.send_at, OutboundMail.created_at)
             .limit(1)
             .with_for_update(skip_locked=True)
         )

@@ -49,4 +49,4 @@ def find_summary_reminders(business: Business, _settings: ReminderSettings) -> I
 
 def _select_bookings(business: Business) -> Select[Booking]:
     statement = select(Booking).where(Booking.business_id == business.id)
-    return statement.options(joinedload(Booking.client)).order_by(Booking.start_at)
+    return statement.options(joinedload(Booking.client)).order_by(Booking.start_at, Booking.created_at)

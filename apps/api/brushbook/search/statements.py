@@ -70,7 +70,7 @@ def _select_clients(match: ColumnElement[bool], rank: int) -> AnySelect:
             Client.archived_at,
         )
         .where(Client.business_id == bindparam("business_id"), match)
-        .order_by(Client.normalized_name)
+        .order_by(Client.normalized_name, Client.id)
         .limit(MAX_RESULTS_PER_TYPE)
     )
 
@@ -86,7 +86,7 @@ def _select_records(source: Source, match: ColumnElement[bool]) -> AnySelect:
             source.dated_at.label("dated_at"),
         )
         .where(source.condition, match)
-        .order_by(source.dated_at.desc())
+        .order_by(source.dated_at.desc(), source.model.created_at.desc())
         .limit(MAX_RESULTS_PER_TYPE)
     )
 
