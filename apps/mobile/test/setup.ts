@@ -1,6 +1,11 @@
 import { notifyManager } from '@tanstack/react-query'
 import { act, configure } from '@testing-library/react-native'
 
+import { startClockAt } from './clock'
+
+// No result depends on the real date, weekday or time of day.
+startClockAt('2027-01-10T15:30:00-05:00')
+
 // Generous, because it costs nothing when a test passes and CI machines are slow.
 configure({ asyncUtilTimeout: 10_000 })
 
