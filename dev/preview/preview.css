@@ -12,3 +12,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* Tailwind's base styles for browsers would replace the placeholderTextColor that a phone shows. */
+input::placeholder,
+textarea::placeholder {
+  color: var(--placeholderTextColor) !important;
+}
