@@ -29,21 +29,21 @@ export function RulesTab() {
     <>
       <SectionHeader title="When clients can book" />
       <ListCard>
-        <RuleRow
+        <BookingRuleItem
           name="min_notice_h"
           title="Minimum notice"
           subtitle="No last-minute surprises"
           choices={[0, 1, 2, 4, 12, 24, 48, 72, 168, 336]}
           formatValue={formatHours}
         />
-        <RuleRow
+        <BookingRuleItem
           name="max_ahead_days"
           title="Furthest ahead"
           subtitle="How far your diary is open"
           choices={[7, 14, 30, 60, 90, 180, 365, 540, 730, 1095]}
           formatValue={formatDays}
         />
-        <RuleRow
+        <BookingRuleItem
           name="slot_interval_min"
           title="Start times every"
           subtitle="The gap between offered times"
@@ -60,7 +60,7 @@ export function RulesTab() {
           value={auto_confirm}
           onChange={(value) => updateBusiness({ auto_confirm: value }, 'Change booking rules')}
         />
-        <RuleRow
+        <BookingRuleItem
           name="change_cutoff_h"
           title="Cut-off for changes"
           subtitle="Until this long before, clients can move or cancel"
@@ -71,21 +71,21 @@ export function RulesTab() {
 
       <SectionHeader title="Suggested to you" />
       <ListCard>
-        <RuleRow
+        <BookingRuleItem
           name="late_cancellation_fee_percent"
           title="Late cancellation fee"
           subtitle="For cancelling after the cut-off"
           choices={FEE_PERCENTS}
           formatValue={formatFee}
         />
-        <RuleRow
+        <BookingRuleItem
           name="no_show_fee_percent"
           title="No-show fee"
           subtitle="A share of the booking’s price"
           choices={FEE_PERCENTS}
           formatValue={formatFee}
         />
-        <RuleRow
+        <BookingRuleItem
           name="rebook_interval_weeks"
           title="Rebook in"
           subtitle="When you book a client again"
@@ -100,7 +100,7 @@ export function RulesTab() {
   )
 }
 
-type RuleRowProps = {
+type BookingRuleItemProps = {
   name:
     | 'min_notice_h'
     | 'max_ahead_days'
@@ -115,7 +115,7 @@ type RuleRowProps = {
   formatValue: (value: number) => string
 }
 
-function RuleRow({ name, title, subtitle, choices, formatValue }: RuleRowProps) {
+function BookingRuleItem({ name, title, subtitle, choices, formatValue }: BookingRuleItemProps) {
   const currentValue = useBusiness()[name]
   const { updateBusiness } = useBusinessEdits()
   const [isOpen, setIsOpen] = useState(false)

@@ -24,8 +24,8 @@ import {
 import { LegalLinks } from '@/features/account/LegalLinks'
 import { useIsOnline } from '@/offline/useIsOnline'
 
-import { OfferCard } from './OfferCard'
 import { PlanNotice } from './PlanNotice'
+import { ProOffer } from './ProOffer'
 import { UsageCard } from './UsageCard'
 
 export function PlanScreen() {
@@ -82,7 +82,7 @@ export function PlanScreen() {
       {planQuery.data && <PlanNotice summary={planQuery.data} outcome={result.outcome} />}
       {!isPro && (
         <QueryBoundary compact query={offerQuery} skeleton={<CardSkeleton />}>
-          {(loadedOffer) => <OfferCard offer={loadedOffer} />}
+          {(loadedOffer) => <ProOffer offer={loadedOffer} />}
         </QueryBoundary>
       )}
 

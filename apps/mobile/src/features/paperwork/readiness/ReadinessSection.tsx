@@ -26,7 +26,7 @@ export function ReadinessSection({ booking }: Props) {
 
   return (
     <>
-      {items.length > 0 ? <ProgressHeader items={items} /> : <SectionHeader title="Paperwork" />}
+      {items.length > 0 ? <ReadinessSummary items={items} /> : <SectionHeader title="Paperwork" />}
       {readinessQuery.isError && !readinessQuery.data && (
         <Alert
           tone="warning"
@@ -62,7 +62,7 @@ export function ReadinessSection({ booking }: Props) {
   )
 }
 
-function ProgressHeader({ items }: { items: ReadinessItem[] }) {
+function ReadinessSummary({ items }: { items: ReadinessItem[] }) {
   const doneCount = items.filter(({ is_done }) => is_done).length
 
   return (

@@ -5,7 +5,7 @@ import { Banner, Card, IconTile, Text } from '@/components'
 
 type Props = { offer: Offer | null }
 
-export function OfferCard({ offer }: Props) {
+export function ProOffer({ offer }: Props) {
   if (offer === null) {
     return (
       <Banner
