@@ -6,7 +6,6 @@ import { diffValues } from '@/offline/patches'
 import { useInfiniteListQuery, useListQuery, useRecordQuery } from '@/offline/queries'
 import { useOnlineAction, type ActionHeaders } from '@/offline/useOnlineAction'
 import { useRecordEdits } from '@/offline/useRecordEdits'
-import { useSessionManager } from '@/session/SessionProvider'
 
 import {
   applyDocumentPatch,
@@ -199,15 +198,6 @@ export function useDocumentAction(document_id: string) {
       (await REQUEST_BY_ACTION[action]({ path: { document_id }, headers })).data,
     ['documents', 'payments'],
   )
-}
-
-export function useDownloadDocumentPdf(documentId: string) {
-  const { http } = useSessionManager()
-  return useDocumentRequest(documentId, async () => {
-    const path = `/documents/${documentId}/pdf`
-    const response = await http.get<ArrayBuffer>(path, { responseType: 'arraybuffer' })
-    return new Uint8Array(response.data)
-  })
 }
 
 /** Resolves to a short-lived address of the page that the client sees. */

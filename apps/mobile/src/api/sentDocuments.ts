@@ -2,7 +2,6 @@ import { toEpochMs } from '@/formatting/time'
 import { useListQuery, useRecordQuery } from '@/offline/queries'
 import { useOnlineAction } from '@/offline/useOnlineAction'
 import { useRecordEdits } from '@/offline/useRecordEdits'
-import { useSessionManager } from '@/session/SessionProvider'
 
 import {
   createSentDocument,
@@ -94,17 +93,6 @@ export function useSentDocumentAction(sent_document_id: string) {
       await REQUEST_BY_ACTION[action]({ path: { sent_document_id }, headers })
     },
     invalidates: [resourceType, 'clients'],
-  })
-}
-
-export function useDownloadContractPdf(id: string) {
-  const { http } = useSessionManager()
-  return useOnlineAction({
-    run: async () => {
-      const path = `/sent-documents/${id}/pdf`
-      const response = await http.get<ArrayBuffer>(path, { responseType: 'arraybuffer' })
-      return new Uint8Array(response.data)
-    },
   })
 }
 

@@ -1,7 +1,6 @@
 import { mapQueryResult, useListQuery } from '@/offline/queries'
 import { useOnlineAction } from '@/offline/useOnlineAction'
 import { useRecordEdits } from '@/offline/useRecordEdits'
-import { useSessionManager } from '@/session/SessionProvider'
 
 import {
   listTimelines,
@@ -66,27 +65,17 @@ export function useTimelineEdits() {
 }
 
 export function useTimelineRequests({ id, booking_id }: Timeline) {
-  const { http } = useSessionManager()
   const path = { timeline_id: id }
-  const getRecordIds = () => [id, booking_id]
 
   return {
     share: useOnlineAction({
       run: async (_, headers) => (await shareTimeline({ path, headers })).data,
       invalidates: ['timelines'],
-      getRecordIds,
+      getRecordIds: () => [id, booking_id],
     }),
     revokeLink: useOnlineAction({
       run: (_, headers) => revokeTimelineLink({ path, headers }),
       invalidates: ['timelines'],
-    }),
-    downloadPdf: useOnlineAction({
-      run: async () => {
-        const url = `/timelines/${id}/pdf`
-        const response = await http.get<ArrayBuffer>(url, { responseType: 'arraybuffer' })
-        return new Uint8Array(response.data)
-      },
-      getRecordIds,
     }),
   }
 }

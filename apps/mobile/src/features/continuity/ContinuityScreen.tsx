@@ -14,8 +14,8 @@ import {
   SectionHeader,
 } from '@/components'
 import { LookRow } from '@/features/looks/LookRow'
-import { usePdfSharing } from '@/features/looks/usePdfSharing'
 import { ProjectBoundary } from '@/features/projects/ProjectBoundary'
+import { usePdfSharing } from '@/features/sharing/usePdfSharing'
 import { useIsOnline } from '@/offline/useIsOnline'
 
 import { groupByCharacter, searchLooks } from './continuityLooks'
@@ -34,10 +34,10 @@ function Continuity({ project }: { project: Project }) {
   const isOnline = useIsOnline()
   const looksQuery = useProjectLooksQuery(project.id)
   const [query, setQuery] = useState('')
-  const { sharePdf, isDownloading } = usePdfSharing(
-    `/projects/${project.id}/continuity-book`,
-    'Continuity book.pdf',
-  )
+  const { sharePdf, isDownloading } = usePdfSharing({
+    path: `/projects/${project.id}/continuity-book`,
+    fileName: 'Continuity book.pdf',
+  })
   const hasLooks = Boolean(looksQuery.data?.length)
 
   function renderLooks(looks: Look[]) {

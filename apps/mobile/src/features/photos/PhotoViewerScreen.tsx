@@ -5,11 +5,10 @@ import { View } from 'react-native'
 import type { Photo } from '@/api/generated'
 import { useClientPhotosQuery, usePhotoEdits, type PhotoStage } from '@/api/photos'
 import {
-  ActionSheet,
   Button,
   EmptyState,
-  IconButton,
   navigateBack,
+  OverflowMenu,
   QueryBoundary,
   ScreenLayout,
   Text,
@@ -62,7 +61,6 @@ function PhotoViewer({ photos, photo, index, onIndexChange }: Props) {
   const { addAndEdit, findItem } = useAddToPortfolio()
   const confirm = useConfirm()
   const showToast = useToast()
-  const [isMenuVisible, setIsMenuVisible] = useState(false)
   const isInPortfolio = findItem(photo) !== undefined
   const isFinished = photo.stage === 'finished'
 
@@ -89,11 +87,21 @@ function PhotoViewer({ photos, photo, index, onIndexChange }: Props) {
     <ViewerLayout
       title={`${index + 1} of ${photos.length}`}
       actions={
-        <IconButton
-          variant="inverse"
-          icon="ellipsis-horizontal"
-          label="More actions"
-          onPress={() => setIsMenuVisible(true)}
+        <OverflowMenu
+          title="Photo"
+          actions={[
+            ...STAGES.filter((stage) => stage !== photo.stage).map((stage) => ({
+              label: `Move to ${STAGE_LABELS[stage].toLowerCase()}`,
+              icon: 'swap-horizontal' as const,
+              onPress: () => moveToStage(stage),
+            })),
+            {
+              label: 'Delete photo',
+              icon: 'trash-outline',
+              destructive: true,
+              onPress: () => void confirmDeletion(),
+            },
+          ]}
         />
       }
       footer={
@@ -136,24 +144,6 @@ function PhotoViewer({ photos, photo, index, onIndexChange }: Props) {
         }))}
         index={index}
         onIndexChange={onIndexChange}
-      />
-      <ActionSheet
-        visible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
-        title="Photo"
-        actions={[
-          ...STAGES.filter((stage) => stage !== photo.stage).map((stage) => ({
-            label: `Move to ${STAGE_LABELS[stage].toLowerCase()}`,
-            icon: 'swap-horizontal' as const,
-            onPress: () => moveToStage(stage),
-          })),
-          {
-            label: 'Delete photo',
-            icon: 'trash-outline',
-            destructive: true,
-            onPress: () => void confirmDeletion(),
-          },
-        ]}
       />
     </ViewerLayout>
   )

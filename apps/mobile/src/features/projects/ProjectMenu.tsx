@@ -1,14 +1,12 @@
 import { router } from 'expo-router'
-import { useState } from 'react'
 
 import type { Project } from '@/api/generated'
 import { useProjectBookingsQuery, useProjectEdits } from '@/api/projects'
-import { ActionSheet, IconButton, navigateBack, useConfirm, type SheetAction } from '@/components'
+import { navigateBack, OverflowMenu, useConfirm, type SheetAction } from '@/components'
 
 type Props = { project: Project }
 
 export function ProjectMenu({ project }: Props) {
-  const [isOpen, setIsOpen] = useState(false)
   const confirm = useConfirm()
   const { deleteProject } = useProjectEdits()
   const weddingDay = useProjectBookingsQuery(project.id).data?.findLast(
@@ -49,19 +47,9 @@ export function ProjectMenu({ project }: Props) {
   ]
 
   return (
-    <>
-      <IconButton
-        variant="inverse"
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={project.title}
-        actions={actions.filter((action) => action !== undefined)}
-      />
-    </>
+    <OverflowMenu
+      title={project.title}
+      actions={actions.filter((action) => action !== undefined)}
+    />
   )
 }

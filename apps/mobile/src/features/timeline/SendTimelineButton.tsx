@@ -5,6 +5,7 @@ import { getErrorMessage } from '@/api/errorMessages'
 import type { Timeline } from '@/api/generated'
 import { useTimelineRequests } from '@/api/timelines'
 import { ActionSheet, Button, useToast, type SheetAction } from '@/components'
+import { usePdfSharing } from '@/features/sharing/usePdfSharing'
 import { useIsOnline } from '@/offline/useIsOnline'
 
 type Props = { timeline: Timeline }
@@ -13,7 +14,12 @@ export function SendTimelineButton({ timeline }: Props) {
   const { sharing } = useAdapters()
   const isOnline = useIsOnline()
   const showToast = useToast()
-  const { share, revokeLink, downloadPdf } = useTimelineRequests(timeline)
+  const { share, revokeLink } = useTimelineRequests(timeline)
+  const { sharePdf, isDownloading } = usePdfSharing({
+    path: `/timelines/${timeline.id}/pdf`,
+    fileName: 'Timeline.pdf',
+    recordIds: [timeline.id, timeline.booking_id],
+  })
   const [isOpen, setIsOpen] = useState(false)
   const showError = (error: unknown) =>
     showToast({ tone: 'danger', message: getErrorMessage(error) })
@@ -21,11 +27,6 @@ export function SendTimelineButton({ timeline }: Props) {
   async function shareLink() {
     const { public_url } = await share.mutateAsync()
     if (public_url) await sharing.shareText({ title: 'Your timeline', message: public_url })
-  }
-
-  async function sharePdf() {
-    const content = await downloadPdf.mutateAsync()
-    await sharing.shareFile({ fileName: 'Timeline.pdf', mimeType: 'application/pdf', content })
   }
 
   async function turnOffLink() {
@@ -44,7 +45,7 @@ export function SendTimelineButton({ timeline }: Props) {
       label: 'Share a PDF',
       subtitle: 'To print, or for the planner',
       icon: 'document-outline',
-      onPress: () => void sharePdf().catch(showError),
+      onPress: sharePdf,
     },
     timeline.public_url !== null && {
       label: 'Turn off the link',
@@ -61,7 +62,7 @@ export function SendTimelineButton({ timeline }: Props) {
         className="flex-1"
         label="Send timeline"
         disabled={!isOnline}
-        loading={share.isPending || downloadPdf.isPending || revokeLink.isPending}
+        loading={share.isPending || isDownloading || revokeLink.isPending}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet

@@ -1,9 +1,8 @@
 import { router } from 'expo-router'
-import { useState } from 'react'
 
 import type { Booking, Timeline } from '@/api/generated'
 import { useTimelineEdits } from '@/api/timelines'
-import { ActionSheet, IconButton, useConfirm, type SheetAction } from '@/components'
+import { OverflowMenu, useConfirm, type SheetAction } from '@/components'
 
 type Props = {
   booking: Booking
@@ -14,7 +13,6 @@ type Props = {
 }
 
 export function TimelineMenu({ booking, timeline, onEditOptions, onRebalance, onDeleted }: Props) {
-  const [isOpen, setIsOpen] = useState(false)
   const confirm = useConfirm()
   const { deleteTimeline } = useTimelineEdits()
 
@@ -53,19 +51,10 @@ export function TimelineMenu({ booking, timeline, onEditOptions, onRebalance, on
   ]
 
   return (
-    <>
-      <IconButton
-        variant="inverse"
-        icon="ellipsis-horizontal"
-        label="Timeline actions"
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        title="Timeline"
-        actions={actions.filter((action) => action !== null)}
-      />
-    </>
+    <OverflowMenu
+      label="Timeline actions"
+      title="Timeline"
+      actions={actions.filter((action) => action !== null)}
+    />
   )
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 
 import type { Client } from '@/api/generated'
-import { ActionSheet, IconButton, type SheetAction } from '@/components'
+import { OverflowMenu, type SheetAction } from '@/components'
 
 import { DeleteClientSheet } from './DeleteClientSheet'
 import { useClientArchiving } from './useClientArchiving'
@@ -10,7 +10,6 @@ import { useClientArchiving } from './useClientArchiving'
 type Props = { client: Client }
 
 export function ClientMenu({ client }: Props) {
-  const [isMenuOpen, setIsMenuOpen] = useState(false)
   const [isDeleteOpen, setIsDeleteOpen] = useState(false)
   const { archive, restore } = useClientArchiving(client)
   const actions: SheetAction[] = [
@@ -38,18 +37,7 @@ export function ClientMenu({ client }: Props) {
 
   return (
     <>
-      <IconButton
-        variant="inverse"
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={() => setIsMenuOpen(true)}
-      />
-      <ActionSheet
-        title={client.name}
-        visible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        actions={actions}
-      />
+      <OverflowMenu title={client.name} actions={actions} />
       <DeleteClientSheet
         client={client}
         visible={isDeleteOpen}

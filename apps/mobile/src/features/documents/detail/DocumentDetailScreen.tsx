@@ -6,11 +6,11 @@ import type { Document } from '@/api/generated'
 import { useCanTakeCards } from '@/api/paymentAccount'
 import { useDocumentPaymentsQuery } from '@/api/payments'
 import {
-  ActionSheet,
   Card,
   IconButton,
   ListCard,
   ListItem,
+  OverflowMenu,
   ScreenLayout,
   SectionHeader,
   Text,
@@ -49,7 +49,6 @@ function DocumentDetail({ document }: { document: Document }) {
   const format = useFormatters()
   const refreshScreen = useRefreshScreen()
   const payments = useDocumentPaymentsQuery(document).data ?? []
-  const [isMenuOpen, setIsMenuOpen] = useState(false)
   const [isShowingCode, setIsShowingCode] = useState(false)
   const canTakeCards = useCanTakeCards()
   const commands = useDocumentCommands(document)
@@ -69,11 +68,10 @@ function DocumentDetail({ document }: { document: Document }) {
             label="Preview"
             onPress={() => router.push(`/documents/${document.id}/preview`)}
           />
-          <IconButton
-            variant="inverse"
-            icon="ellipsis-horizontal"
-            label="More actions"
-            onPress={() => setIsMenuOpen(true)}
+          <OverflowMenu
+            title={`${TYPE_LABELS[document.type]} ${document.number}`}
+            message={commands.isOnline ? undefined : 'Some of these need a connection.'}
+            actions={listMenuActions(document, commands)}
           />
         </>
       }
@@ -120,13 +118,6 @@ function DocumentDetail({ document }: { document: Document }) {
       )}
       <DetailsSection document={document} />
 
-      <ActionSheet
-        visible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        title={`${TYPE_LABELS[document.type]} ${document.number}`}
-        message={commands.isOnline ? undefined : 'Some of these need a connection.'}
-        actions={listMenuActions(document, commands)}
-      />
       {isShowingCode && (
         <PayNowSheet ids={{ document_id: document.id }} onClose={() => setIsShowingCode(false)} />
       )}

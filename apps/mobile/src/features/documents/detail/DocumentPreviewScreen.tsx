@@ -10,7 +10,7 @@ import { Button, CardSkeleton, EmptyState, ScreenLayout } from '@/components'
 import { useIsOnline } from '@/offline/useIsOnline'
 
 import { DocumentBoundary } from '../DocumentBoundary'
-import { useSharePdf } from './useSharePdf'
+import { useDocumentPdfSharing } from './useDocumentPdfSharing'
 
 type Props = { documentId: string }
 
@@ -24,7 +24,7 @@ export function DocumentPreviewScreen({ documentId }: Props) {
 
 function DocumentPreview({ document }: { document: Document }) {
   const isOnline = useIsOnline()
-  const { sharePdf, isDownloading } = useSharePdf(document)
+  const { sharePdf, isDownloading } = useDocumentPdfSharing(document)
 
   return (
     <ScreenLayout

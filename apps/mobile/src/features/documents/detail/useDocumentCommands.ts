@@ -7,7 +7,7 @@ import type { Document } from '@/api/generated'
 import { navigateBack, useConfirm, useToast } from '@/components'
 import { useIsOnline } from '@/offline/useIsOnline'
 
-import { useSharePdf } from './useSharePdf'
+import { useDocumentPdfSharing } from './useDocumentPdfSharing'
 
 export type DocumentCommands = ReturnType<typeof useDocumentCommands>
 
@@ -18,7 +18,7 @@ export function useDocumentCommands(document: Document) {
   const showToast = useToast()
   const request = useDocumentAction(document.id)
   const { deleteDraft } = useDocumentEdits()
-  const { sharePdf, isDownloading } = useSharePdf(document)
+  const { sharePdf, isDownloading } = useDocumentPdfSharing(document)
   const [openSheet, setOpenSheet] = useState<'send' | 'payment' | null>(null)
 
   function runAction(action: DocumentAction, successMessage: string) {

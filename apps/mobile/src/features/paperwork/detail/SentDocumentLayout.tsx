@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 
 import type { SentDocument } from '@/api/generated'
-import { ActionSheet, Badge, IconButton, ScreenLayout } from '@/components'
+import { Badge, OverflowMenu, ScreenLayout } from '@/components'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
 import { getStatusBadge } from '../sentDocumentText'
@@ -10,7 +10,6 @@ import { useMenuActions } from './useMenuActions'
 type Props = { document: SentDocument; footer?: ReactNode; children: ReactNode }
 
 export function SentDocumentLayout({ document, footer, children }: Props) {
-  const [isMenuOpen, setIsMenuOpen] = useState(false)
   const menuActions = useMenuActions(document)
   const refreshScreen = useRefreshScreen()
 
@@ -21,24 +20,11 @@ export function SentDocumentLayout({ document, footer, children }: Props) {
       overline={document.client_name}
       title={document.title}
       titleTrailing={<Badge {...getStatusBadge(document)} />}
-      actions={
-        <IconButton
-          variant="inverse"
-          icon="ellipsis-horizontal"
-          label="More actions"
-          onPress={() => setIsMenuOpen(true)}
-        />
-      }
+      actions={<OverflowMenu title={document.title} actions={menuActions} />}
       footer={footer}
       onRefresh={refreshScreen}
     >
       {children}
-      <ActionSheet
-        visible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        title={document.title}
-        actions={menuActions}
-      />
     </ScreenLayout>
   )
 }

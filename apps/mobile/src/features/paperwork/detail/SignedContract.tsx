@@ -1,17 +1,6 @@
-import { useAdapters } from '@/adapters'
-import { getErrorMessage } from '@/api/errorMessages'
 import type { SentDocument } from '@/api/generated'
-import { useDownloadContractPdf } from '@/api/sentDocuments'
-import {
-  Alert,
-  Button,
-  Card,
-  DescriptionList,
-  Divider,
-  SectionHeader,
-  Text,
-  useToast,
-} from '@/components'
+import { Alert, Button, Card, DescriptionList, Divider, SectionHeader, Text } from '@/components'
+import { usePdfSharing } from '@/features/sharing/usePdfSharing'
 import { ContractText } from '@/features/templates/ContractText'
 import { useIsOnline } from '@/offline/useIsOnline'
 
@@ -21,23 +10,11 @@ import { SentDocumentLayout } from './SentDocumentLayout'
 type Props = { contract: SentDocument }
 
 export function SignedContract({ contract }: Props) {
-  const { sharing } = useAdapters()
-  const showToast = useToast()
   const isOnline = useIsOnline()
-  const download = useDownloadContractPdf(contract.id)
-
-  async function sharePdf() {
-    try {
-      const content = await download.mutateAsync()
-      await sharing.shareFile({
-        fileName: 'Signed agreement.pdf',
-        mimeType: 'application/pdf',
-        content,
-      })
-    } catch (error) {
-      showToast({ tone: 'danger', message: getErrorMessage(error) })
-    }
-  }
+  const { sharePdf, isDownloading } = usePdfSharing({
+    path: `/sent-documents/${contract.id}/pdf`,
+    fileName: 'Signed agreement.pdf',
+  })
 
   return (
     <SentDocumentLayout
@@ -46,9 +23,9 @@ export function SignedContract({ contract }: Props) {
         <Button
           icon="share-outline"
           label="Share signed PDF"
-          loading={download.isPending}
+          loading={isDownloading}
           disabled={!isOnline}
-          onPress={() => void sharePdf()}
+          onPress={sharePdf}
         />
       }
     >
