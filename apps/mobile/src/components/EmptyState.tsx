@@ -1,11 +1,31 @@
 import type { ComponentProps, ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Button } from './Button'
 import { Illustration, type Motif } from './Illustration'
 import { Text } from './Text'
+import { useIsShortWindow } from './useIsShortWindow'
 
-const MIN_TALL_WINDOW_HEIGHT = 700
+const SIZES = {
+  compact: {
+    className: 'py-4',
+    illustrationSize: 104,
+    titleVariant: 'title3',
+    titleClassName: 'mt-1',
+  },
+  short: {
+    className: 'grow py-2',
+    illustrationSize: 104,
+    titleVariant: 'title2',
+    titleClassName: 'mt-1',
+  },
+  tall: {
+    className: 'grow py-8',
+    illustrationSize: 180,
+    titleVariant: 'title1',
+    titleClassName: 'mt-4',
+  },
+} as const
 
 type Props = {
   motif?: Motif
@@ -25,16 +45,16 @@ export function EmptyState({
   compact = false,
   children,
 }: Props) {
-  const { height: windowHeight } = useWindowDimensions()
-  const isIllustrationSmall = compact || windowHeight < MIN_TALL_WINDOW_HEIGHT
+  const screenSize = useIsShortWindow() ? SIZES.short : SIZES.tall
+  const size = compact ? SIZES.compact : screenSize
 
   return (
-    <View className={`items-center justify-center gap-2 px-4 ${compact ? 'py-4' : 'grow py-8'}`}>
-      <Illustration motif={motif} size={isIllustrationSmall ? 104 : 180} />
+    <View className={`items-center justify-center gap-2 px-4 ${size.className}`}>
+      <Illustration motif={motif} size={size.illustrationSize} />
       <Text
         role="heading"
-        variant={compact ? 'title3' : 'title1'}
-        className={`text-center ${compact ? 'mt-1' : 'mt-4'}`}
+        variant={size.titleVariant}
+        className={`text-center ${size.titleClassName}`}
       >
         {title}
       </Text>

@@ -1,11 +1,22 @@
 import type { ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { Pressable, View, type TextProps } from 'react-native'
 
 import type { ColorName } from '@/theme'
 
 import { Icon, type IconName } from './Icon'
 import { IconTile } from './IconTile'
 import { Text } from './Text'
+
+// Text that would be narrower than this moves `trailing` to a line of its own.
+const MIN_TEXT_WIDTH = 104
+const EMAIL_ADDRESS_PATTERN = /^\S+@\S+$/
+
+/** An email address has no space to wrap at, so it is shortened instead. */
+function getLineProps(text: string, maxLineCount: number): TextProps {
+  return EMAIL_ADDRESS_PATTERN.test(text)
+    ? { numberOfLines: 1, ellipsizeMode: 'middle' }
+    : { numberOfLines: maxLineCount }
+}
 
 type Props = {
   title: string
@@ -46,21 +57,28 @@ export function ListItem({
   testID,
 }: Props) {
   const rowClassName = `flex-1 flex-row items-center gap-3 ${dense ? 'min-h-12 py-1.5' : 'min-h-[60px] py-2.5'} ${disabled ? 'opacity-40' : ''}`
+  const isTitleOnly = dense && !subtitle
   const content = (
     <>
       {icon ? <IconTile icon={icon} /> : leading}
-      <View className="flex-1">
-        <Text weight={dense ? 'medium' : 'semibold'} color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color="textSecondary" numberOfLines={3}>
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow" style={{ flexBasis: isTitleOnly ? 'auto' : MIN_TEXT_WIDTH }}>
+          <Text
+            weight={dense ? 'medium' : 'semibold'}
+            color={titleColor}
+            {...getLineProps(title, 2)}
+          >
+            {title}
           </Text>
-        ) : null}
-        {children}
+          {subtitle ? (
+            <Text variant="small" color="textSecondary" {...getLineProps(subtitle, 3)}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {value ? (
         <Text variant="bodyStrong" className="max-w-[50%] text-right">
           {value}

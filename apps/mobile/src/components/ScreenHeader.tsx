@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { BackButton, type BackButtonKind } from './BackButton'
 import { NavigationBar } from './NavigationBar'
 import { Text } from './Text'
+import { useIsShortWindow } from './useIsShortWindow'
 
 export type ScreenHeaderProps = {
   title?: string
@@ -39,6 +40,7 @@ export function ScreenHeader({
   overlap = false,
 }: ScreenHeaderProps) {
   const insets = useSafeAreaInsets()
+  const isShortWindow = useIsShortWindow()
   const backButton = navigation && <BackButton kind={navigation} onPress={onNavigateBack} />
   const hasNavigationBar = navigationTitle !== undefined
 
@@ -62,7 +64,7 @@ export function ScreenHeader({
             ) : null}
             <Text
               role="heading"
-              variant="title1"
+              variant={isShortWindow ? 'title2' : 'title1'}
               className="pb-0.5"
               color="onPrimary"
               numberOfLines={2}

@@ -38,7 +38,11 @@ export function ActivityRow({ activity }: Props) {
       <IconTile round size={40} icon={icon} tone={tone} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
-          <Text weight={activity.is_read ? 'medium' : 'bold'} numberOfLines={2} className="flex-1">
+          <Text
+            weight={activity.is_read ? 'medium' : 'bold'}
+            numberOfLines={2}
+            className="min-w-0 flex-1"
+          >
             {activity.name}
           </Text>
           <Text variant="caption" color={activity.is_read ? 'textSecondary' : 'primary'}>

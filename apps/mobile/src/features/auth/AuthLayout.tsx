@@ -10,7 +10,9 @@ import bridalPortrait from '../../../assets/portraits/bridal.jpg'
 import goldPortrait from '../../../assets/portraits/gold.jpg'
 import redPortrait from '../../../assets/portraits/red.jpg'
 
-const MIN_TALL_WINDOW_HEIGHT = 740
+// From this window height, the whole sign-in form fits under the large masthead.
+const MIN_TALL_WINDOW_HEIGHT = 820
+const TAGLINE = 'Your artistry, beautifully in order.'
 // Leaves room for the submit button between the focused field and the keyboard.
 const KEYBOARD_OFFSET = 120
 
@@ -19,7 +21,6 @@ type Props = { title: string; children: ReactNode }
 export function AuthLayout({ title, children }: Props) {
   const insets = useSafeAreaInsets()
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT
-  const portraitWidth = isTall ? 124 : 72
 
   return (
     <View className="flex-1 bg-background">
@@ -30,19 +31,7 @@ export function AuthLayout({ title, children }: Props) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom + 12 }}
       >
-        <View className="items-center rounded-b-xxl bg-primary px-5 pb-6 pt-4">
-          <View aria-hidden className="mb-4 flex-row items-end gap-2">
-            <Portrait source={goldPortrait} width={portraitWidth * 0.85} aspectRatio={0.8} />
-            <Portrait source={bridalPortrait} width={portraitWidth} aspectRatio={0.74} />
-            <Portrait source={redPortrait} width={portraitWidth * 0.85} aspectRatio={0.8} />
-          </View>
-          <Text variant="display" color="onPrimary" maxFontSizeMultiplier={1.2}>
-            Brushbook
-          </Text>
-          <Text color="accent" className="mt-1.5 text-center">
-            Your artistry, beautifully in order.
-          </Text>
-        </View>
+        {isTall ? <Masthead /> : <CompactMasthead />}
         <View className="gap-3 px-5 pt-5">
           <Text role="heading" variant="title2">
             {title}
@@ -50,6 +39,42 @@ export function AuthLayout({ title, children }: Props) {
           {children}
         </View>
       </KeyboardAwareScrollView>
+    </View>
+  )
+}
+
+function Masthead() {
+  return (
+    <View className="items-center rounded-b-xxl bg-primary px-5 pb-6 pt-4">
+      <View aria-hidden className="mb-4 flex-row items-end gap-2">
+        <Portrait source={goldPortrait} width={96} aspectRatio={0.8} />
+        <Portrait source={bridalPortrait} width={112} aspectRatio={0.74} />
+        <Portrait source={redPortrait} width={96} aspectRatio={0.8} />
+      </View>
+      <Text variant="display" color="onPrimary" maxFontSizeMultiplier={1.2}>
+        Brushbook
+      </Text>
+      <Text color="accent" className="mt-1.5 text-center">
+        {TAGLINE}
+      </Text>
+    </View>
+  )
+}
+
+function CompactMasthead() {
+  return (
+    <View className="flex-row items-center gap-4 rounded-b-xxl bg-primary px-5 pb-5 pt-2">
+      <View aria-hidden>
+        <Portrait source={bridalPortrait} width={60} aspectRatio={0.8} />
+      </View>
+      <View className="flex-1">
+        <Text variant="display" color="onPrimary" maxFontSizeMultiplier={1.1}>
+          Brushbook
+        </Text>
+        <Text variant="label" color="accent">
+          {TAGLINE}
+        </Text>
+      </View>
     </View>
   )
 }

@@ -18,7 +18,7 @@ test('counts the edits that wait while offline', async () => {
 
   await act(async () => getAccountData().queue.enqueue(makeClientCreate({ name: 'Dana' })))
 
-  expect(screen.getByText(/^1 edit will sync when you reconnect/)).toBeOnTheScreen()
+  expect(screen.getByText(/^1 edit will sync later/)).toBeOnTheScreen()
 })
 
 test('shows that the server cannot be reached', async () => {

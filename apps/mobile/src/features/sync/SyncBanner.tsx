@@ -63,7 +63,7 @@ export function SyncBanner() {
       <Banner
         icon="cloud-offline-outline"
         title="You’re offline"
-        message={`${subject} will sync when you reconnect. Sending, payments and publishing are paused.`}
+        message={`${subject} will sync later. Sending, payments and publishing are paused.`}
         onPress={queuedCount + uploads.length > 0 ? openSyncScreen : undefined}
       />
     )
