@@ -35,6 +35,8 @@ class SmtpConfig:
 class StripeConfig:
     secret_key: str
     webhook_secret: str
+    # Replaces all four of Stripe's hosts.
+    api_url: str | None = None
 
     @property
     def is_live(self) -> bool:
@@ -102,7 +104,7 @@ def _load_smtp_config(environ: Mapping[str, str]) -> SmtpConfig:
 def _load_stripe_config(environ: Mapping[str, str]) -> StripeConfig | None:
     secret_key, webhook_secret = environ.get("STRIPE_SECRET_KEY"), environ.get("STRIPE_WEBHOOK_SECRET")
     if secret_key and webhook_secret:
-        return StripeConfig(secret_key=secret_key, webhook_secret=webhook_secret)
+        return StripeConfig(secret_key=secret_key, webhook_secret=webhook_secret, api_url=environ.get("STRIPE_API_URL"))
     if secret_key or webhook_secret:
         raise ConfigError("Set both STRIPE_SECRET_KEY and STRIPE_WEBHOOK_SECRET, or neither")
     return None

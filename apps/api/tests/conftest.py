@@ -132,6 +132,6 @@ def stripe_config():
 def stripe(app, adapters, stripe_config, tmp_path, monkeypatch):
     double = StripeDouble(tmp_path, app)
     with double.serve() as base_url:
-        gateway = StripeGateway(stripe_config, base_url)
+        gateway = StripeGateway(replace(stripe_config, api_url=base_url))
         monkeypatch.setitem(app.extensions, "brushbook.adapters", replace(adapters, payment_gateway=gateway))
         yield double

@@ -1,6 +1,7 @@
 """Builds the Flask app with the dev adapters."""
 
 import re
+from dataclasses import replace
 
 from flask import Flask, Response, request
 
@@ -26,7 +27,7 @@ def create_dev_app(config: Config) -> Flask:
     adapters = Adapters(
         mailer=mailer,
         storage=DirectoryStorage(config.media_directory),
-        payment_gateway=StripeGateway(FAKE_STRIPE_CONFIG, get_loopback_url() + FAKE_STRIPE_PATH),
+        payment_gateway=StripeGateway(replace(FAKE_STRIPE_CONFIG, api_url=get_loopback_url() + FAKE_STRIPE_PATH)),
         app_store=app_store_signer.create_verifier(),
     )
     app = create_app(config, adapters)

@@ -1,6 +1,6 @@
 """The artist's Stripe account."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from brushbook.adapters import get_adapters
 from brushbook.businesses.models import Business
@@ -13,10 +13,11 @@ from brushbook.database.session import db
 from brushbook.errors import ConflictError
 
 CONNECTED_STATUSES = (AccountStatus.PENDING, AccountStatus.ACTIVE, AccountStatus.RESTRICTED)
+ACCOUNT_STATEMENT = select(PaymentAccount).where(PaymentAccount.business_id == bindparam("business_id"))
 
 
 def find_account(business: Business) -> PaymentAccount | None:
-    return db.session.scalar(select(PaymentAccount).where(PaymentAccount.business_id == business.id))
+    return db.session.scalar(ACCOUNT_STATEMENT, {"business_id": business.id})
 
 
 def find_active_account_ref(business: Business) -> str | None:

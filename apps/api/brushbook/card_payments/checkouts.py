@@ -8,7 +8,7 @@ from sqlalchemy import exists, select
 from brushbook.bookings.descriptions import describe_services
 from brushbook.bookings.models import Booking
 from brushbook.card_payments.accounts import find_active_account_ref
-from brushbook.card_payments.calls import get_gateway, lock_and_reload, release_lock
+from brushbook.card_payments.calls import get_gateway, release_lock
 from brushbook.card_payments.currencies import is_amount_chargeable
 from brushbook.card_payments.gateway import CheckoutStatus, GatewayUnavailableError, SessionRequest
 from brushbook.card_payments.models import UNSETTLED_STATUSES, Checkout
@@ -41,19 +41,23 @@ class CheckoutChoice:
     customer_email: str | None = None
 
 
-def start_checkout(source: Document | Booking, choice: CheckoutChoice) -> str:
-    """Return the URL to send the client to. Commits, and calls Stripe without the business lock."""
-    lock_and_reload(source.business)
+def start_checkout(source: Document | Booking, payable: Payable, choice: CheckoutChoice) -> str:
+    """Return the URL to send the client to. Commits, and calls Stripe without the business lock.
+
+    The caller holds the lock, and has read `payable` from `source` under it.
+    """
+    checkouts = _list_unsettled_checkouts(source, payable)
     # An earlier session may have been paid without its event having arrived.
-    for earlier in _list_unsettled_checkouts(source, get_payable(source)):
-        if not _is_resumable(earlier, get_payable(source), choice):
+    for earlier in checkouts:
+        if not _is_resumable(earlier, payable, choice):
             mark_withdrawn(earlier)
         sync_checkout(earlier)
         if earlier.status in (CheckoutStatus.PAID, CheckoutStatus.PROCESSING):
             return build_success_url(earlier)
+        payable = get_payable(source)
 
-    payable = get_payable(source)
-    checkouts = [each for each in _list_unsettled_checkouts(source, payable) if not each.is_withdrawn]
+    if checkouts:
+        checkouts = [each for each in _list_unsettled_checkouts(source, payable) if not each.is_withdrawn]
     if any(not _is_resumable(each, payable, choice) for each in checkouts):
         raise GatewayUnavailableError("A concurrent request opened a session for another amount")
     checkout = checkouts[0] if checkouts else _add_checkout(source, payable, choice)

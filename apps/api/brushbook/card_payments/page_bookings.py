@@ -9,7 +9,7 @@ from brushbook.bookings.models import Booking
 from brushbook.businesses.models import Business
 from brushbook.card_payments.checkouts import CheckoutChoice, NothingToPayError, start_checkout
 from brushbook.card_payments.holds import find_held_booking
-from brushbook.card_payments.payables import Portion, list_target_amounts
+from brushbook.card_payments.payables import Portion, get_payable, list_card_amounts
 from brushbook.clients.normalization import normalize_text
 from brushbook.services.models import Service
 from brushbook.sync.edits import Values
@@ -28,8 +28,9 @@ def find_resumable_booking(
 
 
 def start_booking_checkout(booking: Booking, portion: Portion) -> str | None:
-    """Return None when there is nothing to pay any more."""
-    amounts = list_target_amounts(booking)
+    """Return None when there is nothing to pay any more. The caller holds the business lock."""
+    payable = get_payable(booking)
+    amounts = list_card_amounts(payable)
     if not amounts or booking.manage_url is None:
         return None
     choice = CheckoutChoice(
@@ -38,6 +39,6 @@ def start_booking_checkout(booking: Booking, portion: Portion) -> str | None:
         customer_email=booking.submitted_email,
     )
     try:
-        return start_checkout(booking, choice)
+        return start_checkout(booking, payable, choice)
     except NothingToPayError:
         return None

@@ -10,7 +10,7 @@ from brushbook.card_payments.accounts import find_active_account_ref
 from brushbook.card_payments.currencies import is_amount_chargeable
 from brushbook.documents.models import Document
 from brushbook.documents.statuses import UNPAID_STATUSES, DocumentStatus
-from brushbook.payments.deposits import get_booking_deposit, list_documents_by_booking
+from brushbook.payments.deposits import calculate_deposits, list_documents_by_booking
 from brushbook.public.prices import PriceSummary, summarize_booking_prices
 
 
@@ -82,13 +82,14 @@ def _get_booking_payable(booking: Booking) -> Payable:
     """An invoice, or else a quote, replaces the booking's own prices."""
     if booking.status in (BookingStatus.CANCELLED, BookingStatus.NO_SHOW):
         return Payable(booking)
-    documents = list_documents_by_booking([booking.id])[booking.id]
+    documents_by_booking = list_documents_by_booking([booking.id])
+    documents = documents_by_booking[booking.id]
     if invoices := [document for document in documents if document.is_invoice]:
         return _get_document_payable(next((each for each in invoices if each.balance_cents > 0), invoices[0]))
     if documents:
         return _get_document_payable(documents[-1])
 
-    prices = summarize_booking_prices(booking, get_booking_deposit(booking))
+    prices = summarize_booking_prices(booking, calculate_deposits([booking], documents_by_booking)[booking.id])
     # A request without a deposit is not charged before the artist has answered it.
     is_unanswered = booking.status is BookingStatus.REQUESTED and prices.deposit_cents == 0
     if prices.needs_quote or is_unanswered or booking.kind is not BookingKind.SINGLE:

@@ -3,7 +3,7 @@ from hashlib import sha256
 
 from sqlalchemy import select
 
-from brushbook.card_payments.calls import get_gateway, release_lock
+from brushbook.card_payments.calls import get_gateway
 from brushbook.card_payments.gateway import GATEWAY_ERRORS, DisputeStatus
 from brushbook.card_payments.models import Checkout
 from brushbook.card_payments.settlement import MIN_SYNC_DELAY, sync_checkout
@@ -30,14 +30,15 @@ def refund_card_payment(
     # If the response is lost, the reconciliation job finds the refund.
     checkout.sync_due_at = get_now() + MIN_SYNC_DELAY
     attempt = f"{payment.id}:{amount_cents}:{idempotency_key or payment.refunded_cents}"
-    with release_lock(payment.business):
-        get_gateway().create_refund(
-            checkout.account_ref,
-            payment.provider_ref,
-            amount_cents=amount_cents,
-            currency=payment.currency,
-            idempotency_key=sha256(attempt.encode()).hexdigest(),
-        )
+    # Releases the business lock for the call. `sync_checkout` takes it again.
+    db.session.commit()
+    get_gateway().create_refund(
+        checkout.account_ref,
+        payment.provider_ref,
+        amount_cents=amount_cents,
+        currency=payment.currency,
+        idempotency_key=sha256(attempt.encode()).hexdigest(),
+    )
     # The refund exists, so a failure to read it back must not look like a failure to refund.
     with suppress(*GATEWAY_ERRORS):
         sync_checkout(checkout)

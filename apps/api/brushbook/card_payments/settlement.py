@@ -27,24 +27,23 @@ logger = logging.getLogger(__name__)
 
 def sync_checkout(checkout: Checkout) -> None:
     """Commits, reads the session without the business lock, and returns holding it."""
-    account_ref, session_id = checkout.account_ref, checkout.session_id
+    business, account_ref, session_id = checkout.business, checkout.account_ref, checkout.session_id
     if session_id is None:
-        lock_and_reload(checkout.business)
+        lock_and_reload(business)
         if checkout.session_id is None and (checkout.is_withdrawn or checkout.expires_at <= get_now()):
             checkout.status, checkout.sync_due_at, checkout.is_withdrawn = CheckoutStatus.EXPIRED, None, True
         return
 
     must_expire = checkout.is_withdrawn or checkout.expires_at <= get_now()
     fetched_at = get_database_time()
-    with release_lock(checkout.business):
+    with release_lock(business):
         state = get_gateway().fetch_session(account_ref, session_id)
         if must_expire and state.status is CheckoutStatus.OPEN:
             state = _expire_session(account_ref, session_id)
     if (state.gross_cents, state.currency) != (checkout.gross_cents, checkout.currency):
         logger.error("Session id=%s does not have the amount and currency of its checkout", session_id)
     elif checkout.fetched_at is None or checkout.fetched_at < fetched_at:
-        checkout.fetched_at = fetched_at
-        _apply_state(checkout, state)
+        _apply_state(checkout, state, fetched_at)
 
 
 def calculate_next_sync(checkout: Checkout) -> datetime | None:
@@ -63,22 +62,27 @@ def _expire_session(account_ref: str, session_id: str) -> SessionState:
     return gateway.fetch_session(account_ref, session_id)
 
 
-def _apply_state(checkout: Checkout, state: SessionState) -> None:
+def _apply_state(checkout: Checkout, state: SessionState, fetched_at: datetime) -> None:
     was_unsettled = checkout.status in UNSETTLED_STATUSES
     is_regression = state.status is CheckoutStatus.OPEN and checkout.status is not CheckoutStatus.OPEN
     if is_regression or (not was_unsettled and state.status is not checkout.status):
+        checkout.fetched_at = fetched_at
         return
-    checkout.status = state.status
-    checkout.payment_ref = state.payment_ref
 
     target = checkout.document or checkout.booking
-    if target is not None and state.status not in (CheckoutStatus.OPEN, CheckoutStatus.EXPIRED):
-        checkout.payment = checkout.payment or _create_payment(checkout, target)
-        _update_payment(checkout, checkout.payment, target, state)
+    if target is None or state.status in (CheckoutStatus.OPEN, CheckoutStatus.EXPIRED):
+        _update_checkout(checkout, state, fetched_at)
+    else:
+        payment = checkout.payment = checkout.payment or _create_payment(checkout, target, state)
+        _update_checkout(checkout, state, fetched_at)
+        _update_payment(checkout, payment, target, state)
     has_ended_unpaid = was_unsettled and state.status in (CheckoutStatus.EXPIRED, CheckoutStatus.FAILED)
     if has_ended_unpaid and checkout.booking is not None and not checkout.is_withdrawn:
         release_hold(checkout.booking)
 
+
+def _update_checkout(checkout: Checkout, state: SessionState, fetched_at: datetime) -> None:
+    checkout.status, checkout.payment_ref, checkout.fetched_at = state.status, state.payment_ref, fetched_at
     is_fee_missing = state.status is CheckoutStatus.PAID and state.fee_cents is None
     if state.status is CheckoutStatus.PROCESSING or is_fee_missing:
         checkout.sync_due_at = calculate_next_sync(checkout)
@@ -86,10 +90,10 @@ def _apply_state(checkout: Checkout, state: SessionState) -> None:
         checkout.sync_due_at = None
 
 
-def _create_payment(checkout: Checkout, target: Document | Booking) -> Payment:
+def _create_payment(checkout: Checkout, target: Document | Booking, state: SessionState) -> Payment:
     values = {
         "provider": PaymentProvider.STRIPE,
-        "provider_ref": checkout.payment_ref or "",
+        "provider_ref": state.payment_ref or "",
         "method": PaymentMethod.CARD,
         "amount_cents": checkout.amount_cents,
         "tip_cents": checkout.tip_cents,
@@ -122,8 +126,8 @@ def _update_payment(checkout: Checkout, payment: Payment, target: Document | Boo
 def _record_payment(payment: Payment, target: Document | Booking, state: SessionState) -> None:
     if isinstance(target, Booking):
         restore_abandoned_booking(target)
-    payment.paid_at = state.paid_at or get_now()
     payment.flag = _choose_flag(payment, target)
+    payment.paid_at = state.paid_at or get_now()
     record_succeeded_payment(payment)
     mail_payment_received(payment)
 

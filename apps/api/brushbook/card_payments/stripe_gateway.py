@@ -32,15 +32,13 @@ logger = logging.getLogger(__name__)
 
 
 class StripeGateway:
-    def __init__(self, config: StripeConfig, base_url: str | None = None) -> None:
-        """`base_url` replaces all four of Stripe's hosts."""
+    def __init__(self, config: StripeConfig) -> None:
+        url = config.api_url
         stripe.enable_telemetry = False
         self._config = config
         self._client = stripe.StripeClient(
             config.secret_key,
-            base_addresses={"api": base_url, "connect": base_url, "files": base_url, "meter_events": base_url}
-            if base_url
-            else None,
+            base_addresses={"api": url, "connect": url, "files": url, "meter_events": url} if url else None,
             max_network_retries=RETRY_COUNT,
             http_client=stripe.RequestsClient(timeout=TIMEOUT_S),
         )

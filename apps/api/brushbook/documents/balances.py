@@ -46,11 +46,7 @@ def update_balance(document: Document) -> None:
 def update_affected_balances(payment: Payment) -> None:
     """Update the payment's invoice, and the drafts and quotes that preview it."""
     db.session.flush()
-    if payment.booking_id is not None:
-        withdraw_booking_checkouts(payment.booking_id)
-    documents = {payment.document, payment.quote, *_list_candidate_documents(payment)}
-    for document in filter(None, documents):
-        update_balance(document)
+    _update_balances(payment, _list_candidate_documents(payment))
 
 
 def take_unassigned_payments(invoice: Document) -> None:
@@ -74,16 +70,25 @@ def release_payments(invoice: Document) -> None:
 def allocate_payment(payment: Payment) -> None:
     """Give an unassigned payment to the oldest unpaid invoice of its booking or quote, and update the balances."""
     db.session.flush()
-    if payment.document is None and payment.status in RECEIVED_STATUSES and (payment.booking_id or payment.quote_id):
-        for document in _list_candidate_documents(payment):
-            if document.is_invoice and document.stored_status in UNPAID_STATUSES:
-                _assign_payment(payment, document)
-                break
-    update_affected_balances(payment)
+    documents = _list_candidate_documents(payment)
+    invoices = [document for document in documents if document.is_invoice and document.stored_status in UNPAID_STATUSES]
+    is_unassigned = payment.document is None and payment.status in RECEIVED_STATUSES
+    if invoices and is_unassigned and (payment.booking_id or payment.quote_id):
+        _assign_payment(payment, invoices[0])
+        update_affected_balances(payment)
+    else:
+        _update_balances(payment, documents)
 
 
 def build_booking_filter(booking_id: UUID) -> ColumnElement[bool]:
     return Document.id.in_(select(DocumentBooking.document_id).where(DocumentBooking.booking_id == booking_id))
+
+
+def _update_balances(payment: Payment, candidate_documents: Sequence[Document]) -> None:
+    if payment.booking_id is not None:
+        withdraw_booking_checkouts(payment.booking_id)
+    for document in filter(None, dict.fromkeys([payment.document, payment.quote, *candidate_documents])):
+        update_balance(document)
 
 
 def _assign_payment(payment: Payment, invoice: Document) -> None:

@@ -11,6 +11,7 @@ from flask.typing import ResponseReturnValue
 from sqlalchemy import select
 
 from brushbook.bookings.models import Booking
+from brushbook.card_payments.calls import lock_and_reload
 from brushbook.card_payments.checkouts import CheckoutChoice, NothingToPayError, start_checkout
 from brushbook.card_payments.gateway import GATEWAY_ERRORS
 from brushbook.card_payments.models import UNSETTLED_STATUSES, Checkout
@@ -59,10 +60,12 @@ def submit_form(section: str, token: str) -> ResponseReturnValue:
     portion_name = request.form.get("portion")
     if not origin.is_payable or portion_name not in list(Portion):
         return _render_form(origin, "Choose what you’d like to pay.", status=422)
+    lock_and_reload(origin.source.business)
+    payable = get_payable(origin.source)
     try:
-        tip_cents = _read_tip(get_payable(origin.source))
+        tip_cents = _read_tip(payable)
         choice = CheckoutChoice(portion=Portion(portion_name), tip_cents=tip_cents, return_path=origin.path)
-        return redirect(start_checkout(origin.source, choice), 303)
+        return redirect(start_checkout(origin.source, payable, choice), 303)
     except InvalidFieldError:
         return _render_form(origin, tip_error=TIP_MESSAGE, status=422)
     except NothingToPayError:

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from brushbook.bookings.conflicts import can_confirm_automatically
@@ -18,6 +18,19 @@ from brushbook.documents.models import Document, DocumentBooking
 from brushbook.documents.statuses import ACTIVE_STATUSES
 from brushbook.payments.models import Payment
 from brushbook.sync.edits import Edit
+
+ACTIVE_DOCUMENTS_STATEMENT = (
+    select(Document)
+    .where(
+        Document.id.in_(
+            select(DocumentBooking.document_id).where(DocumentBooking.booking_id.in_(bindparam("booking_ids")))
+        ),
+        Document.stored_status.in_(ACTIVE_STATUSES),
+    )
+    .options(joinedload(Document.booking_links))
+    .order_by(Document.created_at)
+)
+PAYMENTS_STATEMENT = select(Payment).where(Payment.booking_id.in_(bindparam("booking_ids")))
 
 
 @dataclass(frozen=True)
@@ -43,15 +56,8 @@ def get_booking_deposit(booking: Booking) -> Deposit:
 
 def list_documents_by_booking(booking_ids: Sequence[UUID]) -> dict[UUID, list[Document]]:
     """Return each booking's sent quotes and invoices that still stand, oldest first."""
-    document_ids = select(DocumentBooking.document_id).where(DocumentBooking.booking_id.in_(booking_ids))
-    statement = (
-        select(Document)
-        .where(Document.id.in_(document_ids), Document.stored_status.in_(ACTIVE_STATUSES))
-        .options(joinedload(Document.booking_links))
-        .order_by(Document.created_at)
-    )
     documents: dict[UUID, list[Document]] = defaultdict(list)
-    for document in db.session.scalars(statement).unique():
+    for document in db.session.scalars(ACTIVE_DOCUMENTS_STATEMENT, {"booking_ids": booking_ids}).unique():
         for booking_id in document.booking_ids:
             documents[booking_id].append(document)
     return documents
@@ -61,7 +67,7 @@ def calculate_deposits(bookings: Sequence[Booking], documents: dict[UUID, list[D
     """`documents` comes from `list_documents_by_booking`. The newest with a deposit replaces the booking's own."""
     paid_cents: Counter[UUID | None] = Counter()
     booking_ids = {*(booking.id for booking in bookings), *documents}
-    for payment in db.session.scalars(select(Payment).where(Payment.booking_id.in_(booking_ids))):
+    for payment in db.session.scalars(PAYMENTS_STATEMENT, {"booking_ids": list(booking_ids)}):
         paid_cents[payment.booking_id] += payment.applied_cents
 
     deposits = {}

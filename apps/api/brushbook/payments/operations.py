@@ -155,7 +155,9 @@ def _get_target(business: Business, values: Values) -> Document | Booking:
 
 def _list_covered_bookings(payment: Payment) -> list[Booking]:
     document = payment.document or payment.quote
-    booking_ids = [payment.booking_id, *(document.booking_ids if document else [])]
+    if document is None:
+        return [payment.booking] if payment.booking else []
+    booking_ids = [payment.booking_id, *document.booking_ids]
     return list(db.session.scalars(select(Booking).where(Booking.id.in_(booking_ids))))
 
 
