@@ -1,10 +1,7 @@
-from pathlib import Path
-
 from flask import Flask
 from flask_compress import Compress
 from flask_jwt_extended import JWTManager
 from flask_mail import Mail
-from flask_migrate import Migrate
 from jinja2 import StrictUndefined
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -12,7 +9,7 @@ from brushbook.adapters import Adapters
 from brushbook.blueprints import API_BLUEPRINTS
 from brushbook.card_payments import webhook as stripe_webhook
 from brushbook.config import Config
-from brushbook.database.session import db
+from brushbook.database.session import init_database
 from brushbook.live.changes import REDIS_TIMEOUT_S, init_change_publisher
 from brushbook.pages.registration import register_pages
 from brushbook.plans.commands import plan_commands
@@ -23,9 +20,6 @@ from brushbook.web.rate_limits import limiter
 from brushbook.web.transaction import end_transaction
 
 MAX_BODY_BYTES = 1024 * 1024
-# The default random_page_cost of 4 describes a spinning disk, and makes the planner scan a table to join a few rows.
-POSTGRES_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
 def create_app(config: Config, adapters: Adapters) -> Flask:
@@ -37,8 +31,7 @@ def create_app(config: Config, adapters: Adapters) -> Flask:
     proxy_count = config.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
-    db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    init_database(app, config.database_url)
     JWTManager(app)
     Mail(app)
     Compress(app)
@@ -59,14 +52,6 @@ def _build_flask_settings(config: Config) -> dict[str, object]:
     return {
         "SECRET_KEY": config.secret_key,
         "MAX_CONTENT_LENGTH": MAX_BODY_BYTES,
-        "SQLALCHEMY_DATABASE_URI": config.database_url,
-        "SQLALCHEMY_ENGINE_OPTIONS": {
-            "pool_pre_ping": True,
-            # Parameters hold private data and must stay out of logged exceptions.
-            "hide_parameters": True,
-            # Generic plans of prepared statements are slow for the range and trigram indexes.
-            "connect_args": {"prepare_threshold": None, "connect_timeout": 5, "options": POSTGRES_OPTIONS},
-        },
         "RATELIMIT_ENABLED": config.rate_limit_enabled,
         "RATELIMIT_KEY_PREFIX": config.redis_namespace,
         "RATELIMIT_STORAGE_URI": config.redis_url,

@@ -3,11 +3,8 @@
 from flask import Flask
 from sqlalchemy.orm import configure_mappers
 
-from brushbook.pdf.renderer import convert_html_to_pdf
-
 
 def warm_up(app: Flask) -> None:
     configure_mappers()
     for template_name in app.jinja_env.list_templates():
         app.jinja_env.get_template(template_name)
-    convert_html_to_pdf("<h1>Brushbook</h1><p>Brushbook</p>")

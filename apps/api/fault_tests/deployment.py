@@ -111,12 +111,12 @@ class Deployment:
             "MAIL_SENDER": "mail@brushbook.example",
             "RATELIMIT_ENABLED": "false",
         }
-        migrate_command = [sys.executable, "-m", "flask", "--app", "brushbook.wsgi", "db", "upgrade"]
+        migrate_command = [sys.executable, "-m", "flask", "--app", "brushbook.cli", "db", "upgrade"]
         subprocess.run(migrate_command, cwd=API_DIRECTORY, env={**os.environ, **self.environ}, check=True)
 
         self.worker = self._start_python("celery", "-A", "brushbook.wsgi_worker", "worker", "--beat")
         self.instances = dict(self.start_gunicorn("brushbook.wsgi:app", "--workers=2") for _ in range(2))
-        self.socket_url, _ = self.start_gunicorn("brushbook.wsgi_sockets:app", "--worker-class=gevent")
+        self.socket_url, _ = self.start_gunicorn("brushbook.wsgi_sockets:app", "--config=gunicorn_sockets.py")
 
     def start_gunicorn(self, *arguments, **environ):
         address = f"127.0.0.1:{find_free_port()}"

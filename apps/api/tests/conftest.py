@@ -12,6 +12,7 @@ from brushbook.adapters import Adapters
 from brushbook.app import create_app
 from brushbook.card_payments.stripe_gateway import StripeGateway
 from brushbook.config import load_config
+from brushbook.database.migrations import init_migrations
 from brushbook.database.session import db
 from brushbook.media.storage import DirectoryStorage
 from brushbook_dev.fake_stripe.model import FAKE_STRIPE_CONFIG
@@ -55,6 +56,7 @@ def adapters(config):
 @pytest.fixture(scope="session")
 def migrated_app(config, adapters):
     app = create_app(config, adapters)
+    init_migrations(app)
     with app.app_context():
         upgrade()
     return app

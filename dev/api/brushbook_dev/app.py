@@ -9,6 +9,7 @@ from brushbook.adapters import Adapters
 from brushbook.app import create_app
 from brushbook.card_payments.stripe_gateway import StripeGateway
 from brushbook.config import Config
+from brushbook.database.migrations import init_migrations
 from brushbook.media.storage import DirectoryStorage
 from brushbook_dev.app_store import FakeAppStoreSigner
 from brushbook_dev.environment import get_data_directory, get_loopback_url
@@ -31,6 +32,7 @@ def create_dev_app(config: Config) -> Flask:
         app_store=app_store_signer.create_verifier(),
     )
     app = create_app(config, adapters)
+    init_migrations(app)
     app.config["TEMPLATES_AUTO_RELOAD"] = True
     app.register_blueprint(create_dev_blueprint(mailer))
     app.register_blueprint(create_store_blueprint(app_store_signer))

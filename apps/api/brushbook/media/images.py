@@ -1,15 +1,18 @@
 """Turns an uploaded image into upright renditions that carry a colour profile and no other metadata."""
 
+import errno
 from dataclasses import dataclass
 from io import BytesIO
+from subprocess import CalledProcessError
 from typing import IO
 
 from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
+from PIL.WebPImagePlugin import WebPImageFile
 from pillow_heif import register_heif_opener
 
 from brushbook.errors import UnprocessableError
 from brushbook.media.models import JPEG_TYPE, PNG_TYPE, Rendition
-from brushbook.media.pixels import UPRIGHT, decode_heif, transform_image
+from brushbook.media.pixels import UPRIGHT, decode_heif, decode_webp, transform_image
 
 MAX_PIXEL_COUNT = 110_000_000
 # The largest width or height that JPEG can encode.
@@ -18,8 +21,10 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 # Largest first, because each rendition is resized from the previous one.
 LONG_EDGE_BY_RENDITION = {Rendition.LARGE: 2000, Rendition.MEDIUM: 1000, Rendition.THUMBNAIL: 480}
 JPEG_QUALITY_BY_RENDITION = {Rendition.ORIGINAL: 94, Rendition.LARGE: 85, Rendition.MEDIUM: 80, Rendition.THUMBNAIL: 75}
-# What Pillow's and libheif's decoders raise for damaged data.
-DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError, ImageCms.PyCMSError)
+# What the decoders raise for damaged data.
+DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError, ImageCms.PyCMSError, CalledProcessError)
+# `dwebp` is not installed, or the temporary directory is full. The phone must keep the photo and retry.
+SERVER_ERROR_NUMBERS = (errno.ENOENT, errno.ENOSPC)
 
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
 # glibc returns a freed block of over 32 MB to the system. It would retain Pillow's default blocks of 16 MB.
@@ -63,17 +68,27 @@ def _decode_image(content: IO[bytes]) -> tuple[Image.Image, bytes | None]:
         if image.format == "HEIF":
             content.seek(0)
             image = decode_heif(content)
+        elif isinstance(image, WebPImageFile) and not image.is_animated:
+            content.seek(0)
+            image = decode_webp(content, image.mode, image.size, _get_orientation(image))
         image.load()
-        orientation = image.getexif().get(ExifTags.Base.Orientation, UPRIGHT)
+        orientation = _get_orientation(image)
         image = _convert_to_rgb(image)
     except UnidentifiedImageError as error:
         raise UnprocessableError("unsupported_file", "file is not a JPEG, PNG, WebP, HEIC or PDF") from error
     except Image.DecompressionBombError as error:
         raise _build_size_error() from error
     except DECODING_ERRORS as error:
+        if isinstance(error, OSError) and error.errno in SERVER_ERROR_NUMBERS:
+            raise
         raise UnprocessableError("corrupt_file", "file is truncated or its image data is damaged") from error
     is_transparent = image.mode == "RGBA" and image.getextrema()[-1] != (255, 255)
     return transform_image(image, "RGBA" if is_transparent else "RGB", orientation), icc_profile
+
+
+def _get_orientation(image: Image.Image) -> int:
+    orientation: int = image.getexif().get(ExifTags.Base.Orientation, UPRIGHT)
+    return orientation
 
 
 def _build_size_error() -> UnprocessableError:

@@ -1,5 +1,7 @@
 """Moves pixels through a temporary file, where Pillow would hold a second full copy of an image in memory."""
 
+import subprocess
+from io import SEEK_END
 from tempfile import TemporaryFile
 from typing import IO
 
@@ -32,7 +34,7 @@ def transform_image(image: Image.Image, mode: str, orientation: int) -> Image.Im
         for top, bottom in _list_row_ranges(height):
             pixel_file.write(image.crop((0, top, width, bottom)).convert(mode).tobytes())
         image.close()
-        return _read_pixels(pixel_file, mode, (width, height), orientation)
+        return _read_pixels(pixel_file, mode, (width, height), width * len(mode), orientation)
 
 
 def decode_heif(content: IO[bytes]) -> Image.Image:
@@ -40,19 +42,28 @@ def decode_heif(content: IO[bytes]) -> Image.Image:
     heif = open_heif(content)
     with TemporaryFile() as pixel_file:
         pixel_file.write(heif.data)
-        mode, size = heif.mode, heif.size
+        mode, size, row_byte_count = heif.mode, heif.size, heif.stride
         # Frees libheif's copy of the pixels.
         del heif
-        return _read_pixels(pixel_file, mode, size, UPRIGHT)
+        return _read_pixels(pixel_file, mode, size, row_byte_count, UPRIGHT)
 
 
-def _read_pixels(pixel_file: IO[bytes], mode: str, size: tuple[int, int], orientation: int) -> Image.Image:
-    """`pixel_file` holds `size[1]` rows of raw pixels, and is positioned at its end."""
+def decode_webp(content: IO[bytes], mode: str, size: tuple[int, int], orientation: int) -> Image.Image:
+    """Return an upright still image. libwebp's `dwebp` holds one copy of the pixels, where Pillow holds four."""
+    command = ["dwebp", "-quiet", "-pam" if mode == "RGBA" else "-ppm", "-o", "-", "--", "-"]
+    with TemporaryFile() as pixel_file:
+        subprocess.run(command, input=content.read(), stdout=pixel_file, stderr=subprocess.DEVNULL, check=True)
+        return _read_pixels(pixel_file, mode, size, size[0] * len(mode), orientation)
+
+
+def _read_pixels(
+    pixel_file: IO[bytes], mode: str, size: tuple[int, int], row_byte_count: int, orientation: int
+) -> Image.Image:
+    """`pixel_file` ends with `size[1]` rows of raw pixels."""
     width, height = size
-    row_byte_count = pixel_file.tell() // height
     is_sideways = orientation in SIDEWAYS_ORIENTATIONS
     upright = Image.new(mode, (height, width) if is_sideways else size)
-    pixel_file.seek(0)
+    pixel_file.seek(-row_byte_count * height, SEEK_END)
     for top, bottom in _list_row_ranges(height):
         rows = pixel_file.read(row_byte_count * (bottom - top))
         strip = Image.frombytes(mode, (width, bottom - top), rows, "raw", mode, row_byte_count)

@@ -7,7 +7,7 @@ from threading import Thread
 import pytest
 from pypdf import PdfReader
 
-from brushbook.pdf.renderer import convert_html_to_pdf
+from brushbook.pdf.process import pdf_process
 from tests.support.documents import (
     create_document,
     create_sent_document,
@@ -131,7 +131,7 @@ def test_pdf_embeds_the_logo(artist):
 def test_pdf_fetches_no_url(file_server):
     url = f"http://127.0.0.1:{file_server.server_port}"
 
-    convert_html_to_pdf(f'<link rel="stylesheet" href="{url}/style.css"><img src="{url}/image.png">')
+    pdf_process.convert_html(f'<link rel="stylesheet" href="{url}/style.css"><img src="{url}/image.png">')
 
     assert file_server.requested_paths == []
 
@@ -140,7 +140,7 @@ def test_pdf_reads_no_file(tmp_path):
     stylesheet_path = tmp_path / "style.css"
     stylesheet_path.write_text("body::after { content: 'loaded' }")
 
-    content = convert_html_to_pdf(f'<link rel="stylesheet" href="{stylesheet_path.as_uri()}"><p>text</p>')
+    content = pdf_process.convert_html(f'<link rel="stylesheet" href="{stylesheet_path.as_uri()}"><p>text</p>')
 
     assert read_pdf_pages(content) == ["text\nPage 1 of 1"]
 
@@ -175,3 +175,19 @@ def test_private_data_reaches_no_page_mail_or_pdf(artist, visitor, mailbox):
     ]
 
     assert [output for output in outputs if PRIVATE_MARKER in output] == []
+
+
+def test_pdf_process_restarts_after_it_is_killed():
+    child = pdf_process.start()
+    child.kill()
+    child.wait()
+
+    assert read_pdf_pages(pdf_process.convert_html("<p>text</p>")) == ["text\nPage 1 of 1"]
+
+
+def test_pdf_process_exits_when_its_input_closes():
+    child = pdf_process.start()
+
+    child.stdin.close()
+
+    assert child.wait() == 0

@@ -20,7 +20,7 @@ def clock():
 
 @pytest.fixture(scope="module")
 def socket_url(environ, migrated_app):
-    with run_gunicorn("brushbook.wsgi_sockets:app", environ, "--worker-class", "gevent") as url:
+    with run_gunicorn("brushbook.wsgi_sockets:app", environ, "--config", "gunicorn_sockets.py") as url:
         yield url
 
 

@@ -49,6 +49,29 @@ def test_original_is_stored_upright(artist, orientation):
     assert (stored.size, stored.tobytes()) == (expected.size, expected.tobytes())
 
 
+def test_transparent_webp_keeps_its_pixels(artist):
+    source = make_noise_image()
+    source.putalpha(128)
+
+    media = upload_image(artist, encode_image(source, "WEBP", lossless=True))
+
+    assert download_image(artist, media["url"]).tobytes() == source.tobytes()
+
+
+def test_animated_webp_is_stored_as_its_first_frame(artist):
+    first_frame, second_frame = (Image.new("RGB", (64, 48), color) for color in ("white", "black"))
+
+    media = upload_image(artist, encode_image(first_frame, "WEBP", save_all=True, append_images=[second_frame]))
+
+    assert download_image(artist, media["url"]).getpixel((0, 0)) == (255, 255, 255)
+
+
+def test_missing_webp_decoder_is_a_server_error(artist, monkeypatch, tmp_path):
+    monkeypatch.setenv("PATH", str(tmp_path))
+
+    assert post_file(artist, encode_image(image_format="WEBP")).status_code >= 500
+
+
 @pytest.mark.parametrize("image_format", FORMATS)
 def test_rotated_photo_reports_its_upright_size(artist, image_format):
     media = upload_image(artist, encode_image(image_format=image_format, exif=build_exif(orientation=6)))
