@@ -1,7 +1,15 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 
-import { Badge, EmptyState, ListCard, ListItem, ScreenList, SectionHeader } from '@/components'
+import {
+  Avatar,
+  Badge,
+  EmptyState,
+  ListCard,
+  ListItem,
+  ScreenList,
+  SectionHeader,
+} from '@/components'
 import { BookingStatusBadge } from '@/features/bookings/BookingStatusBadge'
 import { useFormatters } from '@/formatting/useFormatters'
 
@@ -32,19 +40,20 @@ export function AgendaList({ days, today, onRefresh, onBook }: Props) {
   function renderEntry(entry: DayEntry) {
     const { booking } = entry
     const { timeRange, summary, accessibilityLabel } = describeEntry(entry, format)
+    const hasStatusBadge = booking.status !== 'confirmed'
     return (
       <ListItem
         key={booking.id}
         title={booking.client.name}
+        leading={<Avatar name={booking.client.name} />}
         titleColor={entry.hasConflict ? 'danger' : 'text'}
         subtitle={`${timeRange} · ${summary}`}
         accessibilityLabel={accessibilityLabel}
-        trailing={<BookingStatusBadge booking={booking} />}
-        showChevron={false}
         onPress={() => router.push(`/bookings/${booking.id}`)}
       >
-        {(entry.hasConflict || entry.hasAllergy) && (
+        {(hasStatusBadge || entry.hasConflict || entry.hasAllergy) && (
           <View className="mt-1 flex-row flex-wrap gap-1">
+            {hasStatusBadge && <BookingStatusBadge booking={booking} />}
             {entry.hasConflict && <Badge tone="danger" icon="alert-circle" label="Conflict" />}
             {entry.hasAllergy && <Badge tone="danger" icon="warning" label="Allergy" />}
           </View>

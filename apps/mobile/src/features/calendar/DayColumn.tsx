@@ -37,6 +37,14 @@ export function DayColumn({ day, isNarrow, nowMin }: Props) {
   return (
     <View className={`flex-1 ${isNarrow ? 'border-l border-border' : ''}`}>
       {HOURS.map(renderHour)}
+      {/* Drawn before the blocks, so that it crosses no label. Its dot is drawn after them. */}
+      {nowMin !== null && (
+        <View
+          testID="now-line"
+          className="absolute -left-1 right-0 -mt-px h-0.5 bg-text"
+          style={{ top: getOffset(nowMin), pointerEvents: 'none' }}
+        />
+      )}
       {day.timeOff.map(({ id, reason, startMin, endMin }) => (
         <TimeBlock
           key={id}
@@ -51,8 +59,7 @@ export function DayColumn({ day, isNarrow, nowMin }: Props) {
       ))}
       {nowMin !== null && (
         <View
-          testID="now-line"
-          className="absolute -left-1 right-0 -mt-px h-0.5 bg-text"
+          className="absolute -left-1.5 -mt-1.5 h-3 w-3 rounded-full border-2 border-background bg-text"
           style={{ top: getOffset(nowMin), pointerEvents: 'none' }}
         />
       )}

@@ -11,7 +11,7 @@ import { AXIS_WIDTH, getOffset, HOURS } from './gridMetrics'
 
 const DEFAULT_FIRST_MIN = 8 * 60
 const LEAD_IN_MIN = 15
-const LABEL_CLEARANCE_MIN = 15
+const LABEL_CLEARANCE_MIN = 20
 
 type Props = { days: DayLayout[]; now: WallClock; onRefresh: () => unknown }
 
