@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { useScrollToError } from './errorScrolling'
+import { useScrollToError } from './scrollToView'
 import { Text } from './Text'
 
 export type FieldProps = { label: string; hint?: string; error?: string; className?: string }

@@ -3,7 +3,7 @@ import { Modal, Platform } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { FullWindowOverlay } from 'react-native-screens'
 
-import { ScrollToFieldContext } from './errorScrolling'
+import { ScrollToViewContext } from './scrollToView'
 
 type Props = { label?: string; onRequestClose: () => void; children: ReactNode }
 
@@ -14,7 +14,7 @@ type Props = { label?: string; onRequestClose: () => void; children: ReactNode }
 export function Overlay({ label, onRequestClose, children }: Props) {
   const content = (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <ScrollToFieldContext value={null}>{children}</ScrollToFieldContext>
+      <ScrollToViewContext value={null}>{children}</ScrollToViewContext>
     </GestureHandlerRootView>
   )
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { radii, sizes } from '@/theme'
 
-import { ScrollToFieldContext, useScrollToField } from './errorScrolling'
+import { ScrollToViewContext, useScrollToView } from './scrollToView'
 import { ScreenBannerContext } from './screenContexts'
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader'
 import { StickyFooter } from './StickyFooter'
@@ -29,7 +29,7 @@ export function ScreenLayout({ body = 'scroll', footer, onRefresh, children, ...
   // The body scrolls under the header's rounded corners.
   const underlap = header.overlap ? 0 : radii.xxl
   const refreshControl = useRefreshControl(onRefresh, underlap)
-  const { scrollViewRef, originRef, scrollToField } = useScrollToField()
+  const { scrollViewRef, originRef, scrollToView } = useScrollToView()
   const bodyStyle = {
     gap: sizes.cardGap,
     paddingHorizontal: sizes.gutter,
@@ -70,7 +70,7 @@ export function ScreenLayout({ body = 'scroll', footer, onRefresh, children, ...
             }}
           >
             <View ref={originRef} collapsable={false} className="absolute top-0" />
-            <ScrollToFieldContext value={scrollToField}>{content}</ScrollToFieldContext>
+            <ScrollToViewContext value={scrollToView}>{content}</ScrollToViewContext>
           </KeyboardAwareScrollView>
         )}
       </View>

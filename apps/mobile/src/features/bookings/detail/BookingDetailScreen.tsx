@@ -1,6 +1,9 @@
+import { useRef } from 'react'
+import type { View } from 'react-native'
+
 import { useBookingQuery } from '@/api/bookings'
 import type { Booking } from '@/api/generated'
-import { ScreenLayout } from '@/components'
+import { ScreenLayout, SectionAnchor, SectionShortcuts } from '@/components'
 import { CancellationFeeSection } from '@/features/cancellations/CancellationFeeSection'
 import { BookingMoneySection } from '@/features/documents/BookingMoneySection'
 import { ExpensesSection } from '@/features/expenses/ExpensesSection'
@@ -52,6 +55,9 @@ export function BookingDetailScreen({ bookingId }: Props) {
 
 function BookingDetail({ booking }: { booking: Booking }) {
   const refreshScreen = useRefreshScreen()
+  const partyRef = useRef<View>(null)
+  const moneyRef = useRef<View>(null)
+  const clientRef = useRef<View>(null)
 
   return (
     <ScreenLayout
@@ -70,20 +76,32 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <CheckoutNotice booking={booking} />
       <CancellationFeeSection booking={booking} />
       <HeadcountNotice booking={booking} />
+      {booking.party_members.length > 0 && (
+        <SectionShortcuts
+          sections={[
+            { label: 'Party', icon: 'people-outline', ref: partyRef },
+            { label: 'Money', icon: 'wallet-outline', ref: moneyRef },
+            { label: 'Client', icon: 'person-outline', ref: clientRef },
+          ]}
+        />
+      )}
       <ScheduleSection booking={booking} />
-      <TripSection booking={booking} />
       <TimelineSection booking={booking} />
+      <TripSection booking={booking} />
       <ServicesSection booking={booking} />
       <ReadinessSection booking={booking} />
       <NotesSection booking={booking} />
+      <SectionAnchor ref={partyRef} />
       <PartySection booking={booking} />
       <BookingLooksSection booking={booking} />
       <BookingPhotosSection booking={booking} />
+      <SectionAnchor ref={moneyRef} />
       <BookingMoneySection booking={booking} />
       <ExpensesSection booking={booking} />
       <SeriesSection booking={booking} />
       <BookingProjectSection booking={booking} />
       <PageSubmissionSection booking={booking} />
+      <SectionAnchor ref={clientRef} />
       <ClientSection booking={booking} />
       <ActivitySection booking={booking} />
     </ScreenLayout>
