@@ -10,7 +10,15 @@ import {
   updateBusiness,
 } from '@/api/generated'
 
-import { type Artist, createEmail, expect, getLocalDate, getLocalInstant, test } from '../harness'
+import {
+  type Artist,
+  createEmail,
+  expect,
+  getLocalDate,
+  getLocalInstant,
+  goOffline,
+  test,
+} from '../harness'
 
 const DAY_OFFSET = 6
 
@@ -155,4 +163,29 @@ test('a booking link that is turned off no longer opens', async ({ artist, openA
   await expect(page.getByText('Link turned off')).toBeVisible()
 
   expect((await visitor.goto(String(link.url)))?.status()).toBe(404)
+})
+
+test('Check in is in view on a small phone that is offline', async ({ artist, openApp }) => {
+  const { client } = artist
+  const body = { name: 'Dana Reyes', allergies: 'Latex. Use latex-free lash glue and sponges.' }
+  const { data: dana } = await createClient({ client, body })
+  const items = [{ name: 'Event makeup', duration_min: 60 }]
+  const start_at = new Date().toISOString()
+  await createBooking({ client, body: { client_id: dana.id, start_at, items } })
+  const app = await openApp(artist)
+  await app.getByTestId('next-job').waitFor()
+
+  await app.setViewportSize({ width: 360, height: 640 })
+  await goOffline(app)
+
+  await expect(getButton(app, 'Check in')).toBeInViewport({ ratio: 1 })
+})
+
+test('a party’s shortcut scrolls to its quotes and invoices', async ({ demoArtist, openApp }) => {
+  const app = await openApp(demoArtist, `/bookings/${demoArtist.getDemoId('bookings', 'wedding')}`)
+  await app.getByText('Answers to match').waitFor()
+
+  await getButton(app, 'Jump to money').click()
+
+  await expect(app.getByRole('heading', { name: 'Quotes and invoices' })).toBeInViewport()
 })

@@ -9,7 +9,7 @@ test('searching a surname lists the client and the invoice', async ({ artist, op
   await createDocument({ client, body: { type: 'invoice', client_id: dana.id, line_items } })
   const app = await openApp(artist, '/')
 
-  await app.getByRole('button', { name: 'Search clients, bookings, invoices' }).click()
+  await app.getByRole('button', { name: 'Search everything' }).click()
   await app.getByRole('searchbox').fill('Reyes')
 
   await expect(app.getByRole('button', { name: /^Dana Reyes/ })).toBeVisible()

@@ -1,9 +1,9 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, false, or_, select
 from sqlalchemy.orm import joinedload, selectinload
 
-from brushbook.availability.slots import Interval
+from brushbook.availability.slots import MINUTES_PER_DAY, Interval, build_local_interval
 from brushbook.bookings.conflicts import build_overlap_filter, check_no_conflicts
 from brushbook.bookings.descriptions import describe_location
 from brushbook.bookings.events import Actor
@@ -16,6 +16,7 @@ from brushbook.clients.models import Client
 from brushbook.database.pagination import Page, paginate
 from brushbook.database.records import check_id_is_unused, get_record_or_404, insert_record
 from brushbook.database.session import db
+from brushbook.inquiries.models import Inquiry, InquiryStatus
 from brushbook.projects.models import Project
 from brushbook.series.models import Series
 from brushbook.sync.edits import Edit, Values, apply_changes
@@ -39,6 +40,8 @@ def list_bookings(business: Business, query: Values) -> Page[Booking]:
         statement = statement.where(Booking.project_id == get_record_or_404(Project, business, query["project_id"]).id)
     if query.get("in_series"):
         statement = statement.where(Booking.series_id.is_not(None))
+    if query.get("on_inquiry_dates"):
+        statement = statement.where(_build_inquiry_dates_filter(business))
     if "start_at" in query and "end_at" in query:
         statement = statement.where(build_overlap_filter(Interval(query["start_at"], query["end_at"])))
     elif "start_at" in query:
@@ -46,6 +49,14 @@ def list_bookings(business: Business, query: Values) -> Page[Booking]:
     elif "end_at" in query:
         statement = statement.where(Booking.start_at < query["end_at"])
     return paginate(statement, (Booking.start_at, Booking.id), query, descending=query["order"] == "desc")
+
+
+def _build_inquiry_dates_filter(business: Business) -> ColumnElement[bool]:
+    dates = db.session.scalars(
+        select(Inquiry.date).distinct().where(Inquiry.business_id == business.id, Inquiry.status == InquiryStatus.OPEN)
+    )
+    intervals = [build_local_interval(day, 0, MINUTES_PER_DAY, business.zone) for day in dates]
+    return or_(false(), *map(build_overlap_filter, intervals))
 
 
 def create_booking(business: Business, values: Values, edit: Edit, actor: Actor = Actor.ARTIST) -> Booking:

@@ -137,6 +137,7 @@ class BookingQuerySchema(PageQuerySchema):
     client_id = fields.UUID()
     project_id = fields.UUID()
     in_series = fields.Boolean(load_default=False)
+    on_inquiry_dates = fields.Boolean(metadata={"description": "Only on the dates that open inquiries ask about."})
     start_at = Instant()
     end_at = Instant()
     order = fields.String(validate=validate.OneOf(["asc", "desc"]), load_default="asc")

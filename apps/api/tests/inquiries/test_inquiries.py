@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.artist import make_instant
 from tests.support.bridal import INQUIRY_FORM, create_inquiry, create_party, publish_inquiry_form
 
 
@@ -82,6 +83,24 @@ def test_declining_twice_returns_409(artist):
     artist.post(path, {"message": "Sorry."})
 
     assert artist.post(path, {"message": "Sorry."}).json["code"] == "inquiry_not_open"
+
+
+def test_booking_list_filters_by_the_dates_of_open_inquiries(artist):
+    create_inquiry(artist, date="2027-09-18")
+    booking = artist.create_booking(start_at=make_instant("22:00", "2027-09-18"))
+    artist.create_booking(start_at=make_instant("10:00", "2027-09-19"))
+
+    listed_bookings = artist.get("/bookings?on_inquiry_dates=true").json["items"]
+
+    assert [listed["id"] for listed in listed_bookings] == [booking["id"]]
+
+
+def test_booking_list_ignores_the_date_of_a_declined_inquiry(artist):
+    inquiry = create_inquiry(artist, date="2027-09-18")
+    artist.post(f"/inquiries/{inquiry['id']}/decline", {"message": "Sorry."})
+    artist.create_booking(start_at=make_instant("10:00", "2027-09-18"))
+
+    assert artist.get("/bookings?on_inquiry_dates=true").json["items"] == []
 
 
 def test_list_query_count_is_bounded(artist, visitor, record_queries):

@@ -80,6 +80,17 @@ export function useBookingsByStatusQuery(status: BookingStatus) {
   })
 }
 
+/** Bookings of any status on the dates that open inquiries ask about. */
+export function useInquiryDateBookingsQuery() {
+  const params = { on_inquiry_dates: true }
+  return useListQuery({
+    ...BOOKING_RESOURCE,
+    params,
+    fetchPage: (page) => listBookings({ query: { ...params, ...page } }),
+    invalidatedBy: ['inquiries'],
+  })
+}
+
 /** Newest first. */
 export function useClientBookingsQuery(clientId: string | undefined) {
   return useListQuery({

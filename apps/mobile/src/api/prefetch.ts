@@ -6,7 +6,11 @@ import { useAttachmentPrefetch } from './attachments'
 import { useActivitiesQuery } from './activities'
 import { useAvailabilityWindowsQuery } from './availabilityWindows'
 import { useBlockedDatesQuery } from './blockedDates'
-import { useBookingsByStatusQuery, useBookingsInRangeQuery } from './bookings'
+import {
+  useBookingsByStatusQuery,
+  useBookingsInRangeQuery,
+  useInquiryDateBookingsQuery,
+} from './bookings'
 import { useBridalSettingsQuery } from './bridalSettings'
 import { useClientsQuery } from './clients'
 import { useDocumentsOfBookingsQuery, useDocumentsQuery } from './documents'
@@ -96,6 +100,7 @@ export function Prefetcher(): null {
   useUpcomingTimelinesQuery()
   useUpcomingPartyAnswersQuery()
   useOpenInquiriesQuery()
+  useInquiryDateBookingsQuery()
   useBridalSettingsQuery()
   return null
 }

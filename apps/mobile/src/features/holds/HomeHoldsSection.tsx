@@ -3,7 +3,7 @@ import { useState } from 'react'
 
 import type { Booking } from '@/api/generated'
 import { useHolds } from '@/api/holds'
-import { useProjectQuery } from '@/api/projects'
+import { useUpcomingProjectsQuery } from '@/api/projects'
 import { Button, ListCard, ListItem, SectionHeader } from '@/components'
 import { formatCount } from '@/formatting/text'
 import { toEpochMs } from '@/formatting/time'
@@ -51,7 +51,7 @@ export function HomeHoldsSection() {
 
 function HoldRow({ hold }: { hold: Booking }) {
   const format = useFormatters()
-  const project = useProjectQuery(hold.project_id).data
+  const project = useUpcomingProjectsQuery().data?.find(({ id }) => id === hold.project_id)
 
   return (
     <ListItem

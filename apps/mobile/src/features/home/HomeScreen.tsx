@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { View } from 'react-native'
 
 import { useBusiness } from '@/api/business'
-import { IconButton, ScreenLayout, SearchButton } from '@/components'
+import { IconButton, ScreenLayout, SearchButton, useIsShortWindow } from '@/components'
 import { ActivityBell } from '@/features/activity/ActivityBell'
 import { UnpaidInvoicesSection } from '@/features/documents/UnpaidInvoicesSection'
 import { HomeHoldsSection } from '@/features/holds/HomeHoldsSection'
@@ -13,6 +13,7 @@ import { useNow } from '@/formatting/useNow'
 import { useRefreshScreen } from '@/offline/useRefreshScreen'
 
 import { getGreeting } from './agenda'
+import { NextJobActionBar } from './NextJobActions'
 import { NextJobSection } from './NextJobSection'
 import { RequestsSection } from './RequestsSection'
 import { SetupSection } from './SetupSection'
@@ -23,46 +24,50 @@ export function HomeScreen() {
   const format = useFormatters()
   const now = useNow()
   const refreshScreen = useRefreshScreen()
+  const isShortWindow = useIsShortWindow()
   const [firstName] = useBusiness().artist_name.trim().split(/\s+/)
   const greeting = getGreeting(format.toWallClock(now).minuteOfDay)
 
   return (
-    <ScreenLayout
-      overlap
-      overline={[format.formatDate(now, 'long'), format.zoneNote].filter(Boolean).join(' · ')}
-      title={firstName ? `${greeting},` : greeting}
-      titleItalic={firstName}
-      actions={
-        <IconButton
-          variant="inverse"
-          icon="add"
-          label="New booking"
-          onPress={() => router.push('/bookings/new')}
-        />
-      }
-      headerContent={
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
-            <SearchButton
-              variant="inverse"
-              placeholder="Search clients, bookings, invoices"
-              onPress={() => router.push('/search')}
-            />
+    <View className="flex-1">
+      <ScreenLayout
+        overlap
+        overline={[format.formatDate(now, 'long'), format.zoneNote].filter(Boolean).join(' · ')}
+        title={firstName ? `${greeting},` : greeting}
+        titleItalic={firstName}
+        actions={
+          <IconButton
+            variant="inverse"
+            icon="add"
+            label="New booking"
+            onPress={() => router.push('/bookings/new')}
+          />
+        }
+        headerContent={
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <SearchButton
+                variant="inverse"
+                placeholder="Search everything"
+                onPress={() => router.push('/search')}
+              />
+            </View>
+            <ActivityBell />
           </View>
-          <ActivityBell />
-        </View>
-      }
-      onRefresh={refreshScreen}
-    >
-      <NextJobSection />
-      <TodaySection />
-      <RequestsSection />
-      <InquiriesSection />
-      <HomeHoldsSection />
-      <MissingPaperworkSection />
-      <UnpaidInvoicesSection />
-      <UpcomingSection />
-      <SetupSection />
-    </ScreenLayout>
+        }
+        onRefresh={refreshScreen}
+      >
+        <NextJobSection />
+        <TodaySection />
+        <RequestsSection />
+        <InquiriesSection />
+        <HomeHoldsSection />
+        <MissingPaperworkSection />
+        <UnpaidInvoicesSection />
+        <UpcomingSection />
+        <SetupSection />
+      </ScreenLayout>
+      {isShortWindow && <NextJobActionBar />}
+    </View>
   )
 }

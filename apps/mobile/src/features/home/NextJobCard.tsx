@@ -2,13 +2,11 @@ import { router } from 'expo-router'
 import { Pressable, View } from 'react-native'
 
 import type { Booking } from '@/api/generated'
-import { Avatar, Card, IconButton, Text } from '@/components'
+import { Avatar, Card, Text, useIsShortWindow } from '@/components'
 import { AllergyAlert } from '@/features/bookings/AllergyAlert'
 import { describeLocation, describeWork } from '@/features/bookings/bookingText'
-import { CheckInButton } from '@/features/bookings/CheckInButton'
-import { useClientContact } from '@/features/bookings/useClientContact'
-import { PartyAllergyAlerts } from '@/features/party/PartyAllergyAlerts'
-import { useClientAvatar } from '@/features/photos/useClientAvatar'
+import { PartyAllergyList } from '@/features/party/PartyAllergyAlerts'
+import { useAvatarSource } from '@/features/photos/useClientAvatar'
 import { LeaveByNote } from '@/features/travel/LeaveByNote'
 import { TripButtons } from '@/features/travel/TripButtons'
 import { OnTheDayRow } from '@/features/timeline/OnTheDayRow'
@@ -16,6 +14,8 @@ import { useFormatters } from '@/formatting/useFormatters'
 import { useNow } from '@/formatting/useNow'
 
 import { describeCountdown } from './agenda'
+import { NextJobActions } from './NextJobActions'
+import { useNextJobDetails } from './useNextJobDetails'
 
 type Props = { booking: Booking }
 
@@ -23,8 +23,9 @@ export function NextJobCard({ booking }: Props) {
   const format = useFormatters()
   const now = useNow()
   const { client } = booking
-  const { call } = useClientContact(client)
-  const avatarSource = useClientAvatar(client.id)
+  const isShortWindow = useIsShortWindow()
+  const { clientPhotos, answers, timeline } = useNextJobDetails(booking)
+  const avatarSource = useAvatarSource(clientPhotos)
 
   return (
     <Card className="gap-3" testID="next-job">
@@ -51,21 +52,10 @@ export function NextJobCard({ booking }: Props) {
         <Avatar hasRing name={client.name} source={avatarSource} size={60} />
       </Pressable>
       <AllergyAlert allergies={client.allergies} />
-      <PartyAllergyAlerts booking={booking} />
-      <OnTheDayRow booking={booking} />
+      <PartyAllergyList booking={booking} answers={answers} />
+      {!isShortWindow && <NextJobActions booking={booking} />}
       <TripButtons booking={booking} />
-      <View className="flex-row gap-2">
-        <CheckInButton booking={booking} />
-        {call && (
-          <IconButton
-            variant="outline"
-            size="large"
-            icon="call-outline"
-            label={`Call ${client.name}`}
-            onPress={call}
-          />
-        )}
-      </View>
+      {timeline && <OnTheDayRow booking={booking} timeline={timeline} />}
     </Card>
   )
 }

@@ -49,28 +49,31 @@ function RequestRow({ booking }: { booking: Booking }) {
   ]
 
   return (
-    <ListItem
-      title={name}
-      subtitle={subtitleLines.filter(Boolean).join('\n')}
-      onPress={() => router.push(`/bookings/${booking.id}`)}
-      actions={
-        <View className="max-w-[60%] flex-row flex-wrap justify-end py-1">
-          <Button
-            variant="ghost"
-            size="small"
-            label="Decline"
-            accessibilityLabel={`Decline ${name}`}
-            onPress={() => void cancelBooking(booking)}
-          />
-          <Button
-            variant="tonal"
-            size="small"
-            label="Confirm"
-            accessibilityLabel={`Confirm ${name}`}
-            onPress={() => confirmBooking(booking)}
-          />
-        </View>
-      }
-    />
+    <View className="flex-row flex-wrap items-center">
+      <View className="grow basis-32">
+        <ListItem
+          title={name}
+          subtitle={subtitleLines.filter(Boolean).join('\n')}
+          onPress={() => router.push(`/bookings/${booking.id}`)}
+          showChevron={false}
+        />
+      </View>
+      <View className="ml-auto flex-row py-1.5">
+        <Button
+          variant="ghost"
+          size="small"
+          label="Decline"
+          accessibilityLabel={`Decline ${name}`}
+          onPress={() => void cancelBooking(booking)}
+        />
+        <Button
+          variant="tonal"
+          size="small"
+          label="Confirm"
+          accessibilityLabel={`Confirm ${name}`}
+          onPress={() => confirmBooking(booking)}
+        />
+      </View>
+    </View>
   )
 }

@@ -1,6 +1,8 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
+import { View } from 'react-native'
 
+import { useInquiryDateBookingsQuery } from '@/api/bookings'
 import type { Inquiry } from '@/api/generated'
 import { useOpenInquiriesQuery } from '@/api/inquiries'
 import { Badge, Button, ListCard, ListItem, SectionHeader } from '@/components'
@@ -46,14 +48,17 @@ function InquiryRow({ inquiry }: { inquiry: Inquiry }) {
     <ListItem
       title={name}
       subtitle={`${format.formatDate(date, 'weekdayShort')} ${format.formatDate(date, 'full')}\n${INQUIRY_KIND_LABELS[kind]} · ${describeHeadcount(headcount)}`}
-      trailing={<DayBadge inquiry={inquiry} />}
       onPress={() => router.push(`/inquiries/${id}`)}
-    />
+    >
+      <View className="mt-1 flex-row">
+        <DayBadge inquiry={inquiry} />
+      </View>
+    </ListItem>
   )
 }
 
 function DayBadge({ inquiry }: { inquiry: Inquiry }) {
-  const day = useDayCommitments(inquiry).data
+  const day = useDayCommitments(inquiry, useInquiryDateBookingsQuery()).data
   if (!day) return null
   if (day.bookings.length > 0)
     return (

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 
+import { useBookingsInRangeQuery } from '@/api/bookings'
 import type { Inquiry } from '@/api/generated'
 import { Alert, ListCard, ListItem, ListSkeleton, QueryBoundary, SectionHeader } from '@/components'
 import { BookingRow } from '@/features/bookings/BookingRow'
@@ -9,7 +10,7 @@ import { useDayCommitments } from './useDayCommitments'
 type Props = { inquiry: Inquiry }
 
 export function SameDaySection({ inquiry }: Props) {
-  const dayQuery = useDayCommitments(inquiry)
+  const dayQuery = useDayCommitments(inquiry, useBookingsInRangeQuery(inquiry.date, inquiry.date))
 
   return (
     <>

@@ -1,15 +1,21 @@
-import type { Booking } from '@/api/generated'
+import type { Booking, PartyAnswer } from '@/api/generated'
 import { usePartyAnswersQuery } from '@/api/partyAnswers'
 import { Alert } from '@/components'
 
 import { listUnmatchedAnswers } from './members'
-import { useMemberAllergies } from './useMemberAllergies'
+import { useAllergyLookup } from './useMemberAllergies'
 
 type Props = { booking: Booking }
+type ListProps = Props & { answers: PartyAnswer[] }
 
 /** Goes below the client's own allergy alert, and does not repeat it. */
 export function PartyAllergyAlerts({ booking }: Props) {
-  const getAllergies = useMemberAllergies(booking)
+  return <PartyAllergyList booking={booking} answers={usePartyAnswersQuery(booking).data ?? []} />
+}
+
+/** Like `PartyAllergyAlerts`, for a caller that has the booking's `answers`. */
+export function PartyAllergyList({ booking, answers }: ListProps) {
+  const getAllergies = useAllergyLookup(booking, answers)
   const isShownAbove = (name: string, allergies: string) =>
     name === booking.client.name && allergies === booking.client.allergies.trim()
 
@@ -20,15 +26,19 @@ export function PartyAllergyAlerts({ booking }: Props) {
         if (!allergies || isShownAbove(member.name, allergies)) return null
         return <Alert key={member.id} title={`${member.name}’s allergy:`} message={allergies} />
       })}
-      <UnmatchedAllergyAlerts booking={booking} />
+      <UnmatchedAllergyList booking={booking} answers={answers} />
     </>
   )
 }
 
 /** An allergy counts from the moment it is sent, before the artist has matched its answer. */
 export function UnmatchedAllergyAlerts({ booking }: Props) {
-  const answers = usePartyAnswersQuery(booking).data ?? []
+  return (
+    <UnmatchedAllergyList booking={booking} answers={usePartyAnswersQuery(booking).data ?? []} />
+  )
+}
 
+function UnmatchedAllergyList({ booking, answers }: ListProps) {
   return listUnmatchedAnswers(booking, answers)
     .filter(({ allergies }) => allergies !== '')
     .map(({ id, name, allergies }) => (

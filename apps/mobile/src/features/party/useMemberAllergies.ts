@@ -1,12 +1,18 @@
 import { getAllergyAlert, useClientsQuery } from '@/api/clients'
-import type { Booking, PartyMember } from '@/api/generated'
+import type { Booking, PartyAnswer, PartyMember } from '@/api/generated'
 import { usePartyAnswersQuery } from '@/api/partyAnswers'
 import { getMemberClientId } from '@/api/partyMembers'
 
+type AllergyLookup = (member: PartyMember) => string
+
 /** Returns a function that joins a member's own allergies, their profile's and their answers'. */
-export function useMemberAllergies(booking: Booking): (member: PartyMember) => string {
+export function useMemberAllergies(booking: Booking): AllergyLookup {
+  return useAllergyLookup(booking, usePartyAnswersQuery(booking).data ?? [])
+}
+
+/** Like `useMemberAllergies`, for a caller that has the booking's `answers`. */
+export function useAllergyLookup(booking: Booking, answers: PartyAnswer[]): AllergyLookup {
   const clients = useClientsQuery().data ?? []
-  const answers = usePartyAnswersQuery(booking).data ?? []
 
   function getProfileAllergies(clientId: string | null): string {
     if (clientId === booking.client_id) return booking.client.allergies

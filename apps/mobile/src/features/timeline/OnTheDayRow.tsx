@@ -1,7 +1,6 @@
 import { router } from 'expo-router'
 
-import type { Booking } from '@/api/generated'
-import { useTimelineQuery } from '@/api/timelines'
+import type { Booking, Timeline } from '@/api/generated'
 import { ListItem } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 
@@ -13,13 +12,12 @@ export function useIsUnderway({ status, end_at }: Booking): boolean {
   return status === 'checked_in' || (status === 'confirmed' && isToday)
 }
 
-type Props = { booking: Booking }
+type Props = { booking: Booking; timeline: Timeline }
 
-/** Shows only on the day of a party that has a timeline. */
-export function OnTheDayRow({ booking }: Props) {
-  const timeline = useTimelineQuery(booking).data
+/** Shows only on the day of the party. */
+export function OnTheDayRow({ booking, timeline }: Props) {
   const isUnderway = useIsUnderway(booking)
-  if (!timeline || !isUnderway) return null
+  if (!isUnderway) return null
 
   const appointments = listAppointments(booking, timeline)
   const remaining = appointments.filter(({ member }) => member.finished_at === null)

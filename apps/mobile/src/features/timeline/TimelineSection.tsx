@@ -30,7 +30,7 @@ export function TimelineSection({ booking }: Props) {
         trailing={timeline && <TimelineWarning booking={booking} timeline={timeline} />}
         onPress={() => router.push(`/bookings/${booking.id}/timeline`)}
       />
-      {timeline && isUnderway && <OnTheDayRow booking={booking} />}
+      {timeline && isUnderway && <OnTheDayRow booking={booking} timeline={timeline} />}
     </ListCard>
   )
 }

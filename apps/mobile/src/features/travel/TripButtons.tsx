@@ -21,14 +21,14 @@ export function TripButtons({ booking }: Props) {
   if (!hasTrip || !isSoon || (!openMaps && !composeMessage)) return null
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {openMaps && (
         <Button
           variant="tonal"
           size="small"
           icon="navigate-outline"
           label="Directions"
-          className="flex-1"
+          className="grow"
           onPress={openMaps}
         />
       )}
@@ -38,7 +38,7 @@ export function TripButtons({ booking }: Props) {
           size="small"
           icon="chatbubble-outline"
           label="On my way"
-          className="flex-1"
+          className="grow"
           onPress={() => composeMessage(buildOnMyWayText(booking, new Date(), format))}
         />
       )}

@@ -11,11 +11,12 @@ import {
 } from '@/api/bookingRules'
 import type { Booking, BookingCreate } from '@/api/generated'
 import { zBookingCreate, zBookingUpdate } from '@/api/generated/zod.gen'
-import { toEpochMs } from '@/formatting/time'
+import { toEpochMs, toWallClock } from '@/formatting/time'
 
 import { checkChildRows, paginate, selectLatestPatch, validateBody } from '../collection'
 import type { FakeApi } from '../FakeApi'
 import { createFieldError, HttpError, type Handler, type Routes } from '../routing'
+import { getBusiness } from './business'
 
 function getRelatedRecords(api: FakeApi) {
   return {
@@ -62,6 +63,11 @@ function matchesQuery(booking: Booking, query: URLSearchParams): boolean {
   )
 }
 
+function isOnInquiryDate({ start_at }: Booking, api: FakeApi): boolean {
+  const { date } = toWallClock(start_at, getBusiness(api).timezone)
+  return api.list('inquiries').some((inquiry) => inquiry.status === 'open' && inquiry.date === date)
+}
+
 function getClaimJson(booking: Booking): string {
   return JSON.stringify([getBusyInterval(booking), booking.hold_rank])
 }
@@ -82,6 +88,7 @@ export const bookingRoutes: Routes = {
     const bookings = api
       .list('bookings')
       .filter((booking) => matchesQuery(booking, query))
+      .filter((booking) => !query.has('on_inquiry_dates') || isOnInquiryDate(booking, api))
       .map((booking) => embedClient(booking, api))
       .sort((left, right) => toEpochMs(left.start_at) - toEpochMs(right.start_at))
     return paginate(query.get('order') === 'desc' ? bookings.reverse() : bookings, query)
