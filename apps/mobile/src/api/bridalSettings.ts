@@ -15,7 +15,7 @@ export function useBridalSettingsQuery() {
 export function useBridalSettingsEdits() {
   const queue = useMutationQueue()
   return {
-    updateBridalSettings({ id }: BridalSettings, patch: BridalSettingsUpdate) {
+    updateBridalSettings({ id }: Pick<BridalSettings, 'id'>, patch: BridalSettingsUpdate) {
       if (Object.keys(patch).length === 0) return
       queue.enqueue({
         method: 'PATCH',

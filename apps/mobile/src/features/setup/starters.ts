@@ -1,3 +1,4 @@
+import type { Service } from '@/api/generated'
 import {
   buildWindows,
   listDayPeriods,
@@ -8,8 +9,13 @@ import type { MoneyFormat } from '@/formatting/money'
 
 import { suggestPriceCents } from './localPrices'
 
+type StarterOptions = Partial<Pick<Service, 'offered_at' | 'patch_test_lead_h'>> & {
+  /** Who is booked for this service when a wedding inquiry is accepted. */
+  weddingRole?: 'bride' | 'party'
+}
+
 /** A null price means by quote. */
-export type StarterService = {
+export type StarterService = StarterOptions & {
   key: string
   name: string
   duration_min: number
@@ -17,8 +23,15 @@ export type StarterService = {
   price_cents: number | null
 }
 
+type ServiceDefaults = StarterOptions & {
+  name: string
+  durationMin: number
+  bufferMin: number
+  usdPrice: number | null
+}
+
 type Starter = {
-  services: { name: string; durationMin: number; bufferMin: number; usdPrice: number | null }[]
+  services: ServiceDefaults[]
   weekdays: number[]
   startHour: number
   endHour: number
@@ -28,8 +41,20 @@ const STARTERS: Record<WorkType, Starter> = {
   bridal: {
     services: [
       { name: 'Bridal trial', durationMin: 90, bufferMin: 15, usdPrice: 150 },
-      { name: 'Bridal makeup', durationMin: 90, bufferMin: 30, usdPrice: 300 },
-      { name: 'Bridal party makeup', durationMin: 45, bufferMin: 10, usdPrice: 110 },
+      {
+        name: 'Bridal makeup',
+        durationMin: 90,
+        bufferMin: 30,
+        usdPrice: 300,
+        weddingRole: 'bride',
+      },
+      {
+        name: 'Bridal party makeup',
+        durationMin: 45,
+        bufferMin: 10,
+        usdPrice: 110,
+        weddingRole: 'party',
+      },
     ],
     weekdays: [5, 6, 0],
     startHour: 7,
@@ -46,8 +71,14 @@ const STARTERS: Record<WorkType, Starter> = {
   },
   mobile: {
     services: [
-      { name: 'Makeup at your home', durationMin: 60, bufferMin: 30, usdPrice: 140 },
-      { name: 'Group glam', durationMin: 180, bufferMin: 30, usdPrice: null },
+      {
+        name: 'Makeup at your home',
+        durationMin: 60,
+        bufferMin: 30,
+        usdPrice: 140,
+        offered_at: 'mobile',
+      },
+      { name: 'Group glam', durationMin: 180, bufferMin: 30, usdPrice: null, offered_at: 'mobile' },
     ],
     weekdays: [3, 4, 5, 6],
     startHour: 10,
@@ -56,8 +87,20 @@ const STARTERS: Record<WorkType, Starter> = {
   editorial: {
     services: [
       { name: 'Headshot makeup', durationMin: 60, bufferMin: 15, usdPrice: 140 },
-      { name: 'Half-day shoot', durationMin: 240, bufferMin: 30, usdPrice: 450 },
-      { name: 'Full-day shoot', durationMin: 480, bufferMin: 30, usdPrice: null },
+      {
+        name: 'Half-day shoot',
+        durationMin: 240,
+        bufferMin: 30,
+        usdPrice: 450,
+        offered_at: 'mobile',
+      },
+      {
+        name: 'Full-day shoot',
+        durationMin: 480,
+        bufferMin: 30,
+        usdPrice: null,
+        offered_at: 'mobile',
+      },
     ],
     weekdays: [1, 2, 3, 4, 5],
     startHour: 8,
@@ -66,8 +109,20 @@ const STARTERS: Record<WorkType, Starter> = {
   special_effects: {
     services: [
       { name: 'Character makeup', durationMin: 120, bufferMin: 30, usdPrice: 200 },
-      { name: 'Wounds and ageing', durationMin: 90, bufferMin: 30, usdPrice: 160 },
-      { name: 'Prosthetic application', durationMin: 180, bufferMin: 45, usdPrice: null },
+      {
+        name: 'Wounds and ageing',
+        durationMin: 90,
+        bufferMin: 30,
+        usdPrice: 160,
+        patch_test_lead_h: 48,
+      },
+      {
+        name: 'Prosthetic application',
+        durationMin: 180,
+        bufferMin: 45,
+        usdPrice: null,
+        patch_test_lead_h: 48,
+      },
     ],
     weekdays: [1, 2, 3, 4, 5, 6],
     startHour: 9,
@@ -81,7 +136,8 @@ export function listStarterServices(
 ): StarterService[] {
   return workTypes
     .flatMap((workType) => STARTERS[workType].services)
-    .map(({ name, durationMin, bufferMin, usdPrice }) => ({
+    .map(({ name, durationMin, bufferMin, usdPrice, ...options }) => ({
+      ...options,
       key: name,
       name,
       duration_min: durationMin,
