@@ -33,7 +33,7 @@ test('a new account is prompted to add its first service', async () => {
 test('the checklist counts the steps that are done', async () => {
   await renderScreen(<HomeScreen />, { seed: (api) => api.insert('services', makeService()) })
 
-  expect(await screen.findByText('1 of 4 done')).toBeOnTheScreen()
+  expect(await screen.findByText('1 of 6 done')).toBeOnTheScreen()
 })
 
 test('the checklist can be dismissed after the first booking', async () => {
@@ -84,6 +84,14 @@ test('a booking is flagged when only a party member has an allergy', async () =>
   await renderHome(makeBooking({ client: bride, start_at, kind: 'party', party_members: [member] }))
 
   expect(await screen.findByText('Allergy')).toBeOnTheScreen()
+})
+
+test('a request for a quote-only service says so', async () => {
+  const items = [{ name: 'Prosthetic application', duration_min: 180, price_cents: null }]
+
+  await renderHome(makeBooking({ client, status: 'requested', items }))
+
+  expect(await screen.findByText(/Priced by quote/)).toBeOnTheScreen()
 })
 
 test('a request that awaits its checkout says so', async () => {

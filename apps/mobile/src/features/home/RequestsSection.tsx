@@ -45,6 +45,7 @@ function RequestRow({ booking }: { booking: Booking }) {
   const subtitleLines = [
     format.formatDateTime(booking.start_at),
     describeWork(booking),
+    booking.items.some(({ price_cents }) => price_cents === null) && 'Priced by quote',
     booking.checkout_expires_at && 'Waiting for their deposit',
   ]
 

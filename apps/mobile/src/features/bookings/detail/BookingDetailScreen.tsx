@@ -6,6 +6,7 @@ import type { Booking } from '@/api/generated'
 import { ScreenLayout, SectionAnchor, SectionShortcuts } from '@/components'
 import { CancellationFeeSection } from '@/features/cancellations/CancellationFeeSection'
 import { BookingMoneySection } from '@/features/documents/BookingMoneySection'
+import { QuoteRequestNotice } from '@/features/documents/QuoteRequestNotice'
 import { ExpensesSection } from '@/features/expenses/ExpensesSection'
 import { BookingLooksSection } from '@/features/looks/BookingLooksSection'
 import { ReadinessSection } from '@/features/paperwork/readiness/ReadinessSection'
@@ -73,6 +74,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <AllergyAlert allergies={booking.client.allergies} />
       <PartyAllergyAlerts booking={booking} />
       <ConflictSection booking={booking} />
+      <QuoteRequestNotice booking={booking} />
       <CheckoutNotice booking={booking} />
       <CancellationFeeSection booking={booking} />
       <HeadcountNotice booking={booking} />

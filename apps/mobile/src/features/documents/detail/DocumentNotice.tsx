@@ -21,6 +21,15 @@ export function DocumentNotice({ document }: Props) {
       />
     )
   }
+  if (status === 'draft' && document.line_items.some(({ unit_cents }) => unit_cents === 0)) {
+    return (
+      <Alert
+        tone="warning"
+        title="A line has no price."
+        message="Your client will see it as free."
+      />
+    )
+  }
   if (type === 'invoice' && totals_cents.balance < 0) {
     return (
       <Alert

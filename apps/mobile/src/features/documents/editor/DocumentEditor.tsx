@@ -21,6 +21,7 @@ import { useFindRecord } from '@/offline/useRecordEdits'
 
 import { TYPE_LABELS } from '../documentText'
 import { TotalsCard } from '../TotalsCard'
+import { AcceptedQuoteNotice } from './AcceptedQuoteNotice'
 import { AmountOrPercentField } from './AmountOrPercentField'
 import { BillingFields } from './BillingFields'
 import { DateFields } from './DateFields'
@@ -74,6 +75,7 @@ export function DocumentEditor({ document, title, onSave, navigateAfterSave }: P
           />
         }
       >
+        <AcceptedQuoteNotice document={preview} />
         {isDraft ? (
           <ClientField />
         ) : (

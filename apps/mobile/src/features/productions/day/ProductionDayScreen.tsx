@@ -12,6 +12,7 @@ import { ServicesSection } from '@/features/bookings/detail/ServicesSection'
 import { CancellationFeeSection } from '@/features/cancellations/CancellationFeeSection'
 import { ApplicationSection } from '@/features/continuity/ApplicationSection'
 import { BookingMoneySection } from '@/features/documents/BookingMoneySection'
+import { QuoteRequestNotice } from '@/features/documents/QuoteRequestNotice'
 import { ExpensesSection } from '@/features/expenses/ExpensesSection'
 import { HoldSection } from '@/features/holds/HoldSection'
 import { BookingLooksSection } from '@/features/looks/BookingLooksSection'
@@ -56,6 +57,7 @@ export function ProductionDayScreen({ booking }: Props) {
       <AllergyAlert allergies={booking.client.allergies} />
       <PartyAllergyAlerts booking={booking} />
       <ConflictSection booking={booking} />
+      <QuoteRequestNotice booking={booking} />
       <HoldSection booking={booking} />
       {!project?.rates && <CancellationFeeSection booking={booking} />}
       <TripSection booking={booking} />
