@@ -33,6 +33,7 @@ import {
   type PaperworkSources,
   type StepValues,
 } from './paperworkSteps'
+import { useCreatedRecordEffect } from './useCreatedRecordEffect'
 
 type Props = { sources: PaperworkSources }
 
@@ -51,6 +52,13 @@ export function PaperworkForm({ sources }: Props) {
         ? { deposit_cents: 'Enter the deposit' }
         : {},
     onSubmit: () => setIsSending(true),
+  })
+
+  // A quote or template that the artist creates from a picker is chosen when they come back.
+  const openQuotes = listOpenQuotes(documents)
+  useCreatedRecordEffect(openQuotes, ({ id }) => void formik.setFieldValue('quote_id', id))
+  useCreatedRecordEffect(templates, ({ id, type }) => {
+    void formik.setFieldValue(type === 'contract' ? 'contract_template_id' : 'form_template_id', id)
   })
 
   const { quote_id, contract_template_id, form_template_id, includes_deposit } = formik.values
@@ -86,7 +94,7 @@ export function PaperworkForm({ sources }: Props) {
           {...selectProps}
           name="quote_id"
           label="Quote"
-          options={listOpenQuotes(documents).map((quote) => ({
+          options={openQuotes.map((quote) => ({
             value: quote.id,
             label: `${describeNumber(quote)} · ${format.formatMoney(quote.totals_cents.total)}`,
           }))}
