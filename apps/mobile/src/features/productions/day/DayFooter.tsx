@@ -56,5 +56,14 @@ export function DayFooter({ booking, project }: Props) {
   if (project && listOpenLines(booking, project, documents, format).length > 0) {
     return <BillDaysButton project={project} label="Invoice days" />
   }
+  if (project && !project.rates && status === 'completed') {
+    return (
+      <Button
+        icon="pricetags-outline"
+        label="Set rates to invoice"
+        onPress={() => router.push(`/projects/${project.id}/rates`)}
+      />
+    )
+  }
   return <BookingFooter booking={booking} />
 }
