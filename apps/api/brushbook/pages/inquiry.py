@@ -4,13 +4,14 @@ from flask import abort, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 from marshmallow import EXCLUDE
 
-from brushbook.businesses.models import Business
+from brushbook.businesses.models import Business, WorkType
 from brushbook.database.records import lock_business
 from brushbook.inquiries.operations import submit_inquiry
 from brushbook.inquiries.schemas import MAX_HEADCOUNT, MAX_MESSAGE_LENGTH, InquiryFormSchema
 from brushbook.pages.blueprint import PageBlueprint
 from brushbook.pages.book.details_form import ERROR_BY_FIELD_NAME as CONTACT_ERROR_BY_FIELD_NAME
 from brushbook.pages.book.selection import Selection, read_empty_selection
+from brushbook.projects.models import ProjectKind
 from brushbook.public.rate_limits import limit_bookings
 from brushbook.web.fields import MAX_NAME_LENGTH
 
@@ -63,12 +64,19 @@ def _validate_form(business: Business, form: dict[str, str]) -> dict[str, str]:
     return {name: ERROR_BY_FIELD_NAME[name] for name in invalid_names}
 
 
+def _get_default_kind(business: Business) -> ProjectKind:
+    work_types = set(business.work_types)
+    works_on_shoots = bool(work_types & {WorkType.EDITORIAL, WorkType.SPECIAL_EFFECTS})
+    return ProjectKind.PRODUCTION if works_on_shoots and WorkType.BRIDAL not in work_types else ProjectKind.WEDDING
+
+
 def _render_form(selection: Selection, errors: dict[str, str]) -> str:
     return render_template(
         "inquiry/form.html",
         business=selection.business,
         selection=selection,
         form=request.form,
+        kind=request.form.get("kind") or _get_default_kind(selection.business),
         errors=errors,
         max_headcount=MAX_HEADCOUNT,
         max_message_length=MAX_MESSAGE_LENGTH,

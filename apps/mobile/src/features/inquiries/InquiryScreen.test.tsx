@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { Inquiry } from '@/api/generated'
 import { buildRateCard } from '@/api/rateCards'
@@ -25,7 +25,7 @@ async function bookInquiry() {
   await waitFor(() =>
     expect(screen.getByRole('button', { name: 'Book with a quote' })).toBeEnabled(),
   )
-  await fireEvent.press(screen.getByRole('button', { name: 'Book with a quote' }))
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Book with a quote' })))
   await screen.findByText('Booked, with a draft quote')
 }
 
@@ -66,6 +66,17 @@ test('a shoot becomes a production without a timeline', async () => {
 
   expect(api.list('bookings')).toMatchObject([{ kind: 'production' }])
   expect(api.list('timelines')).toEqual([])
+})
+
+test('a shoot lasts a working day, past the ready-by time', async () => {
+  const { api, waitForSync } = await renderInquiry(
+    makeInquiry({ kind: 'production', headcount: 2 }),
+  )
+
+  await bookInquiry()
+  await waitForSync()
+
+  expect(api.list('bookings')).toMatchObject([{ custom_duration_min: 10 * 60 }])
 })
 
 test('a shoot is quoted from the rate card', async () => {

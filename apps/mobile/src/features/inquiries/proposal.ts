@@ -1,7 +1,14 @@
 // The booking that an inquiry becomes.
 import { buildBooking, type RelatedRecords } from '@/api/bookingChanges'
-import type { BookingCreate, BookingItemChange, BridalSettings, Inquiry } from '@/api/generated'
+import type {
+  BookingCreate,
+  BookingItemChange,
+  BridalSettings,
+  Inquiry,
+  Rates,
+} from '@/api/generated'
 import { BRIDE_ROLE, createPlaceholderName } from '@/features/party/members'
+import { DEFAULT_RATES_FORM_VALUES } from '@/features/rateCards/ratesForm'
 import { createDraft, getSpanPatch, planBooking, toTimelineValues } from '@/features/timeline/draft'
 import { addMinutesToInstant, toInstant } from '@/formatting/time'
 import { createId } from '@/offline/ids'
@@ -14,6 +21,8 @@ const SHOOT_ITEM = { name: 'Makeup', duration_min: 45 }
 export type ProposalContext = {
   settings: BridalSettings
   related: RelatedRecords
+  /** The rates of a shoot, if the artist has a rate card. */
+  rates: Rates | undefined
   artistName: string
   timeZone: string
 }
@@ -29,9 +38,12 @@ function chooseItem(
   return index === 0 ? BRIDE_ITEM : PARTY_ITEM
 }
 
-/** The booking ends at the ready-by time and starts when its timeline says to arrive. */
+/**
+ * The booking starts when its timeline says to arrive. A wedding ends at the ready-by time, and a
+ * shoot lasts a working day.
+ */
 export function buildProposal(inquiry: Inquiry, clientId: string, context: ProposalContext) {
-  const { settings, related, artistName, timeZone } = context
+  const { settings, related, rates, artistName, timeZone } = context
   const isWedding = inquiry.kind === 'wedding'
   const readyBy = toInstant(inquiry.date, inquiry.ready_by_min, timeZone)
   const members = Array.from({ length: inquiry.headcount }, (_, index) =>
@@ -62,6 +74,10 @@ export function buildProposal(inquiry: Inquiry, clientId: string, context: Propo
   const draft = createDraft(unplanned, settings, artistName, timeZone)
   const plan = planBooking(unplanned, draft, timeZone)
   const body = { ...unplannedBody, ...getSpanPatch(unplanned, draft, plan) }
+  if (!isWedding) {
+    const dayMin = rates?.day_min ?? DEFAULT_RATES_FORM_VALUES.day_min
+    body.end_at = addMinutesToInstant(body.start_at, Math.max(dayMin, -plan.arrivalMin))
+  }
   return {
     body,
     booking: buildBooking(body, related),

@@ -78,12 +78,13 @@ export function useAcceptInquiry(inquiry: Inquiry) {
     if (!client && clientLimit.isReached) return router.push('/clients/limit')
 
     const client_id = client?.id ?? createId()
-    const proposal = buildProposal(inquiry, client_id, { settings, related, artistName, timeZone })
+    const rates = kind === 'production' ? rateCards?.[0]?.rates : undefined
+    const context = { settings, related, rates, artistName, timeZone }
+    const proposal = buildProposal(inquiry, client_id, context)
     const resolution = await checkConflicts(proposal.booking)
     if (!resolution) return
 
     if (!client) createClient({ id: client_id, name, email, phone: phone || null })
-    const rates = kind === 'production' ? rateCards?.[0]?.rates : undefined
     const projectValues = { client_id, kind, rates, title: getDefaultProjectTitle(kind, name) }
     const project_id = createProject(projectValues)
     const body = { ...proposal.body, ...resolution, project_id }

@@ -15,8 +15,8 @@
   <fieldset class="field">
     <legend class="field-label">What is it for?</legend>
     <div class="card options">
-      {{ ui.checkbox("kind", "A wedding", form.get("kind") != "production", value="wedding", type="radio") }}
-      {{ ui.checkbox("kind", "A shoot or production", form.get("kind") == "production", value="production", type="radio") }}
+      {{ ui.checkbox("kind", "A wedding", kind != "production", value="wedding", type="radio") }}
+      {{ ui.checkbox("kind", "A shoot or production", kind == "production", value="production", type="radio") }}
     </div>
     {{ ui.field_error("kind", errors.get("kind")) }}
   </fieldset>
