@@ -2,8 +2,11 @@
 
 from flask import Response, redirect, render_template, request, url_for
 from marshmallow import Schema, ValidationError
+from sqlalchemy import select
 from werkzeug.wrappers import Response as RedirectResponse
 
+from brushbook.bookings.models import Booking
+from brushbook.bookings.statuses import BookingStatus
 from brushbook.card_payments.payables import list_target_amounts
 from brushbook.database.records import lock_business
 from brushbook.database.session import db
@@ -79,6 +82,11 @@ def _answer_and_redirect(token: str, answer: DocumentStatus, reason: str) -> Red
     return redirect(url_for(".show_document", token=token), 303)
 
 
+def _is_job_completed(document: Document) -> bool:
+    statuses = db.session.scalars(select(Booking.status).where(Booking.id.in_(document.booking_ids)))
+    return set(statuses) == {BookingStatus.COMPLETED}
+
+
 def _render_page(document: Document, token: str | None) -> str:
     """Without `token` the page is a preview, on which nothing can be done."""
     return render_template(
@@ -87,6 +95,7 @@ def _render_page(document: Document, token: str | None) -> str:
         document=document,
         view=build_document_view(document),
         token=token,
+        is_job_completed=_is_job_completed(document),
         card_amounts=list_target_amounts(document),
         max_reason_length=MAX_REASON_LENGTH,
     )

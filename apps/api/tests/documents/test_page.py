@@ -7,6 +7,7 @@ from tests.support.documents import (
     create_sent_document,
     get_document,
     get_page_path,
+    link_to_booking,
     record_payment,
     run_action,
     run_concurrently,
@@ -26,6 +27,24 @@ def test_page_shows_payments_balance_and_instructions(artist, visitor):
     page = visitor.get(get_page_path(invoice)).text
 
     assert [text for text in ("−$25.00", "$75.00", "Zelle to 555-0100") if text not in page] == []
+
+
+def test_accepted_quote_says_how_to_pay_its_deposit_without_instructions(artist, visitor):
+    path = get_page_path(create_sent_document(artist, type="quote", deposit_cents=3000))
+
+    visitor.post(f"{path}/accept")
+
+    assert f"Write to {artist.email} to arrange payment." in visitor.get(path).text
+
+
+def test_invoice_of_a_completed_job_does_not_say_to_pay_at_the_appointment(artist, visitor):
+    booking = artist.create_booking()
+    artist.post(f"/bookings/{booking['id']}/check-in")
+    artist.post(f"/bookings/{booking['id']}/check-out")
+
+    page = visitor.get(get_page_path(create_sent_document(artist, **link_to_booking(booking)))).text
+
+    assert f"Write to {artist.email} to arrange payment." in page
 
 
 def test_draft_has_no_page(artist, visitor):

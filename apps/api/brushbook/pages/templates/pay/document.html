@@ -42,8 +42,9 @@
 {% call parts.text_card("Other ways to pay" if card_amounts else "How to pay", view.payment_instructions) %}
 <p class="small muted">Please quote {{ view.number }} with your payment.</p>
 {% endcall %}
-{% elif document.is_invoice and document.balance_cents > 0 and not card_amounts %}
-{{ parts.text_card("How to pay", "Pay at your appointment, or write to " ~ business.reply_email ~ " to arrange payment.") }}
+{% elif not card_amounts and (document.balance_cents > 0 if document.is_invoice else status == "accepted" and view.deposit_note) %}
+{% set opening = "Pay at your appointment, or write to " if document.is_invoice and not is_job_completed else "Write to " %}
+{{ parts.text_card("How to pay", opening ~ business.reply_email ~ " to arrange payment.") }}
 {% endif %}
 {% if view.notes %}
 {{ parts.text_card("Notes", view.notes) }}
