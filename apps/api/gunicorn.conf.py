@@ -1,11 +1,17 @@
 """gunicorn's settings for the HTTP server, which it reads from the working directory: `gunicorn brushbook.wsgi:app`."""
 
+import ctypes
 import gc
 import os
+import platform
 from typing import Any
 
 from brushbook.pdf.process import pdf_process
 from brushbook.warm_up import warm_up
+
+# The number of the `mallopt` parameter, from glibc's malloc.h.
+M_MMAP_THRESHOLD = -3
+MMAP_THRESHOLD_BYTES = 512 * 1024
 
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 # Makes the default worker class threaded. It is below the size of the connection pool (5 + 10).
@@ -20,6 +26,9 @@ accesslog = None
 
 def when_ready(server: Any) -> None:
     """Runs in the master process, before it forks the workers."""
+    if platform.libc_ver()[0] == "glibc":
+        # By default glibc raises this threshold up to 32 MB, and then retains the freed buffers of an upload.
+        ctypes.CDLL(None).mallopt(M_MMAP_THRESHOLD, MMAP_THRESHOLD_BYTES)
     warm_up(server.app.wsgi())
     # Exclude the objects of start-up from garbage collection: a pass over them stalls a request and unshares them.
     gc.collect()

@@ -27,8 +27,6 @@ DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError, Ima
 SERVER_ERROR_NUMBERS = (errno.ENOENT, errno.ENOSPC)
 
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
-# glibc returns a freed block of over 32 MB to the system. It would retain Pillow's default blocks of 16 MB.
-Image.core.set_block_size(64 * 1024 * 1024)  # type: ignore[attr-defined]
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 
 

@@ -24,6 +24,8 @@ from brushbook.sync.edits import Values
 from brushbook.web.fields import MAX_NAME_LENGTH
 
 PREVIEW_CLIENT_COUNT = 3
+# SQLAlchemy holds several copies of the parameters of one execution.
+INSERT_BATCH_SIZE = 250
 TOTAL_ROW_NAME = re.compile(r"(grand |sub)?totals?:?( (clients|customers|rows):?)?( \d+)?", re.IGNORECASE)
 # Nothing, or only the punctuation that separates the parts of a report.
 RULE_LINE = re.compile(r"[\s`=*_~#.+-]*")
@@ -84,9 +86,10 @@ def import_clients(business: Business, content: bytes, mapping: list[ImportField
     report = _plan_import(business, table, mapping)
     if NAME_FIELDS.isdisjoint(column.field for column in report.columns):
         raise UnprocessableError("import_no_name_column", "No column is mapped to a name; pass `mapping`")
-    if report.clients:
-        # Without `render_nulls`, rows that differ in their null columns would go in separate statements.
-        db.session.execute(insert(Client).execution_options(render_nulls=True), report.clients)
+    # Without `render_nulls`, rows that differ in their null columns would go in separate statements.
+    statement = insert(Client).execution_options(render_nulls=True)
+    for start in range(0, len(report.clients), INSERT_BATCH_SIZE):
+        db.session.execute(statement, report.clients[start : start + INSERT_BATCH_SIZE])
         record_change(business.id, Client.__tablename__)
     return report
 
