@@ -26,8 +26,12 @@ def convert_until_input_ends() -> None:
         return content
 
     convert_html(WARM_UP_HTML)
-    while sys.stdin.buffer.peek():
-        pickle.dump(convert_html(pickle.load(sys.stdin.buffer)), sys.stdout.buffer)
+    while True:
+        try:
+            html = pickle.load(sys.stdin.buffer)
+        except EOFError:
+            return
+        pickle.dump(convert_html(html), sys.stdout.buffer)
         sys.stdout.buffer.flush()
 
 
