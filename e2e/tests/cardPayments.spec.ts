@@ -136,6 +136,27 @@ test('the pay-now code turns into "Paid" when the client pays with a tip', async
   await expect(app.getByText('There’s nothing left to pay.')).toBeVisible()
 })
 
+test('the code at check-out takes the balance of a booking that has no invoice yet', async ({
+  demoArtist,
+  visitor,
+  openApp,
+}) => {
+  const booking_id = demoArtist.getDemoId('bookings', 'bridget-past')
+  const app = await openApp(demoArtist, `/bookings/${booking_id}/check-out`)
+  await app.getByRole('tab', { name: /^Balance/ }).click()
+  await pressButton(app, 'Show a code to pay')
+  await pressButton(app, 'Show the code')
+  await expect(app.getByRole('img', { name: 'QR code of the pay page' })).toBeVisible()
+
+  const link = await getPayLink({ client: demoArtist.client, query: { booking_id } })
+  await visitor.goto(String(link.data.url))
+  await pressButton(visitor, 'Continue to payment')
+  await pressButton(visitor, 'Pay')
+
+  await pressButton(app, 'Done')
+  await expect(app.getByText('Paid in full')).toBeVisible()
+})
+
 test('the artist refunds part of a card payment', async ({ demoArtist, openApp }) => {
   const paymentId = demoArtist.getDemoId('payments', 'wedding-deposit')
   const app = await openApp(demoArtist, `/payments/${paymentId}`)

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { makeBooking, makeClient } from '@test/factories'
+import { setPaymentAccount } from '@test/fakeApi/handlers/cardPayments'
 import { createFakeCamera } from '@test/fakeFiles'
 import { mockRouter, renderScreen } from '@test/renderScreen'
 
@@ -13,7 +14,11 @@ async function renderCheckOut() {
   const takePhoto = jest.fn(async () => [])
   const rendered = await renderScreen(<CheckOutScreen bookingId={booking.id} />, {
     adapters: { camera: { ...createFakeCamera(), takePhoto } },
-    seed: (api) => [api.insert('clients', client), api.insert('bookings', booking)],
+    seed: (api) => {
+      api.insert('clients', client)
+      api.insert('bookings', booking)
+      setPaymentAccount(api, 'active')
+    },
   })
   await screen.findByText('Skip photos')
   return { ...rendered, takePhoto }
@@ -53,4 +58,15 @@ test('taking a payment invoices the booked services first', async () => {
   expect(api.list('documents')).toMatchObject([
     { booking_ids: [booking.id], totals_cents: { total: 10000 } },
   ])
+})
+
+test('the pay-now code is for a new invoice of the booked services', async () => {
+  const { api } = await renderCheckOut()
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Balance' }))
+  fireEvent.press(await screen.findByText('Show a code to pay'))
+  fireEvent.press(await screen.findByText('Show the code'))
+
+  expect(await screen.findByLabelText('QR code of the pay page')).toBeOnTheScreen()
+  expect(api.list('documents')).toMatchObject([{ booking_ids: [booking.id], status: 'sent' }])
 })
