@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test'
 
-import {
-  createBlockedDate,
-  createService,
-  getManageLink,
-  getPagePreview,
-  updateBusiness,
-} from '@/api/generated'
+import { createBlockedDate, createService, getPagePreview, updateBusiness } from '@/api/generated'
 
 import { type Artist, defineScenarios, getLocalDate, type Scenario } from '../harness'
+import { getManageUrl } from '../harness/publicPages'
 
 const LONG_NAME = 'Anastasia Featherstonehaugh-Okonkwo Bridal and Editorial Artistry'
 
@@ -51,11 +46,6 @@ async function payDeposit(page: Page) {
   await page.getByRole('link', { name: 'View your booking' }).click()
 }
 
-async function getManageUrl({ client, getDemoId }: Artist, key: string) {
-  const path = { booking_id: getDemoId('bookings', key) }
-  return String((await getManageLink({ client, path })).data.url)
-}
-
 async function getPreviewPath({ client }: Artist) {
   return (await getPagePreview({ client })).data.url
 }
@@ -81,6 +71,9 @@ const scenarios: (Omit<Scenario, 'path'> & Partial<Scenario>)[] = [
     },
   },
   { name: 'confirmed-party', path: (artist) => getManageUrl(artist, 'wedding') },
+  { name: 'requested', path: (artist) => getManageUrl(artist, 'request'), fullPage: true },
+  { name: 'cancelled', path: (artist) => getManageUrl(artist, 'cancelled') },
+  { name: 'inquiry-sent', path: ({ business }) => `${business.page_url}/ask/sent` },
   {
     name: 'details-error',
     steps: async (page) => {
@@ -114,6 +107,15 @@ const scenarios: (Omit<Scenario, 'path'> & Partial<Scenario>)[] = [
       })
     },
     path: getPreviewPath,
+  },
+  {
+    name: 'light-brand-time',
+    prepare: ({ client }) => updateBusiness({ client, body: { brand_color: '#FFFBE6' } }),
+    steps: chooseTime,
+  },
+  {
+    name: 'dark-brand',
+    prepare: ({ client }) => updateBusiness({ client, body: { brand_color: '#0A0A0A' } }),
   },
   { name: 'preview-empty', account: 'new', path: getPreviewPath },
   { name: 'not-found', path: '/book/nobody' },

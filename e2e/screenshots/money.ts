@@ -1,18 +1,21 @@
 import type { Page } from '@playwright/test'
 
-import { getDocument } from '@/api/generated'
+import { voidDocument } from '@/api/generated'
 
 import { defineScenarios, goOffline, type Artist } from '../harness'
+import { getDocumentUrl } from '../harness/publicPages'
 
 function toDocumentPath(key: string, suffix = '') {
   return (artist: Artist) => `/documents/${artist.getDemoId('documents', key)}${suffix}`
 }
 
 function toPagePath(key: string) {
-  return async (artist: Artist) => {
-    const path = { document_id: artist.getDemoId('documents', key) }
-    return `/pay/${(await getDocument({ client: artist.client, path })).data.public_token}`
-  }
+  return (artist: Artist) => getDocumentUrl(artist, key)
+}
+
+function voidDemoDocument(key: string) {
+  return ({ client, getDemoId }: Artist) =>
+    voidDocument({ client, path: { document_id: getDemoId('documents', key) } })
 }
 
 function pressButtons(...names: (string | RegExp)[]) {
@@ -99,7 +102,34 @@ defineScenarios([
     steps: waitForText('$511.00'),
   },
   { name: 'settings', path: '/invoice-settings', fullPage: true },
+  { name: 'settings-error', path: '/invoice-settings', state: 'error' },
+  { name: 'invoices-empty', path: '/money?section=invoices', account: 'new' },
+  { name: 'editor-new-account', path: '/documents/new', account: 'new' },
+  { name: 'invoice-draft', path: toDocumentPath('draft') },
+  { name: 'invoice-overdue', path: toDocumentPath('editorial') },
+  { name: 'quote-accepted', path: toDocumentPath('accepted-quote') },
+  { name: 'invoice-loading', path: invoicePath, state: 'loading' },
+  { name: 'invoice-error', path: invoicePath, state: 'error' },
+  {
+    name: 'preview-error',
+    path: toDocumentPath('draft', '/preview'),
+    state: 'error',
+    statePaths: /preview$/,
+  },
   { name: 'page-invoice', surface: 'public', path: toPagePath('wedding'), fullPage: true },
   { name: 'page-quote', surface: 'public', path: toPagePath('open-quote'), fullPage: true },
   { name: 'page-overdue', surface: 'public', path: toPagePath('editorial') },
+  { name: 'page-paid', surface: 'public', path: toPagePath('dana-trial') },
+  {
+    name: 'page-decline',
+    surface: 'public',
+    path: toPagePath('open-quote'),
+    steps: (page) => page.getByText('Decline this quote').click(),
+    fullPage: true,
+  },
+  {
+    name: 'invoice-void',
+    path: toDocumentPath('noor-past'),
+    prepare: voidDemoDocument('noor-past'),
+  },
 ])

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test'
 
-import { getReadiness, getSentDocument, updateService } from '@/api/generated'
+import { updateService } from '@/api/generated'
 
 import { defineScenarios, getLocalDate, type Artist } from '../harness'
+import { getPaperworkUrl, getSentDocumentUrl } from '../harness/publicPages'
 
 const getBookingPath = (key: string) => (artist: Artist) =>
   `/bookings/${artist.getDemoId('bookings', key)}`
@@ -14,15 +15,8 @@ const getSendPath = (type: string, clientName: string) => (artist: Artist) =>
   `/sent-documents/new?type=${type}&client_id=${artist.getDemoId('clients', clientName)}`
 const getPaperworkPath = (artist: Artist) => `${getBookingPath('quote-request')(artist)}/paperwork`
 
-const getPageUrl = (key: string) => async (artist: Artist) => {
-  const path = { sent_document_id: artist.getDemoId('sent_documents', key) }
-  return (await getSentDocument({ client: artist.client, path })).data.public_url ?? ''
-}
-
-async function getLinkUrl(artist: Artist) {
-  const path = { booking_id: artist.getDemoId('bookings', 'quote-request') }
-  return (await getReadiness({ client: artist.client, path })).data.link?.public_url ?? ''
-}
+const getPageUrl = (key: string) => (artist: Artist) => getSentDocumentUrl(artist, key)
+const getLinkUrl = (artist: Artist) => getPaperworkUrl(artist, 'quote-request')
 
 async function getBookingFormUrl(artist: Artist) {
   const service_id = artist.getDemoId('services', 'Event makeup')
@@ -88,6 +82,8 @@ defineScenarios([
   { name: 'templates-empty', path: '/templates', account: 'new' },
   { name: 'templates-error', path: '/templates', state: 'error' },
   { name: 'document-loading', path: getDocumentPath('signed'), state: 'loading' },
+  { name: 'document-error', path: getDocumentPath('signed'), state: 'error' },
+  { name: 'template-loading', path: getTemplatePath('bridal-contract'), state: 'loading' },
   { name: 'send-offline', path: getPaperworkPath, state: 'offline' },
   { name: 'page-signed', surface: 'public', path: getPageUrl('signed'), fullPage: true },
   { name: 'page-submitted', surface: 'public', path: getPageUrl('reviewed') },
@@ -96,6 +92,18 @@ defineScenarios([
   { name: 'page-form', surface: 'public', path: getPageUrl('unanswered'), fullPage: true },
   { name: 'page-quote-step', surface: 'public', path: getLinkUrl },
   { name: 'page-deposit-step', surface: 'public', path: getLinkUrl, steps: completeUntilDeposit },
+  {
+    name: 'page-all-set',
+    surface: 'public',
+    path: getLinkUrl,
+    async steps(page) {
+      await completeUntilDeposit(page)
+      await page.getByRole('link', { name: /^Pay/ }).click()
+      await pressButton('Continue to payment')(page)
+      await pressButton(/^Pay$/)(page)
+      await page.getByRole('link', { name: /^View your/ }).click()
+    },
+  },
   {
     name: 'page-booking-form',
     surface: 'public',

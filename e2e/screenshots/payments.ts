@@ -1,8 +1,15 @@
 import type { Page } from '@playwright/test'
 
-import { connectPaymentAccount, getDocument, getManageLink } from '@/api/generated'
+import { connectPaymentAccount, createPayment, getPayment } from '@/api/generated'
 
 import { defineScenarios, type Artist } from '../harness'
+import {
+  type DisputeStatus,
+  payInvoiceWithDelay,
+  setDisputeStatus,
+  settlePayment,
+} from '../harness/fakeStripe'
+import { getDocumentUrl, getManageUrl } from '../harness/publicPages'
 
 function pressButtons(...names: (string | RegExp)[]) {
   return async (page: Page) => {
@@ -25,18 +32,39 @@ const getPaymentPath = ({ getDemoId }: Artist) =>
   `/payments/${getDemoId('payments', 'wedding-deposit')}`
 const getInvoicePath = ({ getDemoId }: Artist) => `/documents/${getDemoId('documents', 'wedding')}`
 
-async function getPayPagePath({ client, getDemoId }: Artist) {
-  const path = { document_id: getDemoId('documents', 'wedding') }
-  return `/pay/${(await getDocument({ client, path })).data.public_token}`
-}
+const getPayPagePath = (artist: Artist) => getDocumentUrl(artist, 'wedding')
 
 async function getCheckoutPath(artist: Artist) {
   return `${await getPayPagePath(artist)}/checkout`
 }
 
-async function getManageUrl({ client, getDemoId }: Artist) {
-  const path = { booking_id: getDemoId('bookings', 'wedding') }
-  return String((await getManageLink({ client, path })).data.url)
+function disputeDeposit(status: DisputeStatus) {
+  return async ({ client, getDemoId }: Artist) => {
+    const path = { payment_id: getDemoId('payments', 'wedding-deposit') }
+    await setDisputeStatus((await getPayment({ client, path })).data, status)
+  }
+}
+
+async function createPendingPayment(artist: Artist) {
+  return `/payments/${(await payInvoiceWithDelay(artist, 'wedding')).id}`
+}
+
+async function createFailedPayment(artist: Artist) {
+  const payment = await payInvoiceWithDelay(artist, 'wedding')
+  await settlePayment(payment, 'failed')
+  return `/payments/${payment.id}`
+}
+
+/** The artist records cash while the client's payment of the whole balance is pending. */
+async function createOverpayment(artist: Artist) {
+  const payment = await payInvoiceWithDelay(artist, 'wedding')
+  const document_id = artist.getDemoId('documents', 'wedding')
+  await createPayment({
+    client: artist.client,
+    body: { document_id, method: 'cash', amount_cents: 10_000 },
+  })
+  await settlePayment(payment, 'paid')
+  return `/payments/${payment.id}`
 }
 
 defineScenarios([
@@ -52,6 +80,9 @@ defineScenarios([
   { name: 'earnings-error', path: '/money', state: 'error' },
   { name: 'export', path: '/earnings-report' },
   { name: 'detail', path: getPaymentPath, steps: waitForText('Stripe fee') },
+  { name: 'detail-loading', path: getPaymentPath, state: 'loading' },
+  { name: 'detail-error', path: getPaymentPath, state: 'error' },
+  { name: 'detail-offline', path: getPaymentPath, state: 'offline' },
   { name: 'refund', path: getPaymentPath, steps: pressButtons('Refund to their card') },
   {
     name: 'code',
@@ -62,6 +93,7 @@ defineScenarios([
     },
   },
   { name: 'account-active', path: '/card-payments' },
+  { name: 'account-error', path: '/card-payments', state: 'error' },
   { name: 'account-new', path: '/card-payments', account: 'new' },
   {
     name: 'account-verifying',
@@ -75,9 +107,36 @@ defineScenarios([
     account: 'new',
     prepare: reachStage('restricted'),
   },
+  { name: 'dispute-open', path: getPaymentPath, prepare: disputeDeposit('needs_response') },
+  { name: 'dispute-lost', path: getPaymentPath, prepare: disputeDeposit('lost') },
+  { name: 'pending', path: createPendingPayment },
+  { name: 'failed', path: createFailedPayment },
+  { name: 'overpaid', path: createOverpayment },
+  { name: 'overpaid-invoice', path: getInvoicePath, prepare: createOverpayment, fullPage: true },
+  {
+    name: 'earnings-flagged',
+    path: '/money',
+    prepare: async (artist) => {
+      await createOverpayment(artist)
+      await disputeDeposit('needs_response')(artist)
+    },
+    fullPage: true,
+  },
+  { name: 'page-onboarding-return', surface: 'public', path: '/open/card-payments' },
   { name: 'page-invoice', surface: 'public', path: getPayPagePath },
-  { name: 'page-manage', surface: 'public', path: getManageUrl },
+  { name: 'page-manage', surface: 'public', path: (artist) => getManageUrl(artist, 'wedding') },
   { name: 'page-amount', surface: 'public', path: getCheckoutPath },
+  {
+    name: 'page-retry',
+    surface: 'public',
+    path: async (artist) => `${await getCheckoutPath(artist)}?retry`,
+  },
+  {
+    name: 'page-pending',
+    surface: 'public',
+    path: getCheckoutPath,
+    steps: pressButtons('Continue to payment', 'settles later'),
+  },
   {
     name: 'page-paid',
     surface: 'public',

@@ -3,8 +3,10 @@ import type { Page } from '@playwright/test'
 import { defineScenarios, type Artist, type Scenario } from '../harness'
 import { buyInStore, setPurchaseOutcome } from '../harness/store'
 
-function subscribe(page: Page) {
-  return page.getByRole('button', { name: /^Subscribe/ }).click()
+/** Scrolls away first: the screen must return to the outcome by itself. */
+async function subscribe(page: Page) {
+  await page.getByText('Always yours').scrollIntoViewIfNeeded()
+  await page.getByRole('button', { name: /^Subscribe/ }).click()
 }
 
 function buildPurchaseScenario(outcome: string): Scenario {

@@ -1,4 +1,7 @@
-"""The fake's onboarding and checkout pages. A POST without fields completes either."""
+"""The fake's onboarding and checkout pages, and the bank's later actions on a payment.
+
+A POST without fields completes either page.
+"""
 
 from babel.numbers import format_currency
 from flask import Blueprint, redirect, render_template, request
@@ -36,9 +39,22 @@ def create_pages_blueprint(fake: FakeStripe) -> Blueprint:
         if action == "abandon":
             fake.expire_session(session_id)
             return redirect(session["cancel_url"], 303)
-        fake.complete_session(session_id)
-        fake.settle_fee(session_id)
+        if action == "delay":
+            fake.complete_session(session_id, is_delayed=True)
+        else:
+            fake.complete_session(session_id)
+            fake.settle_fee(session_id)
         return redirect(session["success_url"], 303)
+
+    @blueprint.post("/payments/<payment_ref>/settlement/<any(paid, failed):outcome>")
+    def settle_delayed_payment(payment_ref: str, outcome: str) -> ResponseReturnValue:
+        fake.settle_delayed_payment(payment_ref, is_paid=outcome == "paid")
+        return "", 204
+
+    @blueprint.post("/payments/<payment_ref>/dispute/<any(needs_response, won, lost):status>")
+    def set_dispute_status(payment_ref: str, status: str) -> ResponseReturnValue:
+        fake.set_dispute_status(payment_ref, status)
+        return "", 204
 
     @blueprint.app_template_filter("money")
     def format_amount(amount: int, currency: str) -> str:

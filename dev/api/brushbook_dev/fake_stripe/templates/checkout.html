@@ -9,6 +9,7 @@
 {% if session.status == "open" %}
 <form method="post">
   <button name="action" value="pay">Pay</button>
+  <button name="action" value="delay">Use a method that settles later</button>
   <button name="action" value="decline">Decline the card</button>
   <button name="action" value="abandon">Abandon until the session expires</button>
   <a href="{{ session.cancel_url }}">Back</a>
