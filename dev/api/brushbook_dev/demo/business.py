@@ -21,7 +21,7 @@ BUSINESS_VALUES = {
     "artist_name": "Maren Okafor",
     "tagline": "Bridal and editorial makeup · Hudson Valley, NY",
     "work_types": [WorkType.BRIDAL, WorkType.EDITORIAL, WorkType.MOBILE],
-    "phone": "+15185550118",
+    "phone": "+1 518-555-0118",
     "address": "212 Warren Street, Hudson, NY 12534",
     "country": "US",
     "currency": "USD",

@@ -38,6 +38,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
   -webkit-tap-highlight-color: transparent;
 }
 h1 {
@@ -105,7 +106,8 @@ legend {
   text-align: center;
 }
 .note,
-.outcome {
+.outcome,
+.page-title > p {
   text-wrap: balance;
 }
 .note .icon {
@@ -164,6 +166,18 @@ legend {
   justify-content: space-between;
   gap: 12px;
 }
+/* The last child moves below the first when the first's longest word does not fit beside it. */
+.row-wrap {
+  flex: 1;
+  flex-wrap: wrap;
+  gap: 2px 12px;
+  min-width: 0;
+}
+.row-wrap > :first-child {
+  flex: 1 1 min-content;
+  min-width: 0;
+  overflow-wrap: break-word;
+}
 .centered .content {
   justify-content: center;
   padding-bottom: 18vh;
@@ -204,6 +218,9 @@ legend {
 .sticky-footer-content > * {
   flex: 1 1 auto;
 }
+.sticky-footer-content:has(.button + .button) > * {
+  padding-inline: 12px;
+}
 
 /* Header */
 .header {
@@ -224,11 +241,13 @@ legend {
   min-height: 60px;
 }
 .header-name {
+  display: -webkit-box;
   flex: 1;
+  margin-block: 6px;
   overflow: hidden;
-  font: 400 1.125rem/1.5 var(--serif);
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  font: 400 1.125rem/1.2 var(--serif);
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 .header-detail {
   color: var(--on-brand-muted);
@@ -465,7 +484,7 @@ textarea.input {
   display: inline-block;
   flex: none;
   padding: 4px 10px;
-  border-radius: 12px;
+  border-radius: 999px;
   font-size: 0.75rem;
   font-weight: 600;
   line-height: 1rem;

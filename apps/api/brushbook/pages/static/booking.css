@@ -12,11 +12,14 @@
   margin-top: 12px;
 }
 .section-hint {
-  margin-left: 4px;
+  display: inline-block;
   font:
     0.8125rem 'DM Sans',
     system-ui,
     sans-serif;
+}
+.section-title {
+  margin-right: 4px;
 }
 .section-link {
   flex: none;
@@ -38,6 +41,7 @@
 }
 .footer-summary + .button {
   flex: none;
+  padding-inline: 20px;
 }
 .card + .note,
 form + .note {
@@ -55,23 +59,34 @@ form + .note {
   justify-items: center;
   gap: 8px;
 }
+.hero h1,
+.hero-tagline,
+.empty-month {
+  text-wrap: balance;
+}
+.hero .hero-long-name {
+  font-size: 1.375rem;
+}
 .hero-tagline {
   color: var(--on-brand-muted);
   font-size: 0.875rem;
 }
 .service {
   display: grid;
-  grid-template-columns: auto 1fr auto;
+  grid-template-columns: auto minmax(0, 1fr);
   gap: 4px 12px;
 }
 .service > .choice-input {
   border-radius: 50%;
 }
-.service-text {
-  display: grid;
+.service-text > * {
+  display: block;
 }
 .service-description {
-  grid-column: 2 / -1;
+  grid-column: 2;
+}
+.inquiry-prompt > .button {
+  margin-top: 6px;
 }
 .policy {
   display: grid;
@@ -159,7 +174,6 @@ form + .note {
   display: grid;
   grid-template-columns: repeat(7, minmax(0, 1fr));
   place-items: center;
-  gap: 2px 0;
   overflow-wrap: normal;
 }
 .weekday {
@@ -170,20 +184,28 @@ form + .note {
 .day {
   width: min(100%, 44px);
   aspect-ratio: 1;
+  /* The transparent border separates adjacent days without shrinking their touch targets. */
+  border: 1.5px solid transparent;
+  background-clip: padding-box;
   color: var(--text-disabled);
 }
 .day-today {
   box-shadow: inset 0 0 0 1px var(--border-strong);
 }
 .day-open {
-  background: var(--brand-soft);
+  background-color: var(--brand-soft);
   color: var(--brand-text);
   font-weight: 600;
   cursor: pointer;
 }
 .day-open[aria-pressed='true'] {
-  background: var(--brand-text);
+  background-color: var(--brand-text);
   color: var(--surface);
+}
+.day-heading {
+  flex-wrap: wrap;
+  align-items: baseline;
+  row-gap: 0;
 }
 .period {
   margin-bottom: 8px;
@@ -260,7 +282,8 @@ form + .note {
     padding-block: 56px;
     border-radius: 0;
   }
-  .hero h1 {
+  .hero h1,
+  .hero .hero-long-name {
     font-size: 2.75rem;
   }
   .hero-tagline {

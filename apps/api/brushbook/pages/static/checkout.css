@@ -2,6 +2,9 @@
   min-width: 0;
   margin: 0;
 }
+.options > legend + .portion {
+  border-top: 0;
+}
 .portion {
   min-height: 64px;
 }

@@ -1,6 +1,3 @@
-.line-item > :last-child {
-  flex: none;
-}
 .totals {
   overflow: hidden;
   border: 1px solid var(--border);

@@ -49,6 +49,7 @@
   text-align: center;
 }
 .deposit-amount {
+  color: var(--brand-text);
   font: 400 2.5rem/1.1 var(--serif);
   letter-spacing: -0.8px;
 }

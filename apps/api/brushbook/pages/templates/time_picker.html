@@ -35,7 +35,7 @@
 {% macro time_options(business, picker) %}
 {% if picker.options_by_period %}
 {% set day_text = picker.shown_date | date(business, "weekday") %}
-<div class="row">
+<div class="row day-heading">
   <h2>{{ picker.shown_date | date(business, "weekday_long") }}</h2>
   <p class="small muted">{{ business | zone_name }}</p>
 </div>

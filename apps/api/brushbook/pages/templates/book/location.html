@@ -5,15 +5,17 @@
 {% macro option(location, title, subtitle) %}
 <label class="choice service">
   <input class="choice-input" type="radio" name="location" value="{{ location.key }}" required{% if location.key == checked_key or selection.locations | length == 1 %} checked{% endif %}>
-  <span class="service-text">
-    <strong>{{ title }}</strong>
-    {% if subtitle %}<span class="small muted">{{ subtitle }}</span>{% endif %}
+  <span class="row row-wrap">
+    <span class="service-text">
+      <strong>{{ title }}</strong>
+      {% if subtitle %}<span class="small muted">{{ subtitle }}</span>{% endif %}
+    </span>
+    {% if location.fee_cents %}
+    <span class="amount">+{{ location.fee_cents | price(business) }}</span>
+    {% else %}
+    <span class="small muted">No fee</span>
+    {% endif %}
   </span>
-  {% if location.fee_cents %}
-  <span class="amount">+{{ location.fee_cents | price(business) }}</span>
-  {% else %}
-  <span class="small muted">No fee</span>
-  {% endif %}
 </label>
 {% endmacro %}
 

@@ -12,15 +12,17 @@
 {% macro service_option(business, service, is_checked) %}
 <label class="choice service">
   <input class="choice-input" type="checkbox" name="service_id" value="{{ service.id }}"{% if is_checked %} checked{% endif %}>
-  <span class="service-text">
-    <strong>{{ service.name }}</strong>
-    <span class="small muted">{{ service.duration_min | duration }}{{ deposit_text(business, service) }}{{ LOCATION_TEXTS[service.offered_at] }}</span>
+  <span class="row row-wrap">
+    <span class="service-text">
+      <strong>{{ service.name }}</strong>
+      <span class="small muted">{{ service.duration_min | duration }}{{ deposit_text(business, service) }}{{ LOCATION_TEXTS[service.offered_at] }}</span>
+    </span>
+    {% if service.price_type == "quote" %}
+    {{ ui.badge("By quote", "accent") }}
+    {% else %}
+    <span class="amount">{{ "+" if service.is_add_on else "" }}{{ service.price_cents | price(business) }}</span>
+    {% endif %}
   </span>
-  {% if service.price_type == "quote" %}
-  {{ ui.badge("By quote", "accent") }}
-  {% else %}
-  <span class="amount">{{ "+" if service.is_add_on else "" }}{{ service.price_cents | price(business) }}</span>
-  {% endif %}
   {% if service.description %}
   <span class="service-description small muted prose">{{ service.description }}</span>
   {% endif %}

@@ -23,7 +23,7 @@
 <header class="header hero{% if looks %} hero-with-strip{% endif %}">
   <div class="container">
     {{ brand.mark(business, "large") }}
-    <h1>{{ brand.name(business) }}</h1>
+    <h1{% if business.name | length > 32 %} class="hero-long-name"{% endif %}>{{ brand.name(business) }}</h1>
     {% if business.tagline %}
     <p class="hero-tagline">{{ business.tagline }}</p>
     {% endif %}
@@ -37,7 +37,7 @@
 <div class="columns">
   <section class="stack-tight">
     <div class="row section-header">
-      <h2 id="services-title">Services{% if services | length > 1 %} <span class="section-hint muted">Choose one or more</span>{% endif %}</h2>
+      <h2 id="services-title"><span class="section-title">Services</span>{% if services | length > 1 %} <span class="section-hint muted">Choose one or more</span>{% endif %}</h2>
       <a class="section-link" href="#policies">Read policies</a>
     </div>
     {% if services %}
@@ -49,7 +49,7 @@
         {% endfor %}
       </div>
       {% if add_ons %}
-      <h2 id="add-ons-title" class="section-subheader">Add-ons <span class="section-hint muted">With any service above</span></h2>
+      <h2 id="add-ons-title" class="section-subheader"><span class="section-title">Add-ons</span> <span class="section-hint muted">With any service above</span></h2>
       <div class="card list" role="group" aria-labelledby="add-ons-title">
         {% for service in add_ons %}
         {{ service_option(business, service, service.id | string in checked_ids) }}

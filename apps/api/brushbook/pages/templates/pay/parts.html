@@ -4,7 +4,7 @@
 {% macro line_items_and_totals(view) %}
 <ul class="card list">
   {% for line in view.lines %}
-  <li class="row line-item">
+  <li class="row row-wrap">
     <div><strong dir="auto">{{ line.description }}</strong><p class="small muted">{{ line.qty }} × {{ line.unit_price }}</p></div>
     <strong>{{ line.amount }}</strong>
   </li>
