@@ -18,6 +18,7 @@ import {
   ListItem,
   QueryBoundary,
   ScreenLayout,
+  ScrollTarget,
   SectionHeader,
   Text,
 } from '@/components'
@@ -57,27 +58,31 @@ export function PlanScreen() {
       titleItalic="Pro"
       titleTrailing={isPro && <Badge tone="success" icon="checkmark-circle" label="Active" />}
       onRefresh={planQuery.refetch}
+      actions={
+        offer && (
+          <Button
+            variant="inverse"
+            size="small"
+            label="Restore"
+            accessibilityLabel="Restore purchase"
+            loading={restore.isPending}
+            disabled={isDisabled}
+            onPress={() => runAction(restore)}
+          />
+        )
+      }
       footer={
         offer && (
-          <>
-            <Button
-              label={`Subscribe for ${offer.price} a ${offer.period}`}
-              loading={purchase.isPending}
-              disabled={isDisabled}
-              onPress={() => runAction(purchase)}
-            />
-            <Button
-              variant="ghost"
-              size="small"
-              label="Restore purchase"
-              loading={restore.isPending}
-              disabled={isDisabled}
-              onPress={() => runAction(restore)}
-            />
-          </>
+          <Button
+            label={`Subscribe for ${offer.price} a ${offer.period}`}
+            loading={purchase.isPending}
+            disabled={isDisabled}
+            onPress={() => runAction(purchase)}
+          />
         )
       }
     >
+      {(result.outcome ?? result.error) && <ScrollTarget />}
       {result.error && <Alert message={getErrorMessage(result.error)} />}
       {planQuery.data && <PlanNotice summary={planQuery.data} outcome={result.outcome} />}
       {!isPro && (

@@ -23,13 +23,12 @@ export function ProOffer({ offer }: Props) {
         <Text variant="overline" color="textSecondary">
           {offer.title}
         </Text>
-        <Text variant="display" color="primary">
-          {offer.price}
-          <Text variant="body" color="textSecondary">
-            {' '}
-            a {offer.period}
+        <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="display" color="primary" maxFontSizeMultiplier={1.2}>
+            {offer.price}
           </Text>
-        </Text>
+          <Text color="textSecondary">a {offer.period}</Text>
+        </View>
       </View>
       <IconTile round icon="sparkles" size={56} />
     </Card>
