@@ -9,6 +9,8 @@ const DAY_MS = 86_400_000
 const DATE_STYLES = {
   /** 19 Jun */
   short: { day: 'numeric', month: 'short' },
+  /** 19 Jun 2027 */
+  shortYear: { day: 'numeric', month: 'short', year: 'numeric' },
   /** 12 June */
   medium: { day: 'numeric', month: 'long' },
   /** Sat 12 June */

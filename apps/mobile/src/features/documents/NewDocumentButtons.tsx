@@ -8,7 +8,7 @@ type Props = { origin: { booking_id: string } | { client_id: string } }
 
 export function NewDocumentButtons({ origin }: Props) {
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
       {(['quote', 'invoice'] as const).map((type) => (
         <Button
           key={type}
@@ -16,7 +16,7 @@ export function NewDocumentButtons({ origin }: Props) {
           size="small"
           icon="add"
           label={`New ${type}`}
-          className="flex-1"
+          className="grow"
           onPress={() => openNewDocument(type, origin)}
         />
       ))}

@@ -23,7 +23,7 @@ type Props = { document: Document }
 export function TotalsCard({ document }: Props) {
   const format = useFormatters()
   const { discount_rate_bp, tax_rate_bp, credit_cents } = document
-  const { subtotal, discount, tax, total, paid } = document.totals_cents
+  const { subtotal, discount, tax, total, paid, balance } = document.totals_cents
   const headline = getHeadline(document)
   const depositDue = document.status === 'void' ? 0 : getDepositDue(document)
   const hasTotalRow = document.type === 'invoice' || paid > 0
@@ -49,7 +49,7 @@ export function TotalsCard({ document }: Props) {
       {hasTotalRow && (
         <SummaryRow variant="strong" label="Total" value={format.formatMoney(total)} />
       )}
-      {paid > 0 && renderRow('Paid so far', -paid)}
+      {paid > 0 && renderRow(balance > 0 ? 'Paid so far' : 'Paid', -paid)}
       {credit_cents > 0 && renderRow('Credit for refund', -credit_cents)}
       {depositDue > 0 && renderRow(describeDeposit(document, format), depositDue)}
       <SummaryRow

@@ -31,7 +31,7 @@ export function formatRate(rateBp: number, format: Formatters): string {
 /** Omits the year of a date in the current year. */
 export function formatDay(date: string, format: Formatters): string {
   const isCurrentYear = date.slice(0, 4) === format.getToday().slice(0, 4)
-  return format.formatDate(date, isCurrentYear ? 'short' : 'full')
+  return format.formatDate(date, isCurrentYear ? 'short' : 'shortYear')
 }
 
 function describeKeyDate(document: Document, format: Formatters): string | null {

@@ -18,7 +18,7 @@ type Props = { clientId: string }
 
 export function ClientPaperworkSection({ clientId }: Props) {
   const documentsQuery = useClientSentDocumentsQuery(clientId)
-  const buttonProps = { variant: 'tonal', size: 'small', className: 'flex-1' } as const
+  const buttonProps = { variant: 'tonal', size: 'small', className: 'grow' } as const
 
   return (
     <>
@@ -38,7 +38,7 @@ export function ClientPaperworkSection({ clientId }: Props) {
           )
         }
       </QueryBoundary>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         <Button
           {...buttonProps}
           label="Send contract"

@@ -7,7 +7,7 @@ export function PayNowRow({ onPress }: Props) {
     <ListItem
       icon="qr-code-outline"
       title="Show a code to pay"
-      subtitle="They pay by card on their own phone"
+      subtitle="By card, on their own phone"
       onPress={onPress}
     />
   )

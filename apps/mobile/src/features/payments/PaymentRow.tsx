@@ -4,7 +4,7 @@ import type { Payment } from '@/api/generated'
 import { Badge, ListItem } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 
-import { getPaymentBadge, METHODS } from './paymentText'
+import { formatPaidDay, getPaymentBadge, METHODS } from './paymentText'
 
 type Props = { payment: Payment }
 
@@ -14,7 +14,7 @@ export function PaymentRow({ payment }: Props) {
   const badge = getPaymentBadge(payment)
   const isPartlyRefunded = payment.status === 'succeeded' && payment.refunded_cents > 0
   const details = [
-    format.formatDate(payment.paid_at),
+    formatPaidDay(payment, format),
     payment.tip_cents > 0 && `${format.formatMoney(payment.tip_cents)} tip`,
     isPartlyRefunded && `${format.formatMoney(payment.refunded_cents)} refunded`,
   ]

@@ -1,5 +1,7 @@
 import type { Payment } from '@/api/generated'
 import type { IconName } from '@/components'
+import { formatDay } from '@/features/documents/documentText'
+import type { Formatters } from '@/formatting/useFormatters'
 import type { Tone } from '@/theme'
 
 export type PaymentMethod = Payment['method']
@@ -40,4 +42,8 @@ export function isReceived({ status }: Payment): boolean {
 
 export function getGrossCents({ amount_cents, tip_cents }: Payment): number {
   return amount_cents + tip_cents
+}
+
+export function formatPaidDay({ paid_at }: Payment, format: Formatters): string {
+  return formatDay(format.toWallClock(paid_at).date, format)
 }

@@ -29,7 +29,7 @@ function DocumentPreview({ document }: { document: Document }) {
   return (
     <ScreenLayout
       navigation="back"
-      navigationTitle="What your client sees"
+      navigationTitle="Client’s view"
       body="fixed"
       footer={
         <Button

@@ -16,6 +16,7 @@ export function AccountRow() {
         title="Stripe"
         subtitle={text?.summary ?? 'Card payments'}
         trailing={text && <Badge {...text.badge} />}
+        showChevron={!text}
         onPress={() => router.push('/card-payments')}
       />
     </ListCard>

@@ -83,7 +83,7 @@ export function CardPaymentsScreen() {
               <Button
                 variant="outline"
                 trailingIcon="open-outline"
-                label="Payouts and fees in Stripe"
+                label="See payouts in Stripe"
                 disabled={!isOnline}
                 onPress={() => void openBrowserAsync(STRIPE_DASHBOARD_URL)}
               />

@@ -8,6 +8,7 @@ import { useIsOnline } from '@/offline/useIsOnline'
 
 import { isReceived } from '../paymentText'
 import { RefundSheet } from './RefundSheet'
+import { useOverpaidCents } from './useOverpaidCents'
 
 type Props = { payment: Payment }
 
@@ -16,6 +17,7 @@ export function PaymentActions({ payment }: Props) {
   const confirm = useConfirm()
   const showToast = useToast()
   const reversal = useReversePayment(payment.id)
+  const overpaidCents = useOverpaidCents(payment)
   const [isRefunding, setIsRefunding] = useState(false)
   const isStripe = payment.provider === 'stripe'
   const isDisputed = payment.dispute_status === 'open' || payment.dispute_status === 'lost'
@@ -57,7 +59,13 @@ export function PaymentActions({ payment }: Props) {
           onPress={() => void confirmReversal()}
         />
       )}
-      {isRefunding && <RefundSheet payment={payment} onClose={() => setIsRefunding(false)} />}
+      {isRefunding && (
+        <RefundSheet
+          payment={payment}
+          overpaidCents={overpaidCents}
+          onClose={() => setIsRefunding(false)}
+        />
+      )}
     </>
   )
 }

@@ -37,7 +37,7 @@ export function PaymentDetailScreen({ paymentId }: Props) {
     <ScreenLayout
       navigation="back"
       navigationTitle="Payment"
-      overline={`${METHODS[payment.method].label} · ${format.formatDate(payment.paid_at, 'full')}`}
+      overline={`${METHODS[payment.method].label} · ${format.formatDate(payment.paid_at, 'shortYear')}`}
       title={format.formatMoney(getGrossCents(payment))}
       titleTrailing={
         <Badge {...(getPaymentBadge(payment) ?? { label: 'Received', tone: 'success' })} />

@@ -4,8 +4,10 @@ import { getErrorMessage } from '@/api/errorMessages'
 import type { Payment } from '@/api/generated'
 import { useDismissPaymentFlag } from '@/api/payments'
 import { Alert, Banner, useToast } from '@/components'
+import { useFormatters } from '@/formatting/useFormatters'
 
 import { STRIPE_DASHBOARD_URL } from '../paymentText'
+import { useOverpaidCents } from './useOverpaidCents'
 
 const FLAG_TEXTS = {
   overpaid: {
@@ -30,6 +32,8 @@ const STATUS_MESSAGES: Partial<Record<Payment['status'], string>> = {
 type Props = { payment: Payment }
 
 export function PaymentNotice({ payment }: Props) {
+  const { formatMoney } = useFormatters()
+  const overpaidCents = useOverpaidCents(payment)
   const showToast = useToast()
   const dismissal = useDismissPaymentFlag(payment.id)
   const { dispute_status, flag, status } = payment
@@ -55,7 +59,9 @@ export function PaymentNotice({ payment }: Props) {
   }
   if (flag) {
     const action = { label: 'Dismiss', onPress: dismissFlag }
-    return <Alert tone="warning" {...FLAG_TEXTS[flag]} action={action} />
+    const { title, message } = FLAG_TEXTS[flag]
+    const amountTitle = overpaidCents > 0 ? `Overpaid by ${formatMoney(overpaidCents)}.` : title
+    return <Alert tone="warning" title={amountTitle} message={message} action={action} />
   }
   if (dispute_status === 'won') {
     return <Alert tone="success" title="Dispute closed." message="You keep the money." />

@@ -16,15 +16,17 @@ import {
 } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 
-type Props = { payment: Payment; onClose: () => void }
+type Props = { payment: Payment; overpaidCents: number; onClose: () => void }
 
-export function RefundSheet({ payment, onClose }: Props) {
+export function RefundSheet({ payment, overpaidCents, onClose }: Props) {
   const format = useFormatters()
   const showToast = useToast()
   const request = useRefundPayment(payment.id)
   const [refundableCents] = useState(
     payment.amount_cents + payment.tip_cents - payment.refunded_cents,
   )
+  const suggestedCents =
+    overpaidCents > 0 ? Math.min(overpaidCents, refundableCents) : refundableCents
   const isStripe = payment.provider === 'stripe'
   const refundSchema = z.object({
     amount_cents: z
@@ -33,7 +35,7 @@ export function RefundSheet({ payment, onClose }: Props) {
       .max(refundableCents, `At most ${format.formatMoney(refundableCents)}`),
   })
   const formik = useFormik({
-    initialValues: { amount_cents: refundableCents, still_owed: false },
+    initialValues: { amount_cents: suggestedCents, still_owed: false },
     validate: createValidator(refundSchema),
     onSubmit: (values) =>
       request.mutate(values, {

@@ -1,14 +1,18 @@
-import { View } from 'react-native'
-
 import { useEarningsQuery } from '@/api/earnings'
 import type { Earnings, MonthEarnings } from '@/api/generated'
-import { Card, QueryBoundary, Skeleton, Text } from '@/components'
+import { Alert, Card, QueryBoundary, Skeleton } from '@/components'
+import { HeadlineFigures } from '@/features/money/HeadlineFigures'
 import { formatCount } from '@/formatting/text'
 import { useFormatters, type Formatters } from '@/formatting/useFormatters'
 
 import { MonthChart } from './MonthChart'
 
+function hasPayments({ gross_cents, returned_cents }: MonthEarnings): boolean {
+  return gross_cents > 0 || returned_cents > 0
+}
+
 function describeMonth(month: MonthEarnings, { formatMoney }: Formatters): string {
+  if (!hasPayments(month)) return 'Nothing received'
   const returned =
     month.returned_cents > 0 ? ` and ${formatMoney(month.returned_cents)} returned` : ''
   const pending =
@@ -32,6 +36,15 @@ export function EarningsCard(props: Props) {
     </>
   )
 
+  // The list below has the full error state.
+  if (query.isLoadingError) {
+    const action = { label: 'Reload', onPress: () => void query.refetch() }
+    return (
+      <Card>
+        <Alert message="Your totals didn’t load." action={action} />
+      </Card>
+    )
+  }
   return (
     <Card className="gap-3">
       <QueryBoundary compact query={query} skeleton={skeleton}>
@@ -47,31 +60,18 @@ function Figures({ earnings, monthDate, onSelectMonth }: Props & { earnings: Ear
   const month = months.find(({ start_date }) => start_date === monthDate) ?? months.at(-1)
   if (!month) return null
   const isThisMonth = format.getToday().startsWith(month.start_date.slice(0, 7))
+  const monthName = isThisMonth ? 'This month' : format.formatDate(month.start_date, 'month')
 
   return (
     <>
-      <View className="gap-0.5">
-        <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
-          <View accessible className="gap-0.5">
-            <Text variant="overline" color="textSecondary">
-              {isThisMonth ? 'This month' : format.formatDate(month.start_date, 'month')}, net
-            </Text>
-            <Text variant="display" color="primary" maxFontSizeMultiplier={1.2}>
-              {format.formatMoney(month.net_cents)}
-            </Text>
-          </View>
-          <View accessible className="items-end gap-1">
-            <Text variant="overline" color="textSecondary">
-              All time
-            </Text>
-            <Text variant="title3">{format.formatMoney(earnings.all_time_net_cents)}</Text>
-          </View>
-        </View>
-        <Text variant="small" color="textSecondary">
-          {describeMonth(month, format)}
-        </Text>
-      </View>
-      <MonthChart months={months} selectedDate={month.start_date} onSelect={onSelectMonth} />
+      <HeadlineFigures
+        main={{ label: `${monthName}, net`, value: format.formatMoney(month.net_cents) }}
+        caption={describeMonth(month, format)}
+        secondary={{ label: 'All time', value: format.formatMoney(earnings.all_time_net_cents) }}
+      />
+      {months.some(hasPayments) && (
+        <MonthChart months={months} selectedDate={month.start_date} onSelect={onSelectMonth} />
+      )}
     </>
   )
 }
