@@ -8,6 +8,7 @@ class ResultType(StrEnum):
     """In the order in which the groups are listed."""
 
     CLIENT = "client"
+    PROJECT = "project"
     BOOKING = "booking"
     INVOICE = "invoice"
     QUOTE = "quote"

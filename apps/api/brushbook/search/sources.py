@@ -11,6 +11,7 @@ from brushbook.clients.models import Client
 from brushbook.documents.models import Document
 from brushbook.documents.statuses import DocumentType
 from brushbook.forms.models import SentDocument, TemplateType
+from brushbook.projects.models import Project
 from brushbook.search.results import ResultType
 
 
@@ -19,7 +20,7 @@ class Source:
     """Rows of `model`, found by `search_text` or by their client. `title` or `detail` may be `Client.name`."""
 
     result_type: ResultType
-    model: type[Booking | Document | SentDocument]
+    model: type[Booking | Document | Project | SentDocument]
     search_text: SQLColumnExpression[str]
     title: SQLColumnExpression[Any]
     detail: SQLColumnExpression[Any]
@@ -30,6 +31,15 @@ class Source:
 
 
 SOURCES = (
+    Source(
+        ResultType.PROJECT,
+        Project,
+        search_text=Project.search_text,
+        title=Project.title,
+        detail=Client.name,
+        dated_at=Project.created_at,
+        matches_by_client=False,
+    ),
     Source(
         ResultType.BOOKING,
         Booking,

@@ -42,6 +42,14 @@ def test_word_start_ranks_above_a_match_inside_a_word(artist):
     assert search(artist, "rey") == [("client", "Dana Reyes"), ("client", "Aubrey Cole")]
 
 
+@pytest.mark.parametrize("query", ["campaign", "NL-204"])
+def test_project_is_found_by_its_title_or_po_number(artist, query):
+    values = {"kind": "production", "title": "Spring campaign", "po_number": "NL-20417"}
+    artist.post("/projects", {"client_id": artist.create_client()["id"], **values})
+
+    assert search(artist, query) == [("project", "Spring campaign")]
+
+
 def test_booking_is_found_by_its_client(artist):
     artist.create_booking()
 

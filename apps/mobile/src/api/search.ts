@@ -9,7 +9,7 @@ export function useSearchQuery(query: string) {
       (await searchRecords({ query: { q: query }, signal })).data.items,
     enabled: query !== '',
     placeholderData: keepPreviousData,
-    meta: { invalidatedBy: ['clients', 'bookings', 'documents', 'sent_documents'] },
+    meta: { invalidatedBy: ['clients', 'projects', 'bookings', 'documents', 'sent_documents'] },
     // One stored query per keystroke would evict the records that are needed offline.
     persister: undefined,
     gcTime: 0,

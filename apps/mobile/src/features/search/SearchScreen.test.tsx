@@ -1,4 +1,5 @@
 import { makeClient } from '@test/factories'
+import { makeProduction } from '@test/productionFactories'
 import { mockRouter, renderScreen } from '@test/renderScreen'
 import { fireEvent, screen } from '@testing-library/react-native'
 
@@ -26,6 +27,18 @@ test('a result opens its record', async () => {
   fireEvent.press(await screen.findByText('Dana Reyes'))
 
   expect(mockRouter.push).toHaveBeenCalledWith(`/clients/${dana.id}`)
+})
+
+test('a production is found by its name', async () => {
+  const project = makeProduction(dana.id, { title: 'Spring campaign' })
+  const { api, waitForSync } = await renderSearch()
+  api.insert('projects', project)
+
+  search('campaign')
+  await waitForSync()
+  fireEvent.press(await screen.findByText('Spring campaign'))
+
+  expect(mockRouter.push).toHaveBeenCalledWith(`/projects/${project.id}`)
 })
 
 test('offline, it searches the cache and says so', async () => {

@@ -1,4 +1,11 @@
-import type { Booking, Client, Document, SearchResult, SentDocument } from '@/api/generated'
+import type {
+  Booking,
+  Client,
+  Document,
+  Project,
+  SearchResult,
+  SentDocument,
+} from '@/api/generated'
 import { filterClients } from '@/features/clients/clientMatching'
 import { createTextMatcher, foldText } from '@/formatting/textMatching'
 
@@ -7,6 +14,7 @@ export const MAX_RESULTS_PER_TYPE = 10
 
 export type CachedRecords = {
   clients: Client[]
+  projects: Project[]
   bookings: Booking[]
   documents: Document[]
   sentDocuments: SentDocument[]
@@ -24,6 +32,13 @@ function describeClient(client: Client): SearchResult {
     status: client.archived_at && 'archived',
     dated_at: null,
   }
+}
+
+function describeProject(project: Project, clientNamesById: Map<string, string>): Candidate {
+  const { id, title, po_number, client_id, created_at } = project
+  const detail = clientNamesById.get(client_id) ?? ''
+  const result = { type: 'project', id, title, detail, status: null, dated_at: created_at } as const
+  return { ...result, clientId: '', text: `${title} ${po_number}` }
 }
 
 function listBookingCandidates(booking: Booking): Candidate[] {
@@ -58,8 +73,10 @@ function describeContract(contract: SentDocument): Candidate {
 export function searchCachedRecords(records: CachedRecords, query: string): SearchResult[] {
   const clients = filterClients(records.clients, query).slice(0, MAX_RESULTS_PER_TYPE)
   const clientIds = new Set(clients.map(({ id }) => id))
+  const clientNamesById = new Map(records.clients.map(({ id, name }) => [id, name]))
   const isMatch = createTextMatcher(query)
   const matches = [
+    ...records.projects.map((project) => describeProject(project, clientNamesById)),
     ...records.bookings.flatMap(listBookingCandidates),
     ...records.documents.map(describeDocument),
     ...records.sentDocuments.filter(({ type }) => type === 'contract').map(describeContract),

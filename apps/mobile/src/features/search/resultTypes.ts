@@ -12,6 +12,12 @@ export const RESULT_TYPES: Record<ResultType, ResultTypeInfo> = {
     path: '/clients',
     hint: 'Part of a name, email, phone number or address',
   },
+  project: {
+    title: 'Weddings and productions',
+    icon: 'albums-outline',
+    path: '/projects',
+    hint: 'The name of the job or its PO number',
+  },
   booking: {
     title: 'Bookings',
     icon: 'calendar-outline',

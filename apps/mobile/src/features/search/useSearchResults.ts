@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 
 import { useClientsQuery } from '@/api/clients'
-import type { Booking, Document, SearchResult, SentDocument } from '@/api/generated'
+import type { Booking, Document, Project, SearchResult, SentDocument } from '@/api/generated'
 import { useSearchQuery } from '@/api/search'
 import { useAccountData } from '@/offline/AccountDataContext'
 import { listCachedSnapshots, listChanges, resolveRecords } from '@/offline/snapshots'
@@ -32,6 +32,7 @@ export function useSearchResults(query: string): SearchResults {
   const isCacheOnly = !useIsOnline() || searchQuery.isError
   const activeClients = useClientsQuery().data
   const archivedClients = useClientsQuery({ archived: true }).data
+  const projects = useCachedRecords<Project>('projects')
   const bookings = useCachedRecords<Booking>('bookings')
   const documents = useCachedRecords<Document>('documents')
   const sentDocuments = useCachedRecords<SentDocument>('sent_documents')
@@ -40,6 +41,9 @@ export function useSearchResults(query: string): SearchResults {
   if (!isCacheOnly && searchQuery.data) return { results: searchQuery.data, isCacheOnly }
 
   const clients = [...(activeClients ?? []), ...(archivedClients ?? [])]
-  const results = searchCachedRecords({ clients, bookings, documents, sentDocuments }, query)
+  const results = searchCachedRecords(
+    { clients, projects, bookings, documents, sentDocuments },
+    query,
+  )
   return { results: isCacheOnly || results.length > 0 ? results : undefined, isCacheOnly }
 }

@@ -1,3 +1,4 @@
+import type { Project } from '@/api/generated'
 import { searchCachedRecords } from '@/features/search/cacheSearch'
 
 import type { Routes } from '../routing'
@@ -6,6 +7,7 @@ export const searchRoutes: Routes = {
   'GET /search': ({ query }, api) => {
     const records = {
       clients: api.list('clients'),
+      projects: api.list('projects') as Project[],
       bookings: api.list('bookings'),
       documents: [],
       sentDocuments: [],
