@@ -30,7 +30,7 @@ defineScenarios([
     path: getTabPath('Dana Reyes'),
     steps: (page) => getButton(page, /Portfolio consent/).click(),
   },
-  { name: 'booking-section', path: getTrialPath },
+  { name: 'booking-section', path: getTrialPath, fullPage: true },
   {
     name: 'viewer',
     path: getTrialPath,

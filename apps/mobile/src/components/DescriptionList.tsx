@@ -19,7 +19,7 @@ export function DescriptionList({ items }: Props) {
             {typeof value === 'object' ? (
               value
             ) : (
-              <Text weight="medium" selectable>
+              <Text weight="medium" selectable className="max-w-full">
                 {value}
               </Text>
             )}

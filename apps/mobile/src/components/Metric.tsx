@@ -4,13 +4,19 @@ import type { ColorName } from '@/theme'
 
 import { Text } from './Text'
 
-type Props = { value: string; label: string; color?: ColorName; wide?: boolean }
+type Props = { value: string; label: string; color?: ColorName }
 
-/** Shares a `flex-row` equally with its siblings. A `wide` one, for an amount, takes two shares. */
-export function Metric({ value, label, color, wide = false }: Props) {
+/** One column of a `flex-row`. A longer value takes a larger share of the row. */
+export function Metric({ value, label, color }: Props) {
   return (
-    <View accessible className={`items-center px-1 ${wide ? 'flex-[2]' : 'flex-1'}`}>
-      <Text variant="title2" color={color} numberOfLines={1} adjustsFontSizeToFit>
+    <View accessible className="shrink grow items-center px-1">
+      <Text
+        variant="title2"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
         {value}
       </Text>
       <Text variant="caption" color="textSecondary" className="text-center">

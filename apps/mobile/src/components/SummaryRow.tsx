@@ -39,7 +39,7 @@ export function SummaryRow({ label, value, detail, variant = 'regular' }: Props)
   return (
     <View accessible className={`flex-row items-center gap-3 ${styles.className}`}>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <Text {...styles.label} className="shrink">
+        <Text {...styles.label} className={`shrink ${detail ? 'min-w-[88px]' : ''}`}>
           {label}
         </Text>
         {detail ? (

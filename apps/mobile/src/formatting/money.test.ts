@@ -1,4 +1,11 @@
-import { formatMoney, formatMoneyInput, getCurrencySymbol, parseDecimal, parseMoney } from './money'
+import {
+  formatMoney,
+  formatMoneyInput,
+  formatShortMoney,
+  getCurrencySymbol,
+  parseDecimal,
+  parseMoney,
+} from './money'
 
 const DOLLARS = { locale: 'en-US', currency: 'USD', exponent: 2 }
 const EUROS = { locale: 'de-DE', currency: 'EUR', exponent: 2 }
@@ -38,6 +45,14 @@ test.each(['', '.', 'abc', '-5', '1.005', '1.2.3', '1e3', '9'.repeat(16)])(
     expect(parseMoney(text, DOLLARS)).toBeNull()
   },
 )
+
+test.each([
+  [108000, DOLLARS, '$1,080'],
+  [48650, DOLLARS, '$486.50'],
+  [15000, YEN, '¥15,000'],
+])('formatShortMoney formats %i minor units of %j as %s', (cents, format, expectedText) => {
+  expect(formatShortMoney(cents, format)).toBe(expectedText)
+})
 
 test('formatMoneyInput uses the decimal separator of the locale', () => {
   expect(formatMoneyInput(123450, EUROS)).toBe('1234,50')

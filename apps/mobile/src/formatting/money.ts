@@ -46,6 +46,14 @@ export function formatMoney(cents: number, format: MoneyFormat): string {
   return getCurrencyFormat(format).format(amount).replace('-', '−')
 }
 
+/** Omits the decimals of a whole amount: '$486', but '$486.50'. */
+export function formatShortMoney(cents: number, format: MoneyFormat): string {
+  const unitCents = 10 ** format.exponent
+  return cents % unitCents === 0
+    ? formatMoney(cents / unitCents, { ...format, exponent: 0 })
+    : formatMoney(cents, format)
+}
+
 /** Writes a decimal string such as '1.5' with the locale's decimal separator. */
 export function formatDecimal(decimal: string, locale: string): string {
   return decimal.replace('.', getDecimalSeparator(locale))

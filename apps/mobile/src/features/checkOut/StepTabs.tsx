@@ -35,7 +35,7 @@ export function StepTabs({ step, completedSteps, onChange }: Props) {
                 weight={isCurrent ? 'semibold' : 'medium'}
                 color={isCurrent ? 'onPrimary' : 'onPrimaryMuted'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={1.1}
                 className="shrink"
               >
                 {STEP_LABELS[name]}

@@ -24,6 +24,7 @@ export function ClientRow({ client, onPress, subtitle }: Props) {
       trailing={
         getAllergyAlert(client) !== '' && <Badge tone="danger" icon="warning" label="Allergy" />
       }
+      showChevron={false}
       onPress={onPress}
     />
   )

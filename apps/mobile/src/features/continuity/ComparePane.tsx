@@ -5,17 +5,24 @@ import type { Photo } from '@/api/generated'
 import { Icon, Text } from '@/components'
 import { ZoomableImage } from '@/features/photos/ZoomableImage'
 
-type Props = { title: string; subtitle: string; photo: Photo | undefined; emptyText: string }
+type Props = {
+  title: string
+  subtitle: string
+  photo: Photo | undefined
+  emptyText: string
+  aspectRatio: number
+}
 
 /** One half of the comparison. Pinch or double-tap to zoom. */
-export function ComparePane({ title, subtitle, photo, emptyText }: Props) {
+export function ComparePane({ title, subtitle, photo, emptyText, aspectRatio }: Props) {
   const [frame, setFrame] = useState<LayoutRectangle>()
   const [isZoomed, setIsZoomed] = useState(false)
 
   return (
     <View className="flex-1 gap-2">
       <View
-        className="aspect-[3/4] items-center justify-center gap-2 overflow-hidden rounded-lg bg-surfaceMuted"
+        className="items-center justify-center gap-2 overflow-hidden rounded-lg bg-surfaceMuted"
+        style={{ aspectRatio }}
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       >
         {photo && frame && (

@@ -1,3 +1,4 @@
+import { getAspectRatio } from '@/features/photos/aspectRatio'
 import { useState } from 'react'
 import { View } from 'react-native'
 
@@ -46,14 +47,16 @@ function Comparison({ look }: { look: Look }) {
   const reference = references.find(({ id }) => id === referenceId) ?? references[0]
   const referencePhoto = findLatestPhoto(useLookPhotos(reference), angle)
   const photo = findLatestPhoto(useLookPhotos(look), angle)
+  // A landscape frame would be too low for its placeholder text.
+  const aspectRatio = Math.min(1, getAspectRatio(referencePhoto ?? photo))
   const isToday = format.toWallClock(look.visit_at).date === format.getToday()
   const formatVisit = (visit: Look) => formatVisitDate(visit, format)
 
   return (
     <ScreenLayout
       navigation="back"
-      overline={describeContinuity(look)}
       title={getLookName(look)}
+      subtitle={describeContinuity(look)}
       footer={
         <Button
           icon="camera-outline"
@@ -69,6 +72,7 @@ function Comparison({ look }: { look: Look }) {
           title="Reference"
           subtitle={reference ? formatVisit(reference) : 'No other look yet'}
           photo={referencePhoto}
+          aspectRatio={aspectRatio}
           emptyText={`The reference has no ${angle} photo`}
         />
         <ComparePane
@@ -76,6 +80,7 @@ function Comparison({ look }: { look: Look }) {
           title={isToday ? 'Today' : 'This day'}
           subtitle={formatVisit(look)}
           photo={photo}
+          aspectRatio={aspectRatio}
           emptyText="Match the light and the distance"
         />
       </View>

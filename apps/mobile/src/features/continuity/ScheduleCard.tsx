@@ -18,23 +18,25 @@ export function ScheduleCard({ schedule: { steps, finishAt } }: Props) {
         const isLast = index === rows.length - 1
         return (
           <View key={label} accessible className="flex-row gap-3">
-            <Text variant="bodyStrong" color="primary" className="w-[24%] text-right">
-              {format.formatTime(startAt)}
-            </Text>
             <View className="items-center pt-1.5">
               <View
                 className={`h-2.5 w-2.5 rounded-full ${index === 0 || isLast ? 'bg-primary' : 'bg-accent'}`}
               />
               {!isLast && <View className="-mb-1.5 w-px flex-1 bg-accentBorder" />}
             </View>
-            <Text weight="medium" className="flex-1 pb-3">
-              {label}
+            <Text variant="bodyStrong" color="primary" className="min-w-[72px]">
+              {format.formatTime(startAt)}
             </Text>
-            {!isLast && (
-              <Text variant="small" color="textSecondary" className="pt-0.5">
-                {formatDuration(durationMin)}
+            <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2 pb-3">
+              <Text weight="medium" className="shrink">
+                {label}
               </Text>
-            )}
+              {!isLast && (
+                <Text variant="small" color="textSecondary">
+                  {formatDuration(durationMin)}
+                </Text>
+              )}
+            </View>
           </View>
         )
       })}

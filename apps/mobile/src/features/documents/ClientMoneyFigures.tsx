@@ -1,3 +1,4 @@
+import { formatShortMoney } from '@/formatting/money'
 import { useClientFiguresQuery } from '@/api/documents'
 import { Divider, Metric } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -6,17 +7,17 @@ type Props = { clientId: string }
 
 /** Two more columns for a row of metrics. */
 export function ClientMoneyFigures({ clientId }: Props) {
-  const format = useFormatters()
+  const { moneyFormat } = useFormatters()
   const figures = useClientFiguresQuery(clientId).data
-  const formatFigure = (cents?: number) => (cents === undefined ? '–' : format.formatMoney(cents))
+  const formatFigure = (cents?: number) =>
+    cents === undefined ? '–' : formatShortMoney(cents, moneyFormat)
 
   return (
     <>
       <Divider vertical />
-      <Metric wide label="Spent" value={formatFigure(figures?.spend_cents)} />
+      <Metric label="Spent" value={formatFigure(figures?.spend_cents)} />
       <Divider vertical />
       <Metric
-        wide
         label="Owes"
         value={formatFigure(figures?.balance_cents)}
         color={figures?.balance_cents ? 'primary' : 'text'}

@@ -1,11 +1,12 @@
+import { useFormatters } from '@/formatting/useFormatters'
+import { describeWork } from '@/features/bookings/bookingText'
 import { router } from 'expo-router'
 
 import { useBookingQuery } from '@/api/bookings'
 import { useBookingDocumentsQuery } from '@/api/documents'
 import { useExpenseEdits, useExpenseQuery } from '@/api/expenses'
 import type { Expense } from '@/api/generated'
-import { Banner, FormSkeleton, ListCard } from '@/components'
-import { BookingRow } from '@/features/bookings/BookingRow'
+import { Banner, FormSkeleton, ListCard, ListItem } from '@/components'
 import { RecordFallbackScreen } from '@/features/navigation/RecordFallbackScreen'
 import { diffValues } from '@/offline/patches'
 
@@ -31,6 +32,7 @@ export function EditExpenseScreen({ expenseId }: Props) {
 }
 
 function EditExpenseForm({ expense }: { expense: Expense }) {
+  const format = useFormatters()
   const { updateExpense, deleteExpense } = useExpenseEdits()
   const bookingId = expense.booking_id ?? undefined
   const booking = useBookingQuery(bookingId).data
@@ -55,7 +57,12 @@ function EditExpenseForm({ expense }: { expense: Expense }) {
           )}
           {booking && (
             <ListCard>
-              <BookingRow booking={booking} showDate />
+              <ListItem
+                icon="calendar-outline"
+                title={booking.client.name}
+                subtitle={`${describeWork(booking)} · ${format.formatDate(booking.start_at, 'short')}`}
+                onPress={() => router.push(`/bookings/${booking.id}`)}
+              />
             </ListCard>
           )}
         </>

@@ -17,7 +17,7 @@ import {
   Text,
   useSheetState,
 } from '@/components'
-import { formatDecimal } from '@/formatting/money'
+import { formatDecimal, formatShortMoney } from '@/formatting/money'
 import { addDaysToDate, addMonthsToDate } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 
@@ -79,6 +79,7 @@ export function ExpenseListScreen() {
             ListHeaderComponent={<MonthSummary expenses={expenses} />}
             ListEmptyComponent={
               <EmptyState
+                compact
                 motif="money"
                 title={`Nothing in ${format.formatDate(firstDate, 'month')}`}
                 message="Log mileage, parking and materials as you go, with a photo of the receipt."
@@ -107,14 +108,14 @@ function MonthSummary({ expenses }: { expenses: Expense[] }) {
   return (
     <Card padded={false} className="mb-3 px-4">
       <View className="flex-row py-4">
-        <Metric value={format.formatMoney(sumCosts(expenses))} label="Spent" />
+        <Metric value={formatShortMoney(sumCosts(expenses), format.moneyFormat)} label="Spent" />
         <Divider vertical />
         <Metric
           value={`${formatDecimal(String(Math.round(distance)), format.locale)} ${unit}`}
           label="Driven"
         />
         <Divider vertical />
-        <Metric value={format.formatMoney(unbilledCents)} label="To bill" />
+        <Metric value={formatShortMoney(unbilledCents, format.moneyFormat)} label="To bill" />
       </View>
       <Divider />
       <ListItem

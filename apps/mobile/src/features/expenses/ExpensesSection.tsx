@@ -93,7 +93,13 @@ function JobExpenses(props: JobExpensesProps) {
             isInvoiced={findInvoiceId(expense, documents) !== null}
           />
         ))}
-        <ListItem icon="add" title={addLabel} onPress={onAdd} />
+        <ListItem
+          icon="add"
+          title={addLabel}
+          titleColor="primary"
+          showChevron={false}
+          onPress={onAdd}
+        />
       </ListCard>
       {unbilledLines.length > 0 && (
         <BillExpensesButton

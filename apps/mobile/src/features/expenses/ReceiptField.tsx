@@ -3,7 +3,16 @@ import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { getErrorMessage } from '@/api/errorMessages'
-import { Button, Field, IconButton, Overlay, useFormField, useToast } from '@/components'
+import {
+  Button,
+  Field,
+  IconButton,
+  ListCard,
+  ListItem,
+  Overlay,
+  useFormField,
+  useToast,
+} from '@/components'
 import { MediaThumbnail } from '@/features/photos/MediaThumbnail'
 import { usePhotoPicker, type PhotoSource } from '@/features/photos/usePhotoPicker'
 import { ZoomableImage } from '@/features/photos/ZoomableImage'
@@ -27,31 +36,33 @@ export function ReceiptField() {
   return (
     <Field label="Receipt" hint="Only you see it.">
       {mediaId ? (
-        <View className="flex-row items-center gap-3">
-          <MediaThumbnail
-            mediaId={mediaId}
-            label="View receipt"
-            size={88}
-            onPress={() => setIsViewerOpen(true)}
-          />
-          <Button
-            variant="ghost"
-            size="small"
-            label="Remove receipt"
-            onPress={() => setValue(null)}
-          />
+        <>
+          <ListCard>
+            <ListItem
+              leading={<MediaThumbnail mediaId={mediaId} label="Receipt photo" size={56} />}
+              title="View receipt"
+              onPress={() => setIsViewerOpen(true)}
+              actions={
+                <IconButton
+                  icon="trash-outline"
+                  label="Remove receipt"
+                  onPress={() => setValue(null)}
+                />
+              }
+            />
+          </ListCard>
           {isViewerOpen && (
             <ReceiptViewer mediaId={mediaId} onClose={() => setIsViewerOpen(false)} />
           )}
-        </View>
+        </>
       ) : (
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <Button
             variant="outline"
             size="small"
             icon="camera-outline"
             label="Take photo"
-            className="flex-1"
+            className="grow"
             onPress={() => void addReceipt('camera')}
           />
           <Button
@@ -59,7 +70,7 @@ export function ReceiptField() {
             size="small"
             icon="images-outline"
             label="Library"
-            className="flex-1"
+            className="grow"
             onPress={() => void addReceipt('library')}
           />
         </View>

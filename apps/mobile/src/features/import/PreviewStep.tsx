@@ -4,7 +4,14 @@ import { View } from 'react-native'
 import type { PickedDocument } from '@/adapters/documentPicker'
 import { useImportClients, usePreviewImport, type ImportField } from '@/api/clientImport'
 import type { ImportReport } from '@/api/generated'
-import { Alert, Button, ScreenLayout, useUnsavedChangesGuard } from '@/components'
+import {
+  Alert,
+  Button,
+  ListCard,
+  ListItem,
+  ScreenLayout,
+  useUnsavedChangesGuard,
+} from '@/components'
 import { describeClientCount } from '@/features/clients/clientText'
 import { useIsOnline } from '@/offline/useIsOnline'
 
@@ -38,19 +45,7 @@ export function PreviewStep({ file, initialReport, onChangeFile, onImported }: P
   return (
     <ScreenLayout
       navigation="close"
-      navigationTitle="Import clients"
-      title="Check and import"
-      subtitle={file.name}
-      titleTrailing={
-        <Button
-          size="small"
-          variant="inverse"
-          label="Change"
-          accessibilityLabel="Change file"
-          disabled={importClients.isPending}
-          onPress={onChangeFile}
-        />
-      }
+      navigationTitle="Check and import"
       footer={
         <View className="gap-2">
           {preview.error && (
@@ -75,6 +70,22 @@ export function PreviewStep({ file, initialReport, onChangeFile, onImported }: P
         </View>
       }
     >
+      <ListCard>
+        <ListItem
+          icon="document-text-outline"
+          title={file.name}
+          actions={
+            <Button
+              size="small"
+              variant="tonal"
+              label="Change"
+              accessibilityLabel="Change file"
+              disabled={importClients.isPending}
+              onPress={onChangeFile}
+            />
+          }
+        />
+      </ListCard>
       <ImportFigures report={report} importedLabel="To import" skippedLabel="To skip" />
       <PlanLimitBanner report={report} />
       <SampleClients report={report} />

@@ -1,3 +1,4 @@
+import { useBusiness } from '@/api/business'
 import { FormikProvider, useFormik } from 'formik'
 import { useState } from 'react'
 
@@ -57,9 +58,12 @@ export function EditMemberScreen(ids: MemberIds) {
 }
 
 function MemberForm({ booking, member }: { booking: Booking; member?: PartyMember }) {
+  const { country } = useBusiness()
   const { savePartyPatch } = useSaveTimeline(booking)
   const [initialValues] = useState(() =>
-    member ? toMemberFormValues(booking, member) : createMemberFormValues(booking),
+    member
+      ? toMemberFormValues(booking, member, country)
+      : createMemberFormValues(booking, country),
   )
   const formik = useFormik({
     initialValues,

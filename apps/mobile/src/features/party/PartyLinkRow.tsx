@@ -61,6 +61,7 @@ export function PartyLinkRow({ booking }: Props) {
         title="Share one form with everyone"
         subtitle={isOnline ? 'Nobody sees another person’s answers' : 'Needs a connection'}
         trailing={isPending && <ActivityIndicator color={colors.primary} />}
+        showChevron={false}
         disabled={!isOnline || isPending}
         onPress={() => setIsOpen(true)}
       />

@@ -46,6 +46,8 @@ export function PartySection({ booking }: Props) {
           <ListItem
             icon="person-add-outline"
             title="Add person"
+            titleColor="primary"
+            showChevron={false}
             onPress={() => openMemberEditor(booking)}
           />
         )}

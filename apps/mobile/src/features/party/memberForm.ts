@@ -1,3 +1,4 @@
+import { formatPhone } from '@/formatting/phone'
 import { z } from 'zod'
 
 import { PARTY_MEMBER_DEFAULTS } from '@/api/bookingChanges'
@@ -23,14 +24,15 @@ export const memberFormSchema = clientFormSchema
 
 export type MemberFormValues = ReturnType<typeof toMemberFormValues>
 
-export function toMemberFormValues(booking: Booking, member: PartyMember) {
-  const { id, name, role, email, phone, allergies, ready_by_min } = member
+export function toMemberFormValues(booking: Booking, member: PartyMember, country: string) {
+  const { id, name, role, email, allergies, ready_by_min } = member
+  const phone = member.phone ? formatPhone(member.phone, country) : ''
   const items = listMemberItems(booking, member).map(toItemValues)
-  return { id, name, role, email: email ?? '', phone: phone ?? '', allergies, ready_by_min, items }
+  return { id, name, role, email: email ?? '', phone, allergies, ready_by_min, items }
 }
 
 /** A new member starts with the services of the last guest, as most of a party books the same. */
-export function createMemberFormValues(booking: Booking): MemberFormValues {
+export function createMemberFormValues(booking: Booking, country: string): MemberFormValues {
   const id = createId()
   const lead = findLead(booking)
   const lastGuest = booking.party_members.findLast((member) => member !== lead)
@@ -39,7 +41,10 @@ export function createMemberFormValues(booking: Booking): MemberFormValues {
     id: createId(),
     party_member_id: id,
   }))
-  return { ...toMemberFormValues(booking, { ...PARTY_MEMBER_DEFAULTS, id, sort: 0 }), items }
+  return {
+    ...toMemberFormValues(booking, { ...PARTY_MEMBER_DEFAULTS, id, sort: 0 }, country),
+    items,
+  }
 }
 
 function toRows(values: MemberFormValues) {

@@ -1,6 +1,5 @@
 import { useFormik } from 'formik'
 import { useState } from 'react'
-import { View } from 'react-native'
 import { z } from 'zod'
 
 import { useBusiness, useBusinessEdits } from '@/api/business'
@@ -91,15 +90,8 @@ export function PatchTestSheet({ visible, person, test, onClose }: Props) {
       }
     >
       <FormTextField name="product" label="Product" placeholder="Prosthetic adhesive" />
-      <View className="flex-row gap-3">
-        <FormTextField name="site" label="Site" className="flex-1" />
-        <FormDateField
-          name="tested_on"
-          label="Applied on"
-          maxDate={format.getToday()}
-          className="flex-1"
-        />
-      </View>
+      <FormTextField name="site" label="Site" />
+      <FormDateField name="tested_on" label="Applied on" maxDate={format.getToday()} />
       <Field label="Result">
         <SegmentedControl
           options={RESULT_OPTIONS}

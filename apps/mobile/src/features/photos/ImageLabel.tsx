@@ -8,9 +8,9 @@ type Props = { label: string; align?: 'left' | 'right' }
 export function ImageLabel({ label, align = 'left' }: Props) {
   return (
     <View
-      className={`pointer-events-none absolute bottom-2 min-h-6 justify-center rounded-full bg-surface px-2.5 ${align === 'left' ? 'left-2' : 'right-2'}`}
+      className={`pointer-events-none absolute bottom-1.5 min-h-6 justify-center rounded-full bg-surface px-2 ${align === 'left' ? 'left-1.5' : 'right-1.5'}`}
     >
-      <Text variant="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text variant="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {label}
       </Text>
     </View>

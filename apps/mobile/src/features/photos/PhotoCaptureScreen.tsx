@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router'
 
 import { useBookingQuery } from '@/api/bookings'
 import type { Booking } from '@/api/generated'
-import { Button, CardSkeleton, navigateBack, QueryBoundary, ScreenLayout } from '@/components'
+import { Button, CardSkeleton, navigateBack, QueryBoundary, ScreenLayout, Text } from '@/components'
 
 import { STAGE_LABELS } from './photoGroups'
 import type { CaptureStage } from './photoNavigation'
@@ -27,15 +27,16 @@ export function PhotoCaptureScreen() {
   return (
     <ScreenLayout
       navigation="close"
-      navigationTitle={`${STAGE_LABELS[stage]} photos`}
-      overline={stage === 'check_in' ? 'Before' : 'After'}
-      title={bookingQuery.data?.client.name}
-      subtitle="Photos stay private unless you publish them"
+      overline={`${STAGE_LABELS[stage]} photos`}
+      title={bookingQuery.data?.client.name ?? ''}
       footer={bookingQuery.data && <FinishButton booking={bookingQuery.data} stage={stage} />}
     >
       <QueryBoundary query={bookingQuery} skeleton={<CardSkeleton />}>
         {(booking) => <StageCapture booking={booking} stage={stage} />}
       </QueryBoundary>
+      <Text variant="small" color="textSecondary" className="text-center">
+        Photos stay private unless you publish them.
+      </Text>
     </ScreenLayout>
   )
 }

@@ -42,7 +42,13 @@ export function PhotoViewerScreen() {
   return (
     <ScreenLayout navigation="close" navigationTitle="Photo">
       <QueryBoundary query={photosQuery}>
-        {() => <EmptyState motif="photos" title="This photo was deleted" />}
+        {() => (
+          <EmptyState
+            motif="photos"
+            title="This photo was deleted"
+            action={{ label: 'Go back', onPress: navigateBack }}
+          />
+        )}
       </QueryBoundary>
     </ScreenLayout>
   )

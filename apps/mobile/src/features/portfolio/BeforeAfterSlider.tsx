@@ -1,3 +1,4 @@
+import { getAspectRatio } from '@/features/photos/aspectRatio'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
@@ -11,7 +12,6 @@ import { MediaImage } from '@/features/photos/MediaImage'
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 const ACCESSIBILITY_STEP = 0.25
-const DEFAULT_ASPECT_RATIO = 3 / 4
 
 type Props = { before: Photo; after: Photo }
 
@@ -20,8 +20,7 @@ export function BeforeAfterSlider({ before, after }: Props) {
   const [area, setArea] = useState({ width: 0, height: 0 })
   const [announcedFraction, setAnnouncedFraction] = useState(0.5)
   const fraction = useSharedValue(0.5)
-  const aspectRatio =
-    after.width && after.height ? after.width / after.height : DEFAULT_ASPECT_RATIO
+  const aspectRatio = getAspectRatio(after)
   const width = Math.min(area.width, area.height * aspectRatio)
   const size = { width, height: width / aspectRatio }
 

@@ -67,6 +67,7 @@ export function ItemPhotosField({ item, onChange }: Props) {
             onPress={() => openSheet('before')}
           >
             <ImageLabel label="Before" />
+            <EditMark />
           </MediaThumbnail>
         ) : (
           <Pressable
@@ -88,6 +89,7 @@ export function ItemPhotosField({ item, onChange }: Props) {
           onPress={() => openSheet('after')}
         >
           {pairPhoto && <ImageLabel label="After" />}
+          <EditMark />
         </MediaThumbnail>
       </View>
       <PortfolioPhotoSheet
@@ -99,6 +101,14 @@ export function ItemPhotosField({ item, onChange }: Props) {
         onSelect={selectPhoto}
         extraActions={pairActions}
       />
+    </View>
+  )
+}
+
+function EditMark() {
+  return (
+    <View className="absolute right-1.5 top-1.5 h-7 w-7 items-center justify-center rounded-full bg-surface">
+      <Icon name="pencil" size={14} color="primary" />
     </View>
   )
 }

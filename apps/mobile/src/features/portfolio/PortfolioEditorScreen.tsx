@@ -1,3 +1,4 @@
+import { RecordFallbackScreen } from '@/features/navigation/RecordFallbackScreen'
 import { router, useLocalSearchParams } from 'expo-router'
 import { FormikProvider, useFormik } from 'formik'
 import { useState } from 'react'
@@ -14,7 +15,6 @@ import {
   FormTextField,
   IconButton,
   ListCard,
-  QueryBoundary,
   ScreenLayout,
   SectionHeader,
   useConfirm,
@@ -134,10 +134,11 @@ export function PortfolioEditorScreen() {
   if (itemQuery.data) return <PortfolioForm item={itemQuery.data} />
 
   return (
-    <ScreenLayout {...HEADER}>
-      <QueryBoundary query={itemQuery} skeleton={<FormSkeleton />}>
-        {() => null}
-      </QueryBoundary>
-    </ScreenLayout>
+    <RecordFallbackScreen
+      {...HEADER}
+      query={itemQuery}
+      notFound={{ motif: 'photos', title: 'This look was deleted' }}
+      skeleton={<FormSkeleton />}
+    />
   )
 }

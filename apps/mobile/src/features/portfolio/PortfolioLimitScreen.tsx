@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 
-import { Button, EmptyState, ScreenLayout } from '@/components'
+import { Button, EmptyState, ListCard, ListItem, ScreenLayout } from '@/components'
 import { UpgradeButton } from '@/features/plan/UpgradeButton'
 
 import { FREE_PORTFOLIO_LIMIT } from './useAddToPortfolio'
@@ -9,7 +9,7 @@ export function PortfolioLimitScreen() {
   return (
     <ScreenLayout
       navigation="close"
-      navigationTitle="Portfolio"
+      navigationTitle="Portfolio limit"
       footer={
         <>
           <UpgradeButton />
@@ -24,8 +24,20 @@ export function PortfolioLimitScreen() {
       <EmptyState
         motif="photos"
         title="Your portfolio is full"
-        message={`The free plan holds ${FREE_PORTFOLIO_LIMIT} items, and Pro has no limit. Delete a look to make room. Client photos don’t count, so keep taking them.`}
+        message={`The free plan holds ${FREE_PORTFOLIO_LIMIT} items.`}
       />
+      <ListCard>
+        <ListItem
+          icon="trash-outline"
+          title="Delete a look to make room"
+          subtitle="A client’s photo stays in their history."
+        />
+        <ListItem
+          icon="camera-outline"
+          title="Keep taking client photos"
+          subtitle="They don’t count towards the limit."
+        />
+      </ListCard>
     </ScreenLayout>
   )
 }

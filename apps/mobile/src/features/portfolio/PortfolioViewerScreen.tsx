@@ -3,7 +3,14 @@ import { View } from 'react-native'
 
 import type { PortfolioItem } from '@/api/generated'
 import { getItemName, usePortfolioQuery } from '@/api/portfolio'
-import { EmptyState, IconButton, QueryBoundary, ScreenLayout, Text } from '@/components'
+import {
+  EmptyState,
+  IconButton,
+  navigateBack,
+  QueryBoundary,
+  ScreenLayout,
+  Text,
+} from '@/components'
 import { ImagePager } from '@/features/photos/ImagePager'
 import { UploadNotice } from '@/features/photos/UploadNotice'
 import { ViewerLayout } from '@/features/photos/ViewerLayout'
@@ -57,7 +64,13 @@ export function PortfolioViewerScreen() {
     return (
       <ScreenLayout navigation="close" navigationTitle="Portfolio">
         <QueryBoundary query={portfolioQuery}>
-          {() => <EmptyState motif="photos" title="This look was deleted" />}
+          {() => (
+            <EmptyState
+              motif="photos"
+              title="This look was deleted"
+              action={{ label: 'Go back', onPress: navigateBack }}
+            />
+          )}
         </QueryBoundary>
       </ScreenLayout>
     )

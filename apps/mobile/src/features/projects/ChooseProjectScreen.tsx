@@ -14,7 +14,7 @@ export function ChooseProjectScreen({ bookingId }: Props) {
   const bookingQuery = useBookingQuery(bookingId)
 
   return (
-    <BookingBoundary query={bookingQuery} navigationTitle="Choose a project">
+    <BookingBoundary query={bookingQuery} navigationTitle="Project">
       {(booking) => <ProjectChoices booking={booking} />}
     </BookingBoundary>
   )
@@ -38,7 +38,7 @@ function ProjectChoices({ booking }: { booking: Booking }) {
   }
 
   return (
-    <ScreenLayout navigation="close" navigationTitle="Choose a project">
+    <ScreenLayout navigation="close" navigationTitle="Project">
       <Text color="textSecondary">
         A project keeps the dates of one job together, such as a trial and the wedding day.
       </Text>

@@ -1,5 +1,6 @@
+import { RecordFallbackScreen } from '@/features/navigation/RecordFallbackScreen'
 import { useRateCardQuery } from '@/api/rateCards'
-import { FormSkeleton, QueryBoundary, ScreenLayout } from '@/components'
+import { FormSkeleton } from '@/components'
 
 import { RateCardForm } from './RateCardForm'
 
@@ -10,10 +11,12 @@ export function EditRateCardScreen({ rateCardId }: Props) {
   if (cardQuery.data) return <RateCardForm card={cardQuery.data} />
 
   return (
-    <ScreenLayout navigation="close" navigationTitle="Edit rate card">
-      <QueryBoundary query={cardQuery} skeleton={<FormSkeleton />}>
-        {() => <FormSkeleton />}
-      </QueryBoundary>
-    </ScreenLayout>
+    <RecordFallbackScreen
+      query={cardQuery}
+      navigation="close"
+      navigationTitle="Edit rate card"
+      notFound={{ motif: 'money', title: 'This rate card was deleted' }}
+      skeleton={<FormSkeleton />}
+    />
   )
 }

@@ -27,19 +27,20 @@ export function ArtistCard({ artistName, remaining, getAllergies, onFinish }: Pr
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <View accessible className="flex-1">
-          <Text variant="overline" color="primary">
+          <Text variant="overline" color="primary" numberOfLines={1}>
             {artistName ? `Now with ${artistName}` : 'Now'}
           </Text>
           <Text variant="title2" numberOfLines={2}>
             {member.name}
           </Text>
           <Text variant="small" color="textSecondary">
-            {[format.formatTimeRange(current.startAt, current.endAt), member.role]
+            {[member.role, format.formatTimeRange(current.startAt, current.endAt)]
               .filter(Boolean)
-              .join(' · ')}
+              .join('\n')}
           </Text>
         </View>
         <Button
+          size="small"
           icon="checkmark"
           label="Done"
           accessibilityLabel={`${member.name} is done`}

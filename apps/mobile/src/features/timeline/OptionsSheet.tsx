@@ -56,7 +56,7 @@ export function OptionsSheet({ draft, visible, onClose, onChange }: Props) {
       onClose={onClose}
     >
       <View className="flex-row gap-3">
-        <FormTimeField name="ready_by_min" label="Everyone ready by" className="flex-1" />
+        <FormTimeField name="ready_by_min" label="Ready by" className="flex-1" />
         <FormTimeField name="ceremony_min" label="Ceremony" clearable className="flex-1" />
       </View>
       <ListCard>

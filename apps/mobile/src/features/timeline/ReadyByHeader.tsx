@@ -1,10 +1,11 @@
+import { splitDayPeriod } from '@/formatting/dayPeriod'
 import { Pressable, View } from 'react-native'
 
 import type { Booking } from '@/api/generated'
 import { Text } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 
-const MAX_FONT_SCALE = 1.3
+const MAX_FONT_SCALE = 1.15
 
 type Props = {
   label: string
@@ -16,10 +17,11 @@ type Props = {
 
 export function ReadyByHeader({ label, time, booking, ceremonyMin, onPress }: Props) {
   const format = useFormatters()
+  const { clockText, dayPeriod } = splitDayPeriod(format.formatTime(time))
   const detailProps = {
     variant: 'small',
-    numberOfLines: 2,
-    className: 'text-right',
+    numberOfLines: 1,
+    className: 'max-w-full',
     maxFontSizeMultiplier: MAX_FONT_SCALE,
   } as const
 
@@ -35,7 +37,10 @@ export function ReadyByHeader({ label, time, booking, ceremonyMin, onPress }: Pr
           {label}
         </Text>
         <Text variant="display" color="onPrimary" maxFontSizeMultiplier={1.1}>
-          {format.formatTime(time)}
+          {clockText}
+          <Text variant="title2" maxFontSizeMultiplier={1.1}>
+            {dayPeriod}
+          </Text>
         </Text>
       </Pressable>
       <View className="flex-1 items-end pb-1">

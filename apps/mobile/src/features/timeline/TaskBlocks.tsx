@@ -7,9 +7,10 @@ import { useClientAvatar } from '@/features/photos/useClientAvatar'
 import { abbreviateAllergies } from './timelineText'
 
 const BLOCK_GAP = 4
-const ROLE_MIN_HEIGHT = 70
-const BADGE_MIN_HEIGHT = 110
-const PORTRAIT_MIN_HEIGHT = 150
+// The block heights that fit each detail, at a text scale of 1.
+const ROLE_MIN_HEIGHT = 76
+const BADGE_MIN_HEIGHT = 120
+const PORTRAIT_MIN_HEIGHT = 160
 
 type BlockProps = { height: number; timeText: string; onPress?: () => void }
 type PersonProps = BlockProps & {
@@ -17,6 +18,7 @@ type PersonProps = BlockProps & {
   allergies: string
   isLead?: boolean
   clientId: string | null
+  textScale: number
 }
 
 export function PersonBlock({
@@ -25,11 +27,14 @@ export function PersonBlock({
   allergies,
   isLead,
   height,
+  textScale,
   timeText,
   onPress,
 }: PersonProps) {
   const { name, role } = member
-  const hasRoomForBadge = height >= BADGE_MIN_HEIGHT
+  const unscaledHeight = height / textScale
+  const hasRoomForRole = unscaledHeight >= ROLE_MIN_HEIGHT
+  const hasRoomForBadge = unscaledHeight >= BADGE_MIN_HEIGHT
 
   return (
     <Pressable
@@ -38,10 +43,10 @@ export function PersonBlock({
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}
-      className={`justify-center overflow-hidden rounded-md border px-2.5 active:opacity-70 ${isLead ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
+      className={`overflow-hidden rounded-lg border px-2.5 active:opacity-70 ${hasRoomForBadge ? 'pt-2.5' : 'justify-center'} ${isLead ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
       style={{ height: height - BLOCK_GAP, marginBottom: BLOCK_GAP }}
     >
-      {isLead && clientId && height >= PORTRAIT_MIN_HEIGHT && (
+      {isLead && clientId && unscaledHeight >= PORTRAIT_MIN_HEIGHT && (
         <Portrait name={name} clientId={clientId} />
       )}
       <View className="flex-row items-center gap-1">
@@ -58,7 +63,7 @@ export function PersonBlock({
           <Icon name="warning" size={14} color={isLead ? 'accent' : 'danger'} />
         )}
       </View>
-      {role !== '' && height >= ROLE_MIN_HEIGHT && (
+      {role !== '' && hasRoomForRole && (
         <Text
           variant="caption"
           color={isLead ? 'onPrimaryMuted' : 'textSecondary'}
@@ -108,7 +113,7 @@ export function PauseBlock({ label, height, timeText, onPress }: BlockProps & { 
       className="active:opacity-70"
     >
       <HatchedBlock
-        className="justify-center rounded-md px-2.5"
+        className={`rounded-md px-2.5 ${height >= BADGE_MIN_HEIGHT ? 'pt-2.5' : 'justify-center'}`}
         style={{ height: height - BLOCK_GAP, marginBottom: BLOCK_GAP }}
       >
         <Text variant="caption" color="textSecondary" numberOfLines={height >= 40 ? 2 : 1}>

@@ -1,3 +1,4 @@
+import { splitDayPeriod } from '@/formatting/dayPeriod'
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native'
 
 import type { Booking } from '@/api/generated'
@@ -13,11 +14,11 @@ import type { Plan } from './plan'
 import { PauseBlock, PersonBlock } from './TaskBlocks'
 import type { TaskPosition } from './tasks'
 
-const AXIS_WIDTH = 62
+const AXIS_WIDTH = 44
 const COLUMN_GAP = 6
 const MIN_COLUMN_WIDTH = 126
 const MIN_TARGET_HEIGHT = 48
-const MIN_POINTS_PER_MINUTE = 1.7
+const MIN_POINTS_PER_MINUTE = 1.9
 const MAX_POINTS_PER_MINUTE = 3.2
 const HEADING_HEIGHT = 48
 const MIN_LABELLED_SPARE_MIN = 15
@@ -53,8 +54,11 @@ export function TimelineGrid({ booking, draft, plan, onPressTask, onPressArtist 
     availableWidth / artistNames.length - COLUMN_GAP,
   )
   const toInstant = (offsetMin: number) => addMinutesToInstant(draft.readyBy, offsetMin)
+  // The header shows the day period, which would crowd the axis and the blocks.
+  const formatClock = (offsetMin: number) =>
+    splitDayPeriod(format.formatTime(toInstant(offsetMin))).clockText
   const formatRange = (startMin: number, endMin: number) =>
-    format.formatTimeRange(toInstant(startMin), toInstant(endMin))
+    `${formatClock(startMin)}–${formatClock(endMin)}`
 
   const firstHourMin =
     plan.startMin + ((60 - (format.toWallClock(toInstant(plan.startMin)).minuteOfDay % 60)) % 60)
@@ -64,11 +68,7 @@ export function TimelineGrid({ booking, draft, plan, onPressTask, onPressArtist 
   return (
     <View className="gap-1">
       <View className="flex-row items-center">
-        <AxisLabel
-          width={axisWidth}
-          text={format.formatTime(toInstant(plan.arrivalMin))}
-          isStrong
-        />
+        <AxisLabel width={axisWidth} text={formatClock(plan.arrivalMin)} isStrong />
         <HatchedBlock className="min-h-9 flex-1 justify-center rounded-md px-3">
           <Text variant="small" color="textSecondary">
             {plan.arrivalMin < plan.startMin
@@ -86,7 +86,7 @@ export function TimelineGrid({ booking, draft, plan, onPressTask, onPressArtist 
               className="absolute"
               style={{ top: headingHeight + (offsetMin - plan.startMin) * pointsPerMinute - 8 }}
             >
-              <AxisLabel width={axisWidth} text={format.formatTime(toInstant(offsetMin))} />
+              <AxisLabel width={axisWidth} text={formatClock(offsetMin)} />
             </View>
           ))}
         </View>
@@ -131,6 +131,7 @@ export function TimelineGrid({ booking, draft, plan, onPressTask, onPressArtist 
                       member={member}
                       clientId={getMemberClientId(booking, member)}
                       isLead={task.isLead}
+                      textScale={textScale}
                       allergies={getAllergies(member)}
                     />
                   ) : (
@@ -166,7 +167,7 @@ export function TimelineGrid({ booking, draft, plan, onPressTask, onPressArtist 
         </View>
       )}
       <View accessible className="min-h-9 flex-row items-center">
-        <AxisLabel width={axisWidth} text={format.formatTime(draft.readyBy)} isStrong />
+        <AxisLabel width={axisWidth} text={formatClock(0)} isStrong />
         <View className="mr-2 h-0.5 flex-1 bg-accent" />
         <Icon name="flag" size={14} color="primary" />
         <Text variant="small" weight="semibold" color="primary" className="ml-1">

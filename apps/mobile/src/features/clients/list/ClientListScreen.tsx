@@ -31,7 +31,7 @@ export function ClientListScreen() {
   const countText =
     limit === null || activeCount > limit
       ? describeClientCount(activeCount)
-      : `${activeCount} of ${limit} on the free plan`
+      : `${activeCount} of ${limit} · Free plan`
 
   return (
     <ScreenLayout
@@ -57,7 +57,7 @@ export function ClientListScreen() {
       headerContent={
         <SearchField
           variant="inverse"
-          placeholder="Search name, phone or email"
+          placeholder="Search clients"
           value={searchText}
           onChangeText={setSearchText}
         />

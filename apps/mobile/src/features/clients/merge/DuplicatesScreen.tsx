@@ -51,19 +51,19 @@ function DuplicateCard({ pair }: { pair: DuplicatePair }) {
       <ClientRow client={client} onPress={() => router.push(`/clients/${client.id}`)} />
       <Divider />
       <ClientRow client={duplicate} onPress={() => router.push(`/clients/${duplicate.id}`)} />
-      <View className="mt-2 flex-row gap-3">
+      <View className="mt-2 flex-row flex-wrap gap-3">
         <Button
           size="small"
           variant="outline"
           label="Not the same"
-          className="flex-1"
+          className="grow"
           onPress={() => dismissDuplicate(duplicate)}
         />
         <Button
           size="small"
           variant="tonal"
           label="Merge…"
-          className="flex-1"
+          className="grow"
           onPress={() => router.push(getMergeHref(pair))}
         />
       </View>

@@ -108,9 +108,17 @@ function ClientOption({ client, isSelected, onSelect }: ClientOptionProps) {
       <Avatar name={client.name} />
       <View className="flex-1">
         <Text variant="bodyStrong">{client.name}</Text>
-        <Text variant="small" color="textSecondary">
-          {lines.filter(Boolean).join('\n')}
-        </Text>
+        {lines.filter(Boolean).map((line) => (
+          <Text
+            key={line}
+            variant="small"
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
+            {line}
+          </Text>
+        ))}
       </View>
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

@@ -19,7 +19,7 @@ export function ClientFigures({ client, onOpenTab }: Props) {
   return (
     <Card padded={false} className="px-4">
       <View className="flex-row py-3">
-        <Metric wide label="Visits" value={String(history?.visitCount ?? UNKNOWN_VALUE)} />
+        <Metric label="Visits" value={String(history?.visitCount ?? UNKNOWN_VALUE)} />
         <ClientMoneyFigures clientId={client.id} />
       </View>
       {!client.is_company && (

@@ -1,3 +1,4 @@
+import { useClientContact } from '@/features/bookings/useClientContact'
 import { router } from 'expo-router'
 import { useState } from 'react'
 
@@ -12,7 +13,9 @@ type Props = { client: Client }
 export function ClientMenu({ client }: Props) {
   const [isDeleteOpen, setIsDeleteOpen] = useState(false)
   const { archive, restore } = useClientArchiving(client)
-  const actions: SheetAction[] = [
+  const sendMail = useClientContact({ phone: null, email: client.email }).message
+  const actions: (SheetAction | null)[] = [
+    sendMail && { label: 'Write an email', icon: 'mail-outline', onPress: sendMail },
     {
       label: 'Merge with another client',
       subtitle: 'Combine two profiles of the same person',
@@ -37,7 +40,7 @@ export function ClientMenu({ client }: Props) {
 
   return (
     <>
-      <OverflowMenu title={client.name} actions={actions} />
+      <OverflowMenu title={client.name} actions={actions.filter((action) => action !== null)} />
       <DeleteClientSheet
         client={client}
         visible={isDeleteOpen}

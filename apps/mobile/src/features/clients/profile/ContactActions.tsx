@@ -1,27 +1,26 @@
 import { router } from 'expo-router'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import type { Client } from '@/api/generated'
-import { Button } from '@/components'
+import { Button, IconButton, type IconName } from '@/components'
+
 import { useClientContact } from '@/features/bookings/useClientContact'
+
+// The window width in which three labelled buttons fit on one line, at a font scale of 1.
+const MIN_LABELLED_WIDTH = 375
 
 type Props = { client: Client }
 
 export function ContactActions({ client }: Props) {
-  const { call, message } = useClientContact({ phone: client.phone, email: null })
-  const sendMail = useClientContact({ phone: null, email: client.email }).message
+  const { call, message } = useClientContact(client)
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {call && (
-        <Button size="small" variant="inverse" label="Call" onPress={call} className="grow" />
+    <View className="flex-row gap-2">
+      {call && <ContactButton icon="call-outline" label="Call" onPress={call} />}
+      {call && message && (
+        <ContactButton icon="chatbubble-outline" label="Message" onPress={message} />
       )}
-      {message && (
-        <Button size="small" variant="inverse" label="Message" onPress={message} className="grow" />
-      )}
-      {sendMail && (
-        <Button size="small" variant="inverse" label="Email" onPress={sendMail} className="grow" />
-      )}
+      {!call && message && <ContactButton icon="mail-outline" label="Email" onPress={message} />}
       <Button
         size="small"
         variant="accent"
@@ -31,5 +30,15 @@ export function ContactActions({ client }: Props) {
         className="grow"
       />
     </View>
+  )
+}
+
+function ContactButton(props: { icon: IconName; label: string; onPress: () => void }) {
+  const { width, fontScale } = useWindowDimensions()
+
+  return width / fontScale >= MIN_LABELLED_WIDTH ? (
+    <Button size="small" variant="inverse" className="grow" {...props} />
+  ) : (
+    <IconButton variant="inverse" {...props} />
   )
 }

@@ -1,3 +1,4 @@
+import { ProductSwatch } from '../ProductSwatch'
 import { View } from 'react-native'
 
 import type { Look } from '@/api/generated'
@@ -12,6 +13,8 @@ import { FaceChart } from '../chart/FaceChart'
 import { groupByArea } from '../faceAreas'
 import { hasContinuity, joinDetails } from '../lookText'
 import { isSamePerson } from '../people'
+
+const MAX_PALETTE_COLOR_COUNT = 9
 
 type Props = { look: Look }
 
@@ -29,6 +32,7 @@ export function ChartCard({ look }: Props) {
       </Text>
     </>
   )
+  const paletteColors = [...new Set(look.products.flatMap(({ color }) => color ?? []))]
   const facts = hasContinuity(look)
     ? [
         { label: 'Performer', value: look.person_name },
@@ -41,18 +45,29 @@ export function ChartCard({ look }: Props) {
     : [
         { label: 'Visit', value: formatDay(visitDate, format) },
         { label: 'Products', value: look.products.length },
+        { label: 'Palette', value: paletteColors.length > 0 && <Palette colors={paletteColors} /> },
       ]
 
   return (
     <Card padded={false} className="flex-row">
-      <View className="w-[63%] justify-end border-r border-border">
+      <View className="flex-1 justify-end border-r border-border">
         <FaceChart colors={look.face_colors}>
           <AreaCallouts groups={groupByArea(look.products)} />
         </FaceChart>
       </View>
-      <View className="flex-1 py-4 pl-4 pr-2">
+      <View className="min-w-[37%] max-w-[46%] py-4 pl-4 pr-2">
         <DescriptionList items={[...facts, { label: 'Patch test', value: patchTestSummary }]} />
       </View>
     </Card>
+  )
+}
+
+function Palette({ colors }: { colors: string[] }) {
+  return (
+    <View className="max-w-[84px] flex-row flex-wrap gap-1.5">
+      {colors.slice(0, MAX_PALETTE_COLOR_COUNT).map((color) => (
+        <ProductSwatch key={color} color={color} />
+      ))}
+    </View>
   )
 }

@@ -16,18 +16,13 @@ export function ProductTable({ products }: Props) {
     <ListCard>
       {groupByArea(products).map((group) => (
         <View key={group.area} className="flex-row items-start gap-2 py-1.5">
-          <View className="min-h-10 w-[34%] flex-row items-center gap-2">
+          <View className="min-h-10 min-w-[34%] flex-row items-center gap-2">
             <View className="h-[22px] w-[22px] items-center justify-center rounded-full bg-primarySoft">
               <Text variant="caption" weight="semibold" color="primary" maxFontSizeMultiplier={1.2}>
                 {group.number}
               </Text>
             </View>
-            <Text
-              weight="semibold"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              className="flex-1"
-            >
+            <Text weight="semibold" maxFontSizeMultiplier={1.2}>
               {FACE_AREAS[group.area].label}
             </Text>
           </View>

@@ -53,6 +53,7 @@ export function ColorPicker({ initialPalette, value, onChange }: Props) {
           >
             <Text
               variant="small"
+              maxFontSizeMultiplier={1.2}
               weight="semibold"
               color={name === paletteName ? 'primary' : 'textSecondary'}
             >

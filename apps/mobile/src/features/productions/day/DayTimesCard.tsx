@@ -1,3 +1,4 @@
+import { splitDayPeriod } from '@/formatting/dayPeriod'
 import { Pressable, View } from 'react-native'
 
 import type { Booking, Rates } from '@/api/generated'
@@ -77,8 +78,7 @@ export function DayTimesCard({ booking, rates }: Props) {
 type TimeFigureProps = { label: string; instant: string; isTrailing?: boolean }
 
 function TimeFigure({ label, instant, isTrailing = false }: TimeFigureProps) {
-  const timeText = useFormatters().formatTime(instant)
-  const dayPeriod = /\D+$/.exec(timeText)?.[0] ?? ''
+  const { clockText, dayPeriod } = splitDayPeriod(useFormatters().formatTime(instant))
 
   return (
     <View accessible className={isTrailing ? 'grow items-end' : ''}>
@@ -86,7 +86,7 @@ function TimeFigure({ label, instant, isTrailing = false }: TimeFigureProps) {
         {label}
       </Text>
       <Text variant="title1" maxFontSizeMultiplier={1.3}>
-        {timeText.replace(dayPeriod, '')}
+        {clockText}
         <Text variant="title3" maxFontSizeMultiplier={1.3}>
           {dayPeriod}
         </Text>

@@ -29,6 +29,8 @@ export function AttachmentsSection({ project }: Props) {
         <ListItem
           icon="add"
           title="Add a call sheet or deal memo"
+          titleColor="primary"
+          showChevron={false}
           onPress={() => setIsAdding(true)}
         />
       </ListCard>

@@ -18,7 +18,13 @@ export function CrewSection({ project }: Props) {
         {project.crew_contacts.map((contact) => (
           <ContactRow key={contact.id} contact={contact} onPress={() => sheet.open(contact)} />
         ))}
-        <ListItem icon="add" title="Add a crew contact" onPress={() => sheet.open(null)} />
+        <ListItem
+          icon="add"
+          title="Add a crew contact"
+          titleColor="primary"
+          showChevron={false}
+          onPress={() => sheet.open(null)}
+        />
       </ListCard>
       <CrewContactSheet
         key={sheet.key}
