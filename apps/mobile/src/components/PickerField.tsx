@@ -1,9 +1,12 @@
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 
 import { Field, getFrameClassName, type FieldProps } from './Field'
 import { Icon, type IconName } from './Icon'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
+
+// Above this scale, a date or time in a half-width field needs the width of its icon.
+const MAX_FONT_SCALE_WITH_ICON = 1.15
 
 export type PickerFieldProps = FieldProps & {
   placeholder?: string
@@ -34,6 +37,8 @@ export function PickerField({
   ...field
 }: Props) {
   const label = accessibilityLabel ?? field.label
+  const { fontScale } = useWindowDimensions()
+  const showsIcon = icon === 'chevron-down' || fontScale <= MAX_FONT_SCALE_WITH_ICON
   const isClearable = onClear && valueText && !disabled
 
   return (
@@ -58,7 +63,7 @@ export function PickerField({
           {isClearable ? (
             <View className="w-6" />
           ) : (
-            <Icon name={icon} size={18} color="textSecondary" />
+            showsIcon && <Icon name={icon} size={18} color="textSecondary" />
           )}
         </Pressable>
         {isClearable ? (

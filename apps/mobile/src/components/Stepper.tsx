@@ -26,25 +26,29 @@ export function Stepper({
   formatValue = String,
 }: StepperProps) {
   return (
-    <View className="min-h-[60px] flex-row items-center gap-1 py-2">
-      <ControlLabel label={label} subtitle={subtitle} />
-      <IconButton
-        variant="tonal"
-        icon="remove"
-        label={`Decrease ${label}`}
-        disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
-      />
-      <Text variant="bodyStrong" aria-live="polite" className="min-w-14 px-1 text-center">
-        {formatValue(value)}
-      </Text>
-      <IconButton
-        variant="tonal"
-        icon="add"
-        label={`Increase ${label}`}
-        disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
-      />
+    <View className="min-h-[60px] flex-row flex-wrap content-center items-center gap-1 py-2">
+      <View className="grow basis-24 flex-row">
+        <ControlLabel label={label} subtitle={subtitle} />
+      </View>
+      <View className="flex-row items-center gap-1">
+        <IconButton
+          variant="tonal"
+          icon="remove"
+          label={`Decrease ${label}`}
+          disabled={value <= min}
+          onPress={() => onChange(Math.max(min, value - step))}
+        />
+        <Text variant="bodyStrong" aria-live="polite" className="min-w-14 px-1 text-center">
+          {formatValue(value)}
+        </Text>
+        <IconButton
+          variant="tonal"
+          icon="add"
+          label={`Increase ${label}`}
+          disabled={value >= max}
+          onPress={() => onChange(Math.min(max, value + step))}
+        />
+      </View>
     </View>
   )
 }

@@ -60,9 +60,9 @@ function PeriodList({ periods }: { periods: Period[] }) {
     )
   }
   return (
-    <View className="max-w-[55%] gap-1">
+    <View className="gap-1">
       {periods.map((period) => (
-        <Text key={period.start_min} variant="label" weight="medium" className="text-right">
+        <Text key={period.start_min} variant="label" weight="medium">
           {formatPeriod(period)}
         </Text>
       ))}

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator, ScrollView, View } from 'react-native'
 
 import { useAdapters } from '@/adapters'
 import { getPagePreview } from '@/api/generated'
@@ -31,17 +31,7 @@ export function PagePreview() {
   })
   const revision = previewQuery.dataUpdatedAt
 
-  function renderContent() {
-    if (previewQuery.data && failedRevision !== revision) {
-      return (
-        <WebView
-          key={revision}
-          title="Booking page preview"
-          source={{ uri: previewQuery.data.url }}
-          onError={() => setFailedRevision(revision)}
-        />
-      )
-    }
+  function renderFallback() {
     if (previewQuery.isPaused) {
       return <EmptyState compact motif="offline" title="The preview needs a connection" />
     }
@@ -60,7 +50,18 @@ export function PagePreview() {
 
   return (
     <Card padded={false} className="mb-3 flex-1">
-      <View className="flex-1 justify-center">{renderContent()}</View>
+      {previewQuery.data && failedRevision !== revision ? (
+        <View className="flex-1">
+          <WebView
+            key={revision}
+            title="Booking page preview"
+            source={{ uri: previewQuery.data.url }}
+            onError={() => setFailedRevision(revision)}
+          />
+        </View>
+      ) : (
+        <ScrollView contentContainerClassName="grow justify-center">{renderFallback()}</ScrollView>
+      )}
     </Card>
   )
 }

@@ -31,7 +31,7 @@ export function BookingRow({ booking, showDate = false, hasConflict = false }: P
       trailing={
         <View className="items-end gap-1">
           {status !== 'confirmed' && <BookingStatusBadge booking={booking} />}
-          {hasConflict && <Badge tone="danger" icon="alert-circle" label="Overlap" />}
+          {hasConflict && <Badge tone="danger" icon="alert-circle" label="Conflict" />}
           {hasAllergy && <Badge tone="danger" icon="warning" label="Allergy" />}
         </View>
       }

@@ -1,8 +1,8 @@
 import { useCallback } from 'react'
-import { ActivityIndicator } from 'react-native'
+import { ActivityIndicator, View } from 'react-native'
 
 import { getMessageForCode } from '@/api/errorMessages'
-import { Badge, TextField, useFormField } from '@/components'
+import { Icon, TextField, useFormField } from '@/components'
 import { colors } from '@/theme'
 
 import { MAX_SLUG_LENGTH } from './businessForm'
@@ -35,7 +35,11 @@ export function SlugField({ slug, hint }: Props) {
           {status === 'checking' && (
             <ActivityIndicator aria-label="Checking" size="small" color={colors.primary} />
           )}
-          {status === 'available' && <Badge tone="success" label="Available" />}
+          {status === 'available' && (
+            <View accessible role="img" aria-label="Available">
+              <Icon name="checkmark-circle" size={22} color="success" />
+            </View>
+          )}
         </>
       }
       onChangeText={(text) => field.setValue(text.toLowerCase().replace(/\s/g, '-'))}

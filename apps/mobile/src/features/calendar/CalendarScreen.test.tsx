@@ -38,6 +38,12 @@ test('starts a booking at the tapped hour', async () => {
   })
 })
 
+test('an empty day says how to add a booking', async () => {
+  await renderCalendar([])
+
+  expect(await screen.findByText('Tap a time to book it')).toBeOnTheScreen()
+})
+
 test('names an allergy on the entry', async () => {
   const client = makeClient({ allergies: 'Latex' })
   await renderCalendar([makeBooking({ client, start_at: makeInstant('10:00') })])

@@ -1,7 +1,8 @@
 import { useRef } from 'react'
 import { ScrollView, View } from 'react-native'
 
-import { Text, useRefreshControl } from '@/components'
+import { Badge, Text, useRefreshControl } from '@/components'
+import { splitDayPeriod } from '@/formatting/dayPeriod'
 import type { WallClock } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 
@@ -21,6 +22,7 @@ export function TimeGrid({ days, now, onRefresh }: Props) {
   const scrollViewRef = useRef<ScrollView>(null)
   const refreshControl = useRefreshControl(onRefresh)
   const showsToday = days.some((day) => day.date === now.date)
+  const isEmpty = days.every((day) => day.entries.length + day.timeOff.length === 0)
 
   function formatHour(hour: number): string {
     const text = format.formatMinuteOfDay(hour * 60)
@@ -81,12 +83,20 @@ export function TimeGrid({ days, now, onRefresh }: Props) {
                 maxFontSizeMultiplier={1.1}
                 aria-label={`Now, ${format.formatMinuteOfDay(now.minuteOfDay)}`}
               >
-                {/\d+\D\d+/.exec(format.formatMinuteOfDay(now.minuteOfDay))?.[0]}
+                {splitDayPeriod(format.formatMinuteOfDay(now.minuteOfDay)).clockText}
               </Text>
             </View>
           )}
         </View>
       </ScrollView>
+      {isEmpty && (
+        <View
+          className="absolute inset-x-5 bottom-4 items-center"
+          style={{ pointerEvents: 'none' }}
+        >
+          <Badge tone="brand" icon="add" label="Tap a time to book it" className="py-1.5" />
+        </View>
+      )}
     </View>
   )
 }

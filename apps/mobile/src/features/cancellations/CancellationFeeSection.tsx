@@ -54,19 +54,13 @@ export function CancellationFeeSection({ booking }: Props) {
           onPress={() => setSheetCents(offer.paidCents)}
         />
       )}
-      <View className="flex-row gap-3">
-        <Button
-          variant="outline"
-          size="small"
-          label="No fee"
-          className="flex-1"
-          onPress={waiveFee}
-        />
+      <View className="flex-row flex-wrap gap-3">
+        <Button variant="outline" size="small" label="No fee" className="grow" onPress={waiveFee} />
         <Button
           variant="tonal"
           size="small"
           label="Invoice a fee"
-          className="flex-1"
+          className="grow"
           disabled={!isOnline}
           onPress={() => setSheetCents(offer.feeCents)}
         />

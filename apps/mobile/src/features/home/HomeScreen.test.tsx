@@ -115,7 +115,7 @@ test('the next job can be checked in', async () => {
 test('a booking that overlaps the next job is flagged', async () => {
   await renderHome(makeCurrentJob(), makeCurrentJob())
 
-  expect(await screen.findByText('Overlap')).toBeOnTheScreen()
+  expect(await screen.findByText('Conflict')).toBeOnTheScreen()
 })
 
 test('a request can be confirmed', async () => {

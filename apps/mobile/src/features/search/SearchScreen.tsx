@@ -30,7 +30,7 @@ export function SearchScreen() {
         <SearchField
           autoFocus
           variant="inverse"
-          placeholder="Search clients, bookings, invoices"
+          placeholder="Search everything"
           value={searchText}
           onChangeText={setSearchText}
         />

@@ -26,7 +26,7 @@ export function BookingPageCard() {
       <View className="flex-row gap-2">
         <Button
           className="flex-1"
-          icon="eye-outline"
+          icon={published ? undefined : 'eye-outline'}
           label={published ? 'View page' : 'Preview and publish'}
           onPress={() => router.push('/booking-page')}
         />

@@ -14,6 +14,7 @@ const conflictsSchema = z
 
 const INTERNAL_FIELD_PATTERN = /(^|_)(ids?|kind|sort|deleted|allow_conflict|expected_status)$/
 const ENUM_FIELD_PATTERN = /(^|_)(status|type)$/
+const FIELD_LABELS: Record<string, string> = { items: 'Services', location_type: 'Where' }
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/
 
 function formatIdentifier(identifier: string): string {
@@ -24,8 +25,9 @@ function formatIdentifier(identifier: string): string {
 /** 'items.0.price_cents' gives 'Price'. */
 function formatFieldName(fieldPath: string): string {
   const fieldName = fieldPath.split('.').findLast((part) => !/^\d+$/.test(part)) ?? fieldPath
-  return formatIdentifier(
-    fieldName.replace(/^is_|_(at|bp|cents|id|min)$/, '').replace(/_h$/, '_hours'),
+  return (
+    FIELD_LABELS[fieldName] ??
+    formatIdentifier(fieldName.replace(/^is_|_(at|bp|cents|id|min)$/, '').replace(/_h$/, '_hours'))
   )
 }
 

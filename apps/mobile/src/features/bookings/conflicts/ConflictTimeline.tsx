@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { getBusyInterval, type Interval } from '@/api/bookingRules'
 import type { Booking } from '@/api/generated'
 import { HatchedBlock, Text } from '@/components'
+import { splitDayPeriod } from '@/formatting/dayPeriod'
 import { toEpochMs } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 
@@ -58,10 +59,10 @@ export function ConflictTimeline({ booking, conflicts }: Props) {
             key={tickMs}
             variant="caption"
             color="textSecondary"
-            allowFontScaling={false}
+            maxFontSizeMultiplier={1.3}
             className="w-16 text-center"
           >
-            {format.formatTime(new Date(tickMs))}
+            {splitDayPeriod(format.formatTime(new Date(tickMs))).clockText}
           </Text>
         ))}
       </View>

@@ -5,7 +5,16 @@ import { BOOKING_RESOURCE, compareStartTimes } from '@/api/bookings'
 import { useBusiness } from '@/api/business'
 import { useClientsQuery } from '@/api/clients'
 import { listBookings, type Client } from '@/api/generated'
-import { Avatar, Icon, IconTile, ListItem, QueryBoundary, SearchField, Text } from '@/components'
+import {
+  Avatar,
+  EmptyState,
+  Icon,
+  IconTile,
+  ListItem,
+  QueryBoundary,
+  SearchField,
+  Text,
+} from '@/components'
 import { filterClients } from '@/features/clients/clientMatching'
 import { describeContact } from '@/features/clients/clientText'
 import { addDaysToDate, toEpochMs } from '@/formatting/time'
@@ -81,9 +90,16 @@ export function ClientOptions({ selectedId, onSelect, onCreate }: Props) {
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={
-              <Text color="textSecondary" className="py-8 text-center">
-                {searchTerm ? 'No client matches that.' : 'No clients yet. Add your first above.'}
-              </Text>
+              searchTerm ? (
+                <EmptyState compact motif="search" title="No client matches that" />
+              ) : (
+                <EmptyState
+                  compact
+                  motif="clients"
+                  title="No clients yet"
+                  message="Add your first one above."
+                />
+              )
             }
           />
         )}
