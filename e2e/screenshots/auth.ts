@@ -23,6 +23,12 @@ defineScenarios([
   },
   { name: 'sign-up', path: '/sign-up', account: 'signed-out' },
   {
+    name: 'sign-up-invalid',
+    path: '/sign-up',
+    account: 'signed-out',
+    steps: (page) => page.getByRole('button', { name: 'Create account' }).click(),
+  },
+  {
     name: 'check-mail',
     path: '/check-mail?email=maren@okaforbeauty.example&purpose=sign-up',
     account: 'signed-out',

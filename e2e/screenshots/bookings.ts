@@ -33,6 +33,7 @@ defineScenarios([
   { name: 'detail', path: getBookingPath('wedding') },
   { name: 'detail-full', path: getBookingPath('wedding'), fullPage: true },
   { name: 'detail-menu', path: getBookingPath('wedding'), steps: pressButtons('More actions') },
+  { name: 'detail-money', path: getBookingPath('wedding'), steps: pressButtons('Jump to money') },
   { name: 'detail-request', path: getBookingPath('quote-request'), fullPage: true },
   { name: 'detail-conflict', path: getBookingPath('conflict') },
   { name: 'detail-completed', path: getBookingPath('editorial') },
@@ -46,8 +47,18 @@ defineScenarios([
   { name: 'new-client', path: '/bookings/new', steps: pressButtons('New client') },
   { name: 'editor', path: getNewBookingPath() },
   { name: 'editor-party-full', path: getBookingPath('wedding', '/edit'), fullPage: true },
+  { name: 'editor-loading', path: getBookingPath('wedding', '/edit'), state: 'loading' },
   { name: 'editor-production', path: getBookingPath('production', '/edit') },
   { name: 'service-picker', path: getNewBookingPath(), steps: pressButtons('Add service') },
+  {
+    name: 'service-picker-empty',
+    path: '/bookings/new',
+    account: 'new',
+    steps: async (page) => {
+      await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 5 } })
+      await page.getByRole('button', { name: 'Add service' }).click()
+    },
+  },
   { name: 'service-on-booking', path: getNewBookingPath(), steps: pressButtons(/^Event makeup/) },
   {
     name: 'conflict-sheet',

@@ -37,6 +37,7 @@ async function addCrowdedDay({ client }: Artist) {
 
 defineScenarios([
   { name: 'day', path: '/calendar' },
+  { name: 'during-booking', path: '/calendar', timeOfDay: '09:20' },
   { name: 'week', path: '/calendar', steps: showView('Week') },
   { name: 'list', path: '/calendar', steps: showView('List') },
   {

@@ -10,5 +10,21 @@ defineScenarios([
   { name: 'start', path: '/search' },
   { name: 'results', path: '/search', steps: search('reyes') },
   { name: 'no-results', path: '/search', steps: search('zzz') },
-  { name: 'offline', path: '/search', state: 'offline', steps: search('reyes') },
+  {
+    name: 'offline',
+    path: '/',
+    state: 'offline',
+    steps: async (page) => {
+      await page.getByRole('button', { name: 'Search everything' }).click()
+      await search('reyes')(page)
+    },
+  },
+  { name: 'loading', path: '/search', state: 'loading', steps: search('reyes') },
+  {
+    name: 'error',
+    path: '/search',
+    state: 'error',
+    statePaths: /^\/search$/,
+    steps: search('reyes'),
+  },
 ])

@@ -20,6 +20,8 @@ defineScenarios([
   { name: 'repeat-conflicts', path: getBookingPath('house-call', '/repeat'), fullPage: true },
   { name: 'booking', path: getBookingPath('series-1') },
   { name: 'list', path: getBookingPath('series-1', '/series') },
+  { name: 'list-loading', path: getBookingPath('series-1', '/series'), state: 'loading' },
+  { name: 'list-error', path: getBookingPath('series-1', '/series'), state: 'error' },
   {
     name: 'menu',
     path: getBookingPath('series-1'),

@@ -7,7 +7,7 @@ const SETUP: Pick<Scenario, 'path' | 'account'> = { path: '/setup', account: 'no
 async function fillBusiness(page: Page) {
   await page.getByLabel('Your name').fill('Ada Lane')
   await page.getByLabel('Business name').fill('Ada Lane Artistry')
-  await page.getByText('Available').waitFor()
+  await page.getByRole('img', { name: 'Available' }).waitFor()
 }
 
 async function openBrandStep(page: Page) {
@@ -49,5 +49,12 @@ defineScenarios([
       await page.getByRole('button', { name: 'Edit Bridal trial' }).click()
     },
   },
+  {
+    ...SETUP,
+    name: 'invalid',
+    steps: (page) => page.getByRole('button', { name: 'Continue' }).click(),
+  },
+  { ...SETUP, name: 'offline', state: 'offline' },
+  { ...SETUP, name: 'loading', state: 'loading' },
   { ...SETUP, name: 'error', state: 'error' },
 ])

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import type { Page } from '@playwright/test'
 
 import { defineScenarios } from '../harness'
@@ -9,9 +11,12 @@ function openTab(page: Page, name: string) {
 defineScenarios([
   { name: 'studio', path: '/studio', fullPage: true },
   { name: 'studio-new', path: '/studio', account: 'new' },
+  { name: 'studio-offline', path: '/studio', state: 'offline' },
   { name: 'business-profile', path: '/business-profile', fullPage: true },
   { name: 'services', path: '/services' },
   { name: 'services-empty', path: '/services', account: 'new' },
+  { name: 'services-loading', path: '/services', state: 'loading' },
+  { name: 'service-missing', path: `/services/${randomUUID()}` },
   { name: 'services-error', path: '/services', state: 'error' },
   {
     name: 'service-editor',
@@ -25,6 +30,8 @@ defineScenarios([
   },
   { name: 'hours', path: '/availability' },
   { name: 'hours-empty', path: '/availability', account: 'new' },
+  { name: 'hours-loading', path: '/availability', state: 'loading' },
+  { name: 'hours-error', path: '/availability', state: 'error' },
   {
     name: 'day-hours',
     path: '/availability',
@@ -44,6 +51,20 @@ defineScenarios([
       await page.getByRole('switch', { name: 'All day' }).click()
     },
   },
+  {
+    name: 'dates-empty',
+    path: '/availability',
+    account: 'new',
+    steps: (page) => openTab(page, 'Dates'),
+  },
+  {
+    name: 'extra-hours',
+    path: '/availability',
+    steps: async (page) => {
+      await openTab(page, 'Dates')
+      await page.getByRole('button', { name: 'Add extra hours' }).click()
+    },
+  },
   { name: 'rules', path: '/availability', steps: (page) => openTab(page, 'Rules') },
   { name: 'policies', path: '/availability', steps: (page) => openTab(page, 'Policies') },
   { name: 'policy-editor', path: '/availability/policy?name=deposit_policy', account: 'new' },
@@ -61,5 +82,6 @@ defineScenarios([
     state: 'offline',
     steps: (page) => page.getByRole('button', { name: 'View page' }).click(),
   },
+  { name: 'booking-page-error', path: '/booking-page', state: 'error' },
   { name: 'qr-code', path: '/booking-page/qr-code' },
 ])
