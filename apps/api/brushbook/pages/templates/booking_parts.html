@@ -47,7 +47,7 @@
 {% elif can_pay_by_card %}
 {{ fact("card", "Nothing paid yet", "You can pay by card on this page.") }}
 {% elif prices.needs_quote %}
-{{ fact("document", "Priced by quote", business.name ~ " will be in touch with a price. Nothing is charged now.") }}
+{{ fact("document", "Priced by quote", business.name ~ " gives you the price in a quote. Nothing is charged on this page.") }}
 {% elif prices.deposit_cents %}
 {{ fact("card", "Pay at appointment", "Nothing is charged online. " ~ business.name ~ " may ask for a " ~ prices.deposit_cents | money(business) ~ " deposit beforehand.") }}
 {% else %}

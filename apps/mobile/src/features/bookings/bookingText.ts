@@ -70,7 +70,7 @@ export function describeDurationAndPrice(
   { duration_min, price_cents }: Pick<BookingItem, 'duration_min' | 'price_cents'>,
   format: Formatters,
 ): string {
-  const priceText = price_cents === null ? 'To be quoted' : format.formatMoney(price_cents)
+  const priceText = price_cents === null ? 'By quote' : format.formatMoney(price_cents)
   return `${formatDuration(duration_min)} · ${priceText}`
 }
 

@@ -29,7 +29,7 @@ export function ServicesSection({ booking }: Props) {
           <SummaryRow
             key={index}
             label={label}
-            value={totalCents === null ? 'To be quoted' : format.formatMoney(totalCents)}
+            value={totalCents === null ? 'By quote' : format.formatMoney(totalCents)}
           />
         ))}
         {pricedGroups.length > 0 && (
