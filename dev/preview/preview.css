@@ -13,8 +13,8 @@ textarea {
   outline: none;
 }
 
-/* Tailwind's base styles for browsers would replace the placeholderTextColor that a phone shows. */
-input::placeholder,
-textarea::placeholder {
+/* Tailwind's base styles give an empty input a grey `color`, whose contrast of 2.5 axe measures. */
+input:placeholder-shown,
+textarea:placeholder-shown {
   color: var(--placeholderTextColor) !important;
 }
