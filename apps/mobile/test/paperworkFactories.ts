@@ -1,4 +1,10 @@
-import type { FormField, ReadinessItem, SentDocument, Template } from '@/api/generated'
+import type {
+  FormField,
+  PaperworkLink,
+  ReadinessItem,
+  SentDocument,
+  Template,
+} from '@/api/generated'
 import { createRecordFields } from '@/api/records'
 import { buildTemplate } from '@/api/templates'
 
@@ -55,6 +61,23 @@ export function makeSentDocument(values: Partial<SentDocument> = {}): SentDocume
     answer_rows: [],
     allergy_answer: null,
     reviewed_at: null,
+    ...values,
+  }
+}
+
+export function makePaperworkLink(values: Partial<PaperworkLink> = {}): PaperworkLink {
+  const { id, created_at } = createRecordFields()
+  return {
+    id,
+    booking_id: '',
+    public_url: `https://brushbook.example/sign/${id}`,
+    quote_id: null,
+    contract_id: null,
+    form_id: null,
+    includes_deposit: false,
+    sent_to: null,
+    sent_at: created_at,
+    viewed_at: null,
     ...values,
   }
 }

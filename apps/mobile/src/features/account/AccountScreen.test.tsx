@@ -3,15 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { useServiceEdits } from '@/api/services'
 import { Button } from '@/components'
 import { renderScreen } from '@test/renderScreen'
+import { pressButton } from '@test/userActions'
 import { TEST_USER } from '@test/testDevice'
 
 import { AccountScreen } from './AccountScreen'
 import { ChangePasswordScreen } from './ChangePasswordScreen'
 import { DeleteAccountScreen } from './DeleteAccountScreen'
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }))
-}
 
 function AddServiceButton() {
   const { createService } = useServiceEdits()

@@ -3,23 +3,20 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { readSession, writeSession } from '@/session/sessionStorage'
 import { mockRouter, renderScreen } from '@test/renderScreen'
 import { createTestDevice, TEST_USER } from '@test/testDevice'
+import { pressButton } from '@test/userActions'
 
 import { SignInScreen } from './SignInScreen'
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }))
-}
-
-function submitCredentials({ email, password }: typeof TEST_USER) {
+async function submitCredentials({ email, password }: typeof TEST_USER) {
   fireEvent.changeText(screen.getByLabelText('Email'), email)
   fireEvent.changeText(screen.getByLabelText('Password'), password)
-  pressButton('Sign in')
+  await pressButton('Sign in')
 }
 
 test('the right password stores a session', async () => {
   const { adapters } = await renderScreen(<SignInScreen />, { isSignedIn: false })
 
-  submitCredentials(TEST_USER)
+  await submitCredentials(TEST_USER)
 
   await waitFor(async () => expect(await readSession(adapters.secureStorage)).not.toBeNull())
 })
@@ -27,7 +24,7 @@ test('the right password stores a session', async () => {
 test('a wrong password shows its error', async () => {
   await renderScreen(<SignInScreen />, { isSignedIn: false })
 
-  submitCredentials({ ...TEST_USER, password: 'wrong' })
+  await submitCredentials({ ...TEST_USER, password: 'wrong' })
 
   expect(await screen.findByText('That email and password don’t match.')).toBeOnTheScreen()
 })
@@ -36,7 +33,7 @@ test('signing in offline shows its error', async () => {
   const { setOnline } = await renderScreen(<SignInScreen />, { isSignedIn: false })
   await setOnline(false)
 
-  submitCredentials(TEST_USER)
+  await submitCredentials(TEST_USER)
 
   expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen()
 })
@@ -45,7 +42,7 @@ test('an unverified email offers to resend the link', async () => {
   const user = { email: 'new@example.com', password: 'long enough' }
   const { api } = await renderScreen(<SignInScreen />, { isSignedIn: false })
   api.accounts.addUser({ ...user, isVerified: false })
-  submitCredentials(user)
+  await submitCredentials(user)
 
   fireEvent.press(await screen.findByRole('button', { name: 'Resend' }))
 
@@ -56,7 +53,7 @@ test('an unverified email offers to resend the link', async () => {
 test('a magic link needs an email', async () => {
   await renderScreen(<SignInScreen />, { isSignedIn: false })
 
-  pressButton('Email me a sign-in link')
+  await pressButton('Email me a sign-in link')
 
   expect(await screen.findByText('Enter your email')).toBeOnTheScreen()
 })

@@ -1,16 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { getFeed, renewFeed } from '@test/fakeApi/handlers/calendarFeed'
 import { renderScreen } from '@test/renderScreen'
+import { pressButton } from '@test/userActions'
 
 import { CalendarFeedScreen } from './CalendarFeedScreen'
 
 const renderActiveFeed = () => renderScreen(<CalendarFeedScreen />, { seed: renewFeed })
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }))
-}
 
 test('creates an address', async () => {
   await renderScreen(<CalendarFeedScreen />)
@@ -29,6 +26,24 @@ test('subscribes through the webcal scheme', async () => {
   expect(openUrl).toHaveBeenCalledWith(
     expect.stringMatching(/^webcal:\/\/brushbook.example\/feeds\//),
   )
+})
+
+test('hands the webcal address to Google Calendar', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+  await renderActiveFeed()
+
+  await pressButton('Add to Google Calendar')
+
+  expect(openUrl).toHaveBeenLastCalledWith(expect.stringContaining('?cid=webcal%3A%2F%2F'))
+})
+
+test('says what to do when no app opens the webcal address', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('no handler for the scheme'))
+  await renderActiveFeed()
+
+  await pressButton('Subscribe on this phone')
+
+  expect(await screen.findByText(/No app could open it/)).toBeOnTheScreen()
 })
 
 test('copies the address', async () => {

@@ -2,14 +2,18 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { buildExpense } from '@/api/expenses'
 import type { Expense } from '@/api/generated'
+import { MediaSync } from '@/features/photos/MediaSync'
 import { makeDocument } from '@test/documentFactories'
 import { makeBooking, makeClient } from '@test/factories'
+import { createFakeCamera } from '@test/fakeFiles'
 import { mockRouter, renderScreen } from '@test/renderScreen'
+import { fillField, pressButton, pressButtons } from '@test/userActions'
 
 import { listUnbilledLines } from './expenseAmounts'
 import { ExpensesSection } from './ExpensesSection'
 import { NewExpenseScreen } from './NewExpenseScreen'
 
+const PHOTO_FILE = { uri: 'cache://photo' }
 const client = makeClient()
 
 function makeExpense(overrides: Partial<Expense> = {}): Expense {
@@ -77,4 +81,39 @@ test('an expense added to the open invoice can’t be billed again', async () =>
 
   expect(await screen.findByText('Invoiced')).toBeOnTheScreen()
   expect(screen.queryByText('Bill $12.00 of expenses')).not.toBeOnTheScreen()
+})
+
+describe('receipt', () => {
+  async function renderWithReceipt() {
+    const rendered = await renderScreen(
+      <>
+        <MediaSync />
+        <NewExpenseScreen params={{ kind: 'mileage' }} />
+      </>,
+      { adapters: { camera: { ...createFakeCamera(), takePhoto: async () => [PHOTO_FILE] } } },
+    )
+    await fillField('Distance', '10')
+    await pressButton('Take photo')
+    await screen.findByRole('button', { name: 'Remove receipt' })
+    return rendered
+  }
+
+  test('is uploaded and saved with the expense', async () => {
+    const { api, waitForSync } = await renderWithReceipt()
+
+    await pressButton('Save expense')
+    await waitForSync()
+
+    await waitFor(() => expect(api.list('media')).toHaveLength(1))
+    expect(api.list('expenses')).toMatchObject([{ receipt_media_id: api.list('media')[0]?.id }])
+  })
+
+  test('can be removed before saving', async () => {
+    const { api, waitForSync } = await renderWithReceipt()
+
+    await pressButtons('Remove receipt', 'Save expense')
+    await waitForSync()
+
+    expect(api.list('expenses')).toMatchObject([{ receipt_media_id: null }])
+  })
 })

@@ -1,20 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { makeBooking, makeClient, makeInstant } from '@test/factories'
 import { makeReadinessItem, makeSentDocument, makeTemplate } from '@test/paperworkFactories'
 import { renderScreen } from '@test/renderScreen'
+import { pressButton } from '@test/userActions'
 
 import { SentDocumentScreen } from './detail/SentDocumentScreen'
 import { MissingPaperworkSection } from './readiness/MissingPaperworkSection'
 import { SendTemplateScreen } from './send/SendTemplateScreen'
 
 const client = makeClient({ email: 'dana@example.com' })
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name })
-  await waitFor(() => expect(button).toBeEnabled())
-  await act(async () => fireEvent.press(button))
-}
 
 function renderSendScreen(body: string) {
   return renderScreen(<SendTemplateScreen />, {

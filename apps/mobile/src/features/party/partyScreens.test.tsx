@@ -6,6 +6,7 @@ import { BookingDetailScreen } from '@/features/bookings/detail/BookingDetailScr
 import { makePartyAnswer, makeTimeline, makeWedding, TIME_ZONE } from '@test/bridalFactories'
 import { makeBusiness, makeClient } from '@test/factories'
 import { renderScreen } from '@test/renderScreen'
+import { pressButton, pressButtons } from '@test/userActions'
 
 import { NewMemberScreen } from './MemberEditorScreen'
 import { MemberScreen } from './MemberScreen'
@@ -25,10 +26,6 @@ function renderWedding(element: ReactElement, answer?: Partial<PartyAnswer>) {
         api.insert('party_answers', makePartyAnswer({ booking_id: booking.id, ...answer }))
     },
   })
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 test('an allergy shows on the booking before its answer is matched', async () => {
@@ -78,4 +75,17 @@ test('a member becomes a client with their allergy', async () => {
 
   const clientId = api.get('bookings', booking.id).party_members[1]?.client_id ?? ''
   expect(api.get('clients', clientId)).toMatchObject({ name: 'Elena', allergies: 'Lanolin' })
+})
+
+test('a photo from the library is saved to the member', async () => {
+  const { api, adapters, waitForSync } = await renderWedding(
+    <MemberScreen bookingId={booking.id} memberId={elena.id} />,
+  )
+  jest.mocked(adapters.camera.pickPhotos).mockResolvedValue([{ uri: 'cache://photo' }])
+
+  await pressButtons(/Add a photo/, 'Choose from library')
+  await screen.findByLabelText(/^Photo of Elena 1/)
+  await waitForSync()
+
+  expect(api.list('photos')).toMatchObject([{ booking_id: booking.id, party_member_id: elena.id }])
 })

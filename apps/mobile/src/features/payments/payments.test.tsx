@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { openBrowserAsync } from 'expo-web-browser'
 
 import type { Payment } from '@/api/generated'
@@ -7,6 +7,7 @@ import { makeDocument } from '@test/documentFactories'
 import { makeClient } from '@test/factories'
 import { ONBOARDING_URL, setPaymentAccount } from '@test/fakeApi/handlers/cardPayments'
 import { mockRouter, renderScreen } from '@test/renderScreen'
+import { pressButton } from '@test/userActions'
 
 import { CardPaymentsScreen } from './account/CardPaymentsScreen'
 import { PaymentDetailScreen } from './detail/PaymentDetailScreen'
@@ -40,10 +41,6 @@ const PAYMENT: Payment = {
   net_cents: 4048,
   dispute_status: null,
   flag: null,
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }))
 }
 
 function renderList(values: Partial<Payment>, filter?: string) {

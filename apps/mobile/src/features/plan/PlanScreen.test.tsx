@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import type { Billing } from '@/adapters/billing'
 import { unavailableBilling } from '@/adapters/device/billing'
 import { makeClient } from '@test/factories'
 import { VALID_RECEIPT } from '@test/fakeApi/handlers/plan'
 import { renderScreen } from '@test/renderScreen'
+import { pressButton } from '@test/userActions'
 
 import { PlanScreen } from './PlanScreen'
 
@@ -15,10 +16,6 @@ function renderPaywall(overrides: Partial<Billing>) {
     ...overrides,
   }
   return renderScreen(<PlanScreen />, { adapters: { billing } })
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 test('says that purchases are unavailable without a store', async () => {

@@ -16,6 +16,7 @@ import { makeDocument } from '@test/documentFactories'
 import { makeBooking, makeClient, makeInstant, TEST_TIME_ZONE } from '@test/factories'
 import { makeDay, makeHold, makeProduction } from '@test/productionFactories'
 import { mockRouter, renderScreen } from '@test/renderScreen'
+import { pressButtons } from '@test/userActions'
 
 import { PlanDaysScreen } from './planning/PlanDaysScreen'
 
@@ -51,10 +52,6 @@ function makeWrappedDay(dayOffset: number, wrapTime: string): Booking {
 function makeExpense(values: Partial<Expense>): Expense {
   const required = { date: '2027-03-10', distance_unit: 'mi', unit_cost_cents: 3200 } as const
   return buildExpense({ ...required, is_billable: true, ...values })
-}
-
-async function pressButtons(...names: string[]) {
-  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }))
 }
 
 describe('invoicing', () => {

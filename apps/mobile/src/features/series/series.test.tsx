@@ -9,6 +9,7 @@ import { EditBookingScreen } from '@/features/bookings/editor/EditBookingScreen'
 import { toWallClock } from '@/formatting/time'
 import { makeBooking, makeClient, makeInstant, TEST_TIME_ZONE } from '@test/factories'
 import { mockRouter, renderScreen } from '@test/renderScreen'
+import { pressButton } from '@test/userActions'
 
 import { RepeatScreen } from './RepeatScreen'
 
@@ -28,10 +29,6 @@ function renderWithBookings(element: ReactElement, bookings: Booking[]) {
 function makeWeeklyBooking(weekIndex: number): Booking {
   const start_at = makeInstant('10:00', 1 + 7 * weekIndex)
   return makeBooking({ client, series_id: series.id, start_at })
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 test('a completed booking is rebooked in two taps', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import { useBookingEdits } from '@/api/bookings'
 import { useClientEdits } from '@/api/clients'
@@ -6,6 +6,7 @@ import { makeBooking, makeClient, makeInstant } from '@test/factories'
 import type { FakeApi } from '@test/fakeApi'
 import { FREE_CLIENT_LIMIT } from '@test/fakeApi/handlers/clients'
 import { mockRouter, renderDataHook, renderScreen } from '@test/renderScreen'
+import { pressButton } from '@test/userActions'
 
 import { SyncScreen } from './SyncScreen'
 
@@ -34,11 +35,6 @@ async function renderAfterEdits({ editOffline, changeServer, staysOffline = fals
   changeServer?.(device.api)
   device.network.setOnline(!staysOffline)
   return renderScreen(<SyncScreen />, { device })
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name })
-  await act(async () => fireEvent.press(button))
 }
 
 test('says so when nothing is waiting', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import type { ReactElement } from 'react'
 
 import type { Booking } from '@/api/generated'
@@ -6,6 +6,7 @@ import { addMinutesToInstant } from '@/formatting/time'
 import { makeTimeline, makeWedding, TIME_ZONE } from '@test/bridalFactories'
 import { makeBooking, makeBusiness, makeClient } from '@test/factories'
 import { renderScreen } from '@test/renderScreen'
+import { pressButton } from '@test/userActions'
 
 import { OnTheDayScreen } from './OnTheDayScreen'
 import { TimelineScreen } from './TimelineScreen'
@@ -32,10 +33,6 @@ function renderWedding(
       for (const record of [booking, ...otherBookings]) api.insert('bookings', record)
     },
   })
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 async function addBreakAndSave() {

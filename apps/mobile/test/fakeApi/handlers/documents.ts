@@ -233,6 +233,11 @@ export const documentRoutes: Routes = {
     }
     return saveDocument(id, { status: 'void' }, api)
   },
+  'POST /documents/:id/duplicate': ({ id }, api) => {
+    const { type, client_id, line_items } = getDocument(id, api)
+    return createDocument({ type, client_id, line_items }, api)
+  },
+  'POST /documents/:id/revoke-link': ({ id }, api) => saveDocument(id, { public_url: null }, api),
   'POST /documents/:id/convert': ({ id }, api) => {
     const quote = issueDocument(id, api)
     if (quote.invoice_id) throw new HttpError(409, 'already_converted')

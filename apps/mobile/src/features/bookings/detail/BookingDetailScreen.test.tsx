@@ -6,6 +6,7 @@ import type { Booking } from '@/api/generated'
 import { createId } from '@/offline/ids'
 import { makeBooking, makeClient } from '@test/factories'
 import { renderScreen } from '@test/renderScreen'
+import { pressButton } from '@test/userActions'
 
 import { BookingDetailScreen } from './BookingDetailScreen'
 
@@ -22,10 +23,6 @@ async function renderDetail(booking: Booking, ...others: Booking[]) {
   await screen.findByRole('button', { name: 'More actions' })
   await rendered.waitForSync()
   return { ...rendered, getStatus: () => rendered.api.get('bookings', booking.id).status }
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 test('the total adds the prices of the services', async () => {

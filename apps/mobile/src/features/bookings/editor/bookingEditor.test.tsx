@@ -6,6 +6,7 @@ import { toEpochMs } from '@/formatting/time'
 import { makeBooking, makeClient, makeInstant, makeService } from '@test/factories'
 import type { FakeApi } from '@test/fakeApi'
 import { mockRouter, renderScreen } from '@test/renderScreen'
+import { fillField, pressButton } from '@test/userActions'
 
 import { EditBookingScreen } from './EditBookingScreen'
 import { NewBookingScreen } from './NewBookingScreen'
@@ -35,16 +36,6 @@ async function renderEditor(element: ReactElement, bookings: Booking[] = []) {
   })
   await rendered.waitForSync()
   return rendered
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name })
-  await act(async () => fireEvent.press(button))
-}
-
-async function fillField(label: string, text: string) {
-  const input = await screen.findByLabelText(label)
-  await act(async () => fireEvent.changeText(input, text))
 }
 
 async function pickTime(label: string, hour: number) {

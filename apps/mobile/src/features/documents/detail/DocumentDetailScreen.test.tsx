@@ -4,6 +4,7 @@ import type { Document } from '@/api/generated'
 import { makeDocument } from '@test/documentFactories'
 import { makeClient } from '@test/factories'
 import { mockRouter, renderScreen } from '@test/renderScreen'
+import { pressButton, pressButtons } from '@test/userActions'
 
 import { DocumentDetailScreen } from './DocumentDetailScreen'
 
@@ -16,11 +17,6 @@ function renderDetail(document: Document) {
       api.insert('documents', document)
     },
   })
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name })
-  await act(async () => fireEvent.press(button))
 }
 
 test('a payment of 50.00 on 198.00 leaves a part-paid balance of 148.00', async () => {
@@ -68,6 +64,52 @@ test('converting a quote opens its invoice', async () => {
   await waitFor(() =>
     expect(mockRouter.push).toHaveBeenCalledWith(
       `/documents/${api.get('documents', quote.id).invoice_id}`,
+    ),
+  )
+})
+
+test('an invoice is voided after a confirmation', async () => {
+  const invoice = makeDocument(client)
+  const { api } = await renderDetail(invoice)
+
+  await pressButtons('More actions', 'Void invoice')
+  await screen.findByText('Void INV-0042?')
+  await pressButton('Void invoice')
+
+  await screen.findByText('INV-0042 is void')
+  expect(api.get('documents', invoice.id).status).toBe('void')
+})
+
+test('duplicating an invoice opens the copy', async () => {
+  const { api } = await renderDetail(makeDocument(client))
+
+  await pressButtons('More actions', 'Duplicate')
+
+  await screen.findByText('Copied to a new draft')
+  expect(mockRouter.push).toHaveBeenCalledWith(`/documents/${api.list('documents')[1]?.id}`)
+})
+
+test('a link is revoked after a confirmation', async () => {
+  const invoice = { ...makeDocument(client), public_url: 'https://brushbook.example/pay/token' }
+  const { api } = await renderDetail(invoice)
+
+  await pressButtons('More actions', 'Revoke link')
+  await screen.findByText('Revoke the link?')
+  await pressButton('Revoke link')
+
+  await screen.findByText('Link revoked')
+  expect(api.get('documents', invoice.id).public_url).toBeNull()
+})
+
+test('the PDF goes to the share sheet under the invoice’s number', async () => {
+  const { api, adapters } = await renderDetail(makeDocument(client))
+  api.setRoute('GET /documents/:id/pdf', () => [])
+
+  await pressButtons('More actions', 'Share PDF')
+
+  await waitFor(() =>
+    expect(adapters.sharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ fileName: 'INV-0042.pdf', mimeType: 'application/pdf' }),
     ),
   )
 })

@@ -4,6 +4,7 @@ import { makeDocument } from '@test/documentFactories'
 import { makeBooking, makeClient } from '@test/factories'
 import type { FakeApi } from '@test/fakeApi'
 import { renderScreen } from '@test/renderScreen'
+import { pressButton } from '@test/userActions'
 
 import { EditDocumentScreen } from './EditDocumentScreen'
 import { NewDocumentScreen } from './NewDocumentScreen'
@@ -38,10 +39,6 @@ async function renderSavedInvoice(document = invoice) {
 async function typeText(label: string, text: string) {
   const input = await screen.findByLabelText(label)
   await act(async () => fireEvent.changeText(input, text))
-}
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })))
 }
 
 test('the totals follow the discount and the tax as they are typed', async () => {

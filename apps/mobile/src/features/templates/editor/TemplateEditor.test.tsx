@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import type { Template } from '@/api/generated'
 import { makeFormField, makeTemplate } from '@test/paperworkFactories'
 import { renderScreen } from '@test/renderScreen'
+import { pressButton } from '@test/userActions'
 
 import { EditTemplateScreen } from './EditTemplateScreen'
 
@@ -13,11 +14,6 @@ async function renderEditor(template: Template) {
   })
   await screen.findByLabelText('Title')
   return result
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name })
-  await act(async () => fireEvent.press(button))
 }
 
 async function typeText(label: string, text: string) {
