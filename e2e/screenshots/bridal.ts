@@ -111,7 +111,7 @@ defineScenarios([
     name: 'day-late-offline',
     path: dayPath,
     state: 'offline',
-    steps: pressButtons('Tess Moreau is done', 'Running 10 minutes late'),
+    steps: pressButtons(/^Tess Moreau.* is done/, 'Running 10 minutes late'),
   },
   { name: 'timeline-first-plan', path: timelinePath, prepare: removeTimeline },
   { name: 'timeline-impossible', path: timelinePath, prepare: setImpossibleReadyBy },

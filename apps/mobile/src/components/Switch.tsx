@@ -31,10 +31,12 @@ export function Switch({ label, subtitle, value, onChange, disabled = false }: S
         playSelectionHaptic()
         onChange(!value)
       }}
-      className={`min-h-14 flex-row items-center gap-3 py-2.5 active:opacity-70 ${disabled ? 'opacity-40' : ''}`}
+      className="min-h-14 flex-row items-center gap-3 py-2.5 active:opacity-70"
     >
       <ControlLabel label={label} subtitle={subtitle} />
-      <View className={`w-[50px] rounded-full p-[3px] ${value ? 'bg-primary' : 'bg-borderStrong'}`}>
+      <View
+        className={`w-[50px] rounded-full p-[3px] ${value ? 'bg-primary' : 'bg-borderStrong'} ${disabled ? 'opacity-40' : ''}`}
+      >
         <Animated.View style={thumbStyle}>
           <View className="h-6 w-6 rounded-full bg-surface" />
         </Animated.View>

@@ -38,14 +38,17 @@ export function ApplicationSection({ booking }: Props) {
   if (!isUpcomingDay(booking) || booking.day_type === 'prep' || booking.day_type === 'travel')
     return null
   return (
-    <ListCard>
-      <ListItem
-        icon="hourglass-outline"
-        title="Plan application and removal"
-        subtitle="Work your call back from the on-set time"
-        onPress={openEditor}
-      />
-    </ListCard>
+    <>
+      <SectionHeader title="Application and removal" />
+      <ListCard>
+        <ListItem
+          icon="hourglass-outline"
+          title="Plan application and removal"
+          subtitle="Work your call back from the on-set time"
+          onPress={openEditor}
+        />
+      </ListCard>
+    </>
   )
 }
 

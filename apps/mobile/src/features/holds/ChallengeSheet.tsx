@@ -45,21 +45,16 @@ export function ChallengeSheet({ hold, visible, onClose, onSendMail }: Props) {
         {name} has until this deadline to confirm {format.formatDate(hold.start_at, 'long')} or
         release it.
       </Text>
-      <View className="flex-row gap-3">
-        <FormDateField
-          name="date"
-          label="Answer by"
-          minDate={format.getToday()}
-          className="flex-1"
-        />
-        <FormTimeField name="minuteOfDay" label="Time" className="flex-1" />
+      <View className="flex-row flex-wrap gap-3">
+        <FormDateField name="date" label="Answer by" minDate={format.getToday()} className="grow" />
+        <FormTimeField name="minuteOfDay" label="Time" className="grow" />
       </View>
       {email && isOnline ? (
         <ListCard>
           <FormSwitch
             name="sendsMail"
             label="Email the deadline"
-            subtitle={`To ${email}. It doesn’t say who is asking.`}
+            subtitle="It doesn’t say who is asking."
           />
         </ListCard>
       ) : (

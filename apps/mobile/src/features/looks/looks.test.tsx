@@ -94,7 +94,7 @@ test('one side of a region is coloured by hand', async () => {
   fireEvent.press(await screen.findByRole('tab', { name: 'Cheeks' }))
   fireEvent.press(screen.getByRole('tab', { name: 'Their left' }))
   fireEvent.press(screen.getByRole('radio', { name: 'Coral' }))
-  await screen.findByText('No color')
+  await screen.findByText('No colour')
   fireEvent.press(screen.getByText('Save look'))
 
   expect((await findSavedLook(pastBooking.id))?.face_colors).toEqual({ cheek_right: '#EA7865' })

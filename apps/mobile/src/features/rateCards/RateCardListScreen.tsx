@@ -30,8 +30,8 @@ export function RateCardListScreen() {
           cards.length === 0 ? (
             <EmptyState
               motif="money"
-              title="What does a day with you cost?"
-              message="Set your day rate, overtime and kit fee once. Each production day then adds itself up."
+              title="What’s your day rate?"
+              message="Set it once, with overtime and a kit fee. Each production day then adds itself up."
               action={{ label: 'Add a rate card', icon: 'add', onPress: openNewRateCard }}
             />
           ) : (

@@ -69,7 +69,6 @@ function ZoneList({ zones, onSelect }: ZoneListProps) {
         {zones.map((zone) => (
           <ListItem
             key={zone.id}
-            icon="map-outline"
             title={zone.name}
             subtitle={[describeTrip(zone), zone.description].filter(Boolean).join('\n')}
             value={describeFee(zone, format)}

@@ -1,10 +1,16 @@
+import { Linking } from 'react-native'
 import { makeBooking, makeClient } from '@test/factories'
 import { renderScreen } from '@test/renderScreen'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { ClientProfileScreen } from './ClientProfileScreen'
 
-const dana = makeClient({ name: 'Dana Reyes', allergies: 'Latex' })
+const dana = makeClient({
+  name: 'Dana Reyes',
+  allergies: 'Latex',
+  phone: '+15185550142',
+  email: 'dana@example.com',
+})
 
 async function renderProfile(tab = 'overview') {
   const rendered = await renderScreen(<ClientProfileScreen />, {
@@ -28,6 +34,15 @@ test('allergies show on a tab other than the overview', async () => {
   await renderProfile('notes')
 
   expect(screen.getByText('Latex')).toBeOnTheScreen()
+})
+
+test('the menu writes an email to the client', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+  await renderProfile()
+
+  await chooseMenuAction(/Write an email/)
+
+  await waitFor(() => expect(openUrl).toHaveBeenCalledWith('mailto:dana@example.com'))
 })
 
 test('archiving works offline', async () => {

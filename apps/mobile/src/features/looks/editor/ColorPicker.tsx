@@ -46,7 +46,7 @@ export function ColorPicker({ initialPalette, value, onChange }: Props) {
           <Pressable
             key={name}
             role="tab"
-            aria-label={`${name} colors`}
+            aria-label={`${name} colours`}
             aria-selected={name === paletteName}
             onPress={() => setChosenPalette(name)}
             className={`min-h-11 min-w-11 grow items-center justify-center border-b-2 active:opacity-60 ${name === paletteName ? 'border-accent' : 'border-border'}`}
@@ -62,7 +62,7 @@ export function ColorPicker({ initialPalette, value, onChange }: Props) {
           </Pressable>
         ))}
       </View>
-      <View role="radiogroup" aria-label="Color" className="flex-row flex-wrap gap-y-1 pt-2">
+      <View role="radiogroup" aria-label="Colour" className="flex-row flex-wrap gap-y-1 pt-2">
         {Object.entries(MAKEUP_PALETTES[paletteName]).map(([label, color]) => (
           <View key={label} className="w-[16.66%] items-center">
             <ColorSwatch
@@ -76,7 +76,7 @@ export function ColorPicker({ initialPalette, value, onChange }: Props) {
       </View>
       {hexDigits !== null && (
         <TextField
-          label="Hex color"
+          label="Hex colour"
           prefix="#"
           hint="Six digits, such as C89565."
           autoFocus
@@ -87,8 +87,8 @@ export function ColorPicker({ initialPalette, value, onChange }: Props) {
         />
       )}
       <View className="flex-row justify-between">
-        <Link label="Exact color" onPress={() => setHexDigits(value?.slice(1) ?? '')} />
-        {value !== null && <Link label="No color" onPress={() => chooseColor(null)} />}
+        <Link label="Exact colour" onPress={() => setHexDigits(value?.slice(1) ?? '')} />
+        {value !== null && <Link label="No colour" onPress={() => chooseColor(null)} />}
       </View>
     </View>
   )

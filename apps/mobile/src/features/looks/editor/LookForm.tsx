@@ -65,7 +65,7 @@ export function LookForm({ title, booking, look, onSave }: Props) {
         <SectionHeader title="Products" />
         <ProductWarnings booking={booking} person={person} products={formik.values.products} />
         <ProductsField booking={booking} person={person} />
-        <SectionHeader title="Face chart" detail="Tap an area, then a color" />
+        <SectionHeader title="Face chart" detail="Tap an area to colour it" />
         <FaceChartField />
         {isContinuity && (
           <FormTextField

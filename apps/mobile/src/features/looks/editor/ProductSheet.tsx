@@ -133,7 +133,7 @@ export function ProductSheet({ visible, booking, person, product, onSave, onClos
         hint="Checked against allergies, like the product’s name."
         autoCapitalize="none"
       />
-      <Field label="Color">
+      <Field label="Colour">
         <ColorPicker
           key={values.area}
           initialPalette={FACE_AREAS[values.area].palette}

@@ -46,7 +46,7 @@ export function ProductionDayScreen({ booking }: Props) {
       overlap
       navigation="back"
       navigationTitle="Production day"
-      overline={`${format.formatDate(booking.start_at, 'long')} · ${describeKind(booking)}`}
+      overline={`${format.formatDate(booking.start_at, 'weekdayShort')} ${format.formatDate(booking.start_at, 'short')} · ${describeKind(booking)}`}
       title={project?.title ?? booking.client.name}
       titleTrailing={<BookingStatusBadge booking={booking} />}
       actions={<DayMenu booking={booking} />}

@@ -49,11 +49,18 @@ function ContactRow({ contact, onPress }: { contact: CrewContact; onPress: () =>
       showChevron={false}
       onPress={onPress}
       actions={
-        <View className="flex-row">
-          {message && (
-            <IconButton icon="chatbubble-outline" label={`Message ${name}`} onPress={message} />
+        <View className="flex-row gap-2">
+          {call && (
+            <IconButton variant="tonal" icon="call-outline" label={`Call ${name}`} onPress={call} />
           )}
-          {call && <IconButton icon="call-outline" label={`Call ${name}`} onPress={call} />}
+          {message && (
+            <IconButton
+              variant="tonal"
+              icon="chatbubble-outline"
+              label={`Message ${name}`}
+              onPress={message}
+            />
+          )}
         </View>
       }
     />

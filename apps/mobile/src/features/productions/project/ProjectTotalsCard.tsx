@@ -1,5 +1,6 @@
+import { formatShortMoney } from '@/formatting/money'
 import type { Project } from '@/api/generated'
-import { Card, SummaryRow } from '@/components'
+import { Card, Divider, Metric } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 
 import { calculateProjectTotals } from '../billing/projectTotals'
@@ -8,16 +9,18 @@ import { useProjectRecords } from '../billing/useProjectRecords'
 type Props = { project: Project }
 
 export function ProjectTotalsCard({ project }: Props) {
-  const format = useFormatters()
+  const { moneyFormat } = useFormatters()
   const { documents, expenses, isLoading } = useProjectRecords(project.id)
   const { quotedCents, invoicedCents, spentCents } = calculateProjectTotals(documents, expenses)
-  const formatTotal = (cents: number) => (isLoading ? '–' : format.formatMoney(cents))
+  const formatTotal = (cents: number) => (isLoading ? '–' : formatShortMoney(cents, moneyFormat))
 
   return (
-    <Card className="gap-1 pt-3" testID="project-totals">
-      <SummaryRow variant="total" label="Quoted" value={formatTotal(quotedCents)} />
-      <SummaryRow variant="total" label="Invoiced" value={formatTotal(invoicedCents)} />
-      <SummaryRow variant="total" label="Spent" value={formatTotal(spentCents)} />
+    <Card className="flex-row px-2" testID="project-totals">
+      <Metric label="Quoted" value={formatTotal(quotedCents)} />
+      <Divider vertical />
+      <Metric color="primary" label="Invoiced" value={formatTotal(invoicedCents)} />
+      <Divider vertical />
+      <Metric label="Spent" value={formatTotal(spentCents)} />
     </Card>
   )
 }
