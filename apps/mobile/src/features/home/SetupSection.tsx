@@ -42,7 +42,7 @@ export function SetupSection() {
             label="Set-up progress"
             color="success"
             progress={doneCount / steps.length}
-            segmentCount={steps.length}
+            className="w-16"
           />
         }
       />
