@@ -48,7 +48,7 @@ def _build_row_filter(table: Table, business: Business) -> ColumnElement[bool] |
         return table.c.id == business.id
     if "business_id" in table.c:
         return table.c.business_id == business.id
-    for foreign_key in table.foreign_keys:
+    for foreign_key in sorted(table.foreign_keys, key=lambda key: key.parent.name):
         parent_filter = None if foreign_key.parent.nullable else _build_row_filter(foreign_key.column.table, business)
         if parent_filter is not None:
             return foreign_key.parent.in_(select(foreign_key.column).where(parent_filter))
