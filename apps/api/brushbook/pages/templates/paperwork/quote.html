@@ -17,15 +17,12 @@
 {% if steps | length > 1 %}
 <p class="note">Next: {{ steps[1:] | map(attribute="label") | join(", ") | lower }}. You can stop and come back to this link at any time.</p>
 {% endif %}
-<form id="accept" method="post" action="{{ url_for('paperwork.answer_quote', token=link.public_token, quote_id=quote.id, answer='accepted') }}">{{ ui.retry_alert() }}</form>
-<details class="decline">
-  <summary class="button button-ghost">Decline this quote</summary>
-  <form class="card stack" method="post" action="{{ url_for('paperwork.answer_quote', token=link.public_token, quote_id=quote.id, answer='declined') }}">
-    {{ ui.field("reason", "Message to " ~ business.name, type="textarea", optional=true, maxlength=max_reason_length) }}
-    {{ ui.retry_alert() }}
-    {{ ui.button("Decline quote", variant="outline") }}
-  </form>
-</details>
+{{ parts.quote_answer_forms(
+  url_for('paperwork.answer_quote', token=link.public_token, quote_id=quote.id, answer='accepted'),
+  url_for('paperwork.answer_quote', token=link.public_token, quote_id=quote.id, answer='declined'),
+  business.name,
+  max_reason_length,
+) }}
 {% endif %}
 {% endblock %}
 

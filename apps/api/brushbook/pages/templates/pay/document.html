@@ -68,15 +68,12 @@
 {{ ui.button("Download PDF", href=url_for(".download_document", token=token), variant="outline", icon="download") }}
 {% endif %}
 {% if token and is_open_quote %}
-<form id="accept" method="post" action="{{ url_for('.accept_quote', token=token) }}">{{ ui.retry_alert() }}</form>
-<details class="decline">
-  <summary class="button button-ghost">Decline this quote</summary>
-  <form class="card stack" method="post" action="{{ url_for('.decline_quote', token=token) }}">
-    {{ ui.field("reason", "Message to " ~ business.name, type="textarea", optional=true, maxlength=max_reason_length) }}
-    {{ ui.retry_alert() }}
-    {{ ui.button("Decline quote", variant="outline") }}
-  </form>
-</details>
+{{ parts.quote_answer_forms(
+  url_for('.accept_quote', token=token),
+  url_for('.decline_quote', token=token),
+  business.name,
+  max_reason_length,
+) }}
 {% endif %}
 {% endblock %}
 

@@ -42,3 +42,16 @@
   {% endfor %}
 </div>
 {% endmacro %}
+
+{# A button elsewhere on the page submits the first form with form="accept". #}
+{% macro quote_answer_forms(accept_url, decline_url, business_name, max_reason_length) %}
+<form id="accept" method="post" action="{{ accept_url }}">{{ ui.retry_alert() }}</form>
+<details class="decline">
+  <summary class="button button-ghost">Decline this quote</summary>
+  <form class="card stack" method="post" action="{{ decline_url }}">
+    {{ ui.field("reason", "Message to " ~ business_name, type="textarea", optional=true, maxlength=max_reason_length) }}
+    {{ ui.retry_alert() }}
+    {{ ui.button("Decline quote", variant="outline") }}
+  </form>
+</details>
+{% endmacro %}
