@@ -1,4 +1,4 @@
-"""Signs transactions as the App Store does, under a root certificate made on the spot."""
+"""Signs transactions as the App Store does, under a root certificate generated at run time."""
 
 import base64
 from datetime import UTC, datetime, timedelta

@@ -14,11 +14,11 @@ def test_same_idempotency_key_resumes_the_session(page):
 
 
 def test_concurrent_retries_open_one_session(page, app):
-    def book():
+    def book_slot():
         headers = {"Idempotency-Key": "visit-1"}
         return app.test_client().post(f"{page.api_path}/book", json=page.build_body(), headers=headers).json
 
-    assert len({result["checkout_url"] for result in run_concurrently(book, 4)}) == 1
+    assert len({result["checkout_url"] for result in run_concurrently(book_slot, 4)}) == 1
 
 
 def test_same_visitor_resumes_the_booking_with_a_new_form(page):

@@ -12,22 +12,22 @@ def payment(stripe, artist, session_id):
     return list_payments(artist)[0]
 
 
-def refund(artist, payment, amount_cents, key="refund-1", **values):
+def request_refund(artist, payment, amount_cents, key="refund-1", **values):
     body = {"amount_cents": amount_cents, **values}
     return artist.post(f"/payments/{payment['id']}/refund", body, headers={"Idempotency-Key": key})
 
 
 def test_partial_refund_is_sent_to_stripe(stripe, artist, payment, session_id):
-    assert refund(artist, payment, 2500).json["refunded_cents"] == 2500
+    assert request_refund(artist, payment, 2500).json["refunded_cents"] == 2500
     assert stripe.get_sale(session_id)["charge"]["amount_refunded"] == 2500
 
 
 def test_full_refund_sets_the_status(artist, payment):
-    assert refund(artist, payment, 10_000).json["status"] == "refunded"
+    assert request_refund(artist, payment, 10_000).json["status"] == "refunded"
 
 
 def test_refund_creates_no_debt(artist, invoice, payment):
-    refund(artist, payment, 2500)
+    request_refund(artist, payment, 2500)
 
     assert get_document(artist, invoice)["totals_cents"]["balance"] == 0
 
@@ -35,13 +35,13 @@ def test_refund_creates_no_debt(artist, invoice, payment):
 def test_refund_stays_owed_when_its_event_precedes_the_response(stripe, artist, invoice, payment):
     stripe.on_response = lambda response: stripe.deliver_events()
 
-    refund(artist, payment, 2500, still_owed=True)
+    request_refund(artist, payment, 2500, still_owed=True)
 
     assert get_document(artist, invoice)["totals_cents"]["balance"] == 2500
 
 
 def test_refund_above_the_payment_returns_422(artist, payment):
-    assert refund(artist, payment, 10_001).json["code"] == "refund_exceeds_payment"
+    assert request_refund(artist, payment, 10_001).json["code"] == "refund_exceeds_payment"
 
 
 def lose_response(response):
@@ -50,16 +50,16 @@ def lose_response(response):
 
 def test_retry_after_a_lost_response_refunds_once(stripe, artist, payment):
     stripe.on_response = lose_response
-    assert refund(artist, payment, 2500).status_code == 503
+    assert request_refund(artist, payment, 2500).status_code == 503
     stripe.on_response = lambda response: None
     stripe.deliver_events()
 
-    assert refund(artist, payment, 2500).json["refunded_cents"] == 2500
+    assert request_refund(artist, payment, 2500).json["refunded_cents"] == 2500
 
 
 def test_job_finds_a_refund_whose_response_and_event_were_lost(stripe, artist, payment, clock):
     stripe.on_response = lose_response
-    refund(artist, payment, 2500)
+    request_refund(artist, payment, 2500)
     stripe.on_response = lambda response: None
     clock.shift(timedelta(minutes=2))
 
@@ -76,7 +76,7 @@ def test_refund_made_at_stripe_is_recorded(stripe, artist, payment, session_id):
 
 
 def test_failed_refund_is_undone(stripe, artist, payment, session_id):
-    refund(artist, payment, 10_000)
+    request_refund(artist, payment, 10_000)
 
     stripe.fail_refund(session_id, 10_000)
     stripe.deliver_events()
@@ -102,4 +102,4 @@ def test_disputed_payment_cannot_be_refunded(stripe, artist, payment, session_id
     stripe.set_dispute_status(session_id, "needs_response")
     stripe.deliver_events()
 
-    assert refund(artist, payment, 100).json["code"] == "payment_disputed"
+    assert request_refund(artist, payment, 100).json["code"] == "payment_disputed"

@@ -9,11 +9,11 @@ from tests.support.forms import ALLERGY_FIELD, create_form_template, get_public_
 def read_list(artist, clock):
     """Read the client list 2 minutes from now, and return its `as_of`."""
 
-    def read():
+    def read_as_of():
         clock.shift(timedelta(minutes=2))
         return artist.get("/clients").json["as_of"]
 
-    return read
+    return read_as_of
 
 
 @pytest.fixture

@@ -61,7 +61,7 @@ def store(artist, set_adapters):
     server.shutdown()
 
 
-def redeem(artist, token="purchase-token"):
+def redeem_token(artist, token="purchase-token"):
     return artist.post("/plan/receipts", {"store": "google_play", "receipt": token})
 
 
@@ -72,44 +72,44 @@ def redeem(artist, token="purchase-token"):
 def test_subscription_state_decides_the_plan(artist, store, state, expected_plan):
     store.subscription["subscriptionState"] = f"SUBSCRIPTION_STATE_{state}"
 
-    assert redeem(artist).json["plan"] == expected_plan
+    assert redeem_token(artist).json["plan"] == expected_plan
 
 
 def test_active_subscription_is_acknowledged(artist, store):
-    redeem(artist)
+    redeem_token(artist)
 
     assert store.subscription["acknowledgementState"] == "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
 
 
 def test_unknown_token_is_refused(artist, store):
-    assert redeem(artist, "other-token").json["code"] == "purchase_invalid"
+    assert redeem_token(artist, "other-token").json["code"] == "purchase_invalid"
 
 
 def test_another_product_is_refused(artist, store):
     store.set_expiry(days=30, product_id="other")
 
-    assert redeem(artist).json["code"] == "purchase_invalid"
+    assert redeem_token(artist).json["code"] == "purchase_invalid"
 
 
 def test_purchase_binds_to_one_business(other_artist, store):
-    assert redeem(other_artist).status_code == 409
+    assert redeem_token(other_artist).status_code == 409
 
 
 def test_outage_returns_503(artist, store):
     store.status_code = 500
 
-    assert redeem(artist).status_code == 503
+    assert redeem_token(artist).status_code == 503
 
 
 def test_job_finds_a_renewal(artist, store, get_plan_after):
-    redeem(artist)
+    redeem_token(artist)
     store.set_expiry(days=60)
 
     assert get_plan_after(timedelta(days=31))["plan"] == "pro"
 
 
 def test_job_finds_a_refund_before_the_expiry(artist, store, get_plan_after):
-    redeem(artist)
+    redeem_token(artist)
     store.subscription["subscriptionState"] = "SUBSCRIPTION_STATE_EXPIRED"
 
     assert get_plan_after(timedelta(hours=7))["plan"] == "free"
@@ -117,7 +117,7 @@ def test_job_finds_a_refund_before_the_expiry(artist, store, get_plan_after):
 
 def test_job_grants_a_pending_purchase_once_it_is_paid(artist, store, get_plan_after):
     store.subscription["subscriptionState"] = "SUBSCRIPTION_STATE_PENDING"
-    redeem(artist)
+    redeem_token(artist)
     store.subscription["subscriptionState"] = "SUBSCRIPTION_STATE_ACTIVE"
 
     assert get_plan_after(timedelta(minutes=5))["plan"] == "pro"

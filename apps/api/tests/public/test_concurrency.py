@@ -33,13 +33,13 @@ def overlapping_slots(page):
 def post_concurrently(url, bodies_and_keys):
     barrier = Barrier(len(bodies_and_keys))
 
-    def post(body_and_key):
+    def post_booking(body_and_key):
         body, key = body_and_key
         barrier.wait()
         return requests.post(url, json=body, headers={"Idempotency-Key": key}, timeout=REQUEST_TIMEOUT_S)
 
     with ThreadPoolExecutor(len(bodies_and_keys)) as executor:
-        return list(executor.map(post, bodies_and_keys))
+        return list(executor.map(post_booking, bodies_and_keys))
 
 
 def test_100_overlapping_bookings_store_one(page, server_url, overlapping_slots):

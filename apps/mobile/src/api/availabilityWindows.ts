@@ -5,7 +5,6 @@ import {
   listAvailabilityWindows,
   type AvailabilityWindow,
   type AvailabilityWindowCreate,
-  type AvailabilityWindowUpdate,
 } from './generated'
 import { createRecordFields } from './records'
 
@@ -22,19 +21,15 @@ export function useAvailabilityWindowsQuery() {
 }
 
 export function useAvailabilityWindowEdits() {
-  const edits = useRecordEdits<
-    AvailabilityWindow,
-    AvailabilityWindowCreate,
-    AvailabilityWindowUpdate
-  >('availability_windows', '/availability-windows')
+  const edits = useRecordEdits<AvailabilityWindow, AvailabilityWindowCreate, never>(
+    'availability_windows',
+    '/availability-windows',
+  )
   return {
     createAvailabilityWindow(values: AvailabilityWindowCreate): string {
       const record = buildAvailabilityWindow(values)
       edits.create({ body: values, record, label: 'Add weekly hours' })
       return record.id
-    },
-    updateAvailabilityWindow(window: AvailabilityWindow, patch: AvailabilityWindowUpdate) {
-      edits.update({ id: window.id, baseRecord: window, patch, label: 'Change weekly hours' })
     },
     deleteAvailabilityWindow(window: AvailabilityWindow) {
       edits.remove({ id: window.id, label: 'Remove weekly hours' })

@@ -34,7 +34,7 @@ function normalizeDigits(text: string): string {
 }
 
 /** Converts minor units to a decimal string: (123450, 2) gives '1234.50'. */
-export function toDecimalString(cents: number, exponent: number): string {
+function toDecimalString(cents: number, exponent: number): string {
   const sign = cents < 0 ? '-' : ''
   const digits = String(Math.abs(cents)).padStart(exponent + 1, '0')
   if (exponent === 0) return sign + digits

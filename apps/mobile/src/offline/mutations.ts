@@ -51,7 +51,7 @@ export function refersToRecord(mutation: MutationInput, recordId: string): boole
 }
 
 /** Lists `root` and the later mutations that depend on it, directly or through another. */
-export function listWithDependents(mutations: QueuedMutation[], root: QueuedMutation) {
+function listWithDependents(mutations: QueuedMutation[], root: QueuedMutation) {
   const group = [root]
   for (const mutation of mutations.slice(mutations.indexOf(root) + 1)) {
     if (group.some(({ recordId }) => refersToRecord(mutation, recordId))) group.push(mutation)

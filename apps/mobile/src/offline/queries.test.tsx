@@ -21,7 +21,7 @@ const client = makeClient()
 const booking = makeBooking({ client })
 const tomorrow = addDaysToDate(getToday(TEST_TIME_ZONE), 1)
 
-function seed(api: FakeApi) {
+function seedRecords(api: FakeApi) {
   api.insert('clients', client)
   api.insert('bookings', booking)
 }
@@ -32,7 +32,7 @@ function seedClients(api: FakeApi, clientCount: number) {
 
 async function renderClients() {
   const rendered = await renderDataHook(() => ({ ...useClientsQuery(), ...useClientEdits() }), {
-    seed,
+    seed: seedRecords,
   })
   await waitFor(() => expect(rendered.result.current.data).toHaveLength(1))
   return rendered
@@ -40,7 +40,7 @@ async function renderClients() {
 
 /** Loads the prefetched bookings, closes the app, and goes offline. */
 async function prefetchAndClose(): Promise<TestDevice> {
-  const device = await renderDataHook(usePrefetchedBookingsQuery, { seed })
+  const device = await renderDataHook(usePrefetchedBookingsQuery, { seed: seedRecords })
   await waitFor(async () => {
     expect((await device.adapters.keyValueStorage.getAllKeys()).join()).toContain('bookings')
   })
@@ -139,7 +139,7 @@ test('a queued edit moves a record into a list that did not hold it', async () =
       nextDayBookings: useBookingsInRangeQuery(nextDay, nextDay).data,
       ...useBookingEdits(),
     }),
-    { seed },
+    { seed: seedRecords },
   )
   await waitForSync()
   await setOnline(false)
@@ -154,7 +154,7 @@ test('a queued edit moves a record into a list that did not hold it', async () =
 test('a queued client edit shows in a booking', async () => {
   const { result, setOnline, waitForSync } = await renderDataHook(
     () => ({ ...useBookingQuery(booking.id), ...useClientEdits() }),
-    { seed },
+    { seed: seedRecords },
   )
   await waitForSync()
   await setOnline(false)
@@ -167,7 +167,7 @@ test('a queued client edit shows in a booking', async () => {
 test('an offline transition can be undone with the booking as it was before', async () => {
   const { result, setOnline, waitForSync, api, getAccountData } = await renderDataHook(
     () => ({ ...useBookingQuery(booking.id), ...useBookingEdits() }),
-    { seed },
+    { seed: seedRecords },
   )
   await waitForSync()
   await setOnline(false)
@@ -188,7 +188,9 @@ test('a record that does not exist is a not_found error', async () => {
 })
 
 test('a record that is deleted elsewhere stays on the screen that shows it', async () => {
-  const { result, api } = await renderDataHook(() => useClientQuery(client.id), { seed })
+  const { result, api } = await renderDataHook(() => useClientQuery(client.id), {
+    seed: seedRecords,
+  })
   await waitFor(() => expect(result.current.data).toBeDefined())
 
   api.remove('clients', client.id)

@@ -56,7 +56,7 @@ export function listCachedSnapshots(queryClient: QueryClient, resourceType: stri
 }
 
 /** Returns the newest cached version of one record, as a snapshot of one record or none. */
-export function findCachedRecord(queryClient: QueryClient, resourceType: string, id: string) {
+function findCachedRecord(queryClient: QueryClient, resourceType: string, id: string) {
   let found: Snapshot = { records: [], syncCount: 0 }
   for (const snapshot of listCachedSnapshots(queryClient, resourceType)) {
     const record = snapshot.records.find((candidate) => candidate.id === id)

@@ -21,10 +21,10 @@ function openLiveUpdates(
 
   function scheduleReconnect() {
     rejectionCount += 1
-    if (!isClosed) reconnectTimer = setTimeout(reconnect, getBackoffDelayMs(rejectionCount))
+    if (!isClosed) reconnectTimer = setTimeout(reconnectSocket, getBackoffDelayMs(rejectionCount))
   }
 
-  function reconnect() {
+  function reconnectSocket() {
     credentials.refreshTokens(sentToken ?? '').then(() => {
       if (!isClosed) socket.connect()
     }, scheduleReconnect)

@@ -92,7 +92,7 @@ def handle_invalid_selection(error: InvalidSelectionError) -> ResponseReturnValu
 
 @blueprint.errorhandler(LocationMissingError)
 def handle_missing_location(error: LocationMissingError) -> ResponseReturnValue:
-    """The first step leads to the times; a visitor who must first say where sees that step in their place."""
+    """Render the location step instead of the time step while the selection has no location."""
     if "location" in request.values or request.method == "POST":
         return render_location_step(error.selection, LOCATION_CHANGED_MESSAGE), 422
     return render_location_step(error.selection)

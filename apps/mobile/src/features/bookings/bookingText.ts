@@ -13,7 +13,7 @@ export const STATUS_LABELS: Record<Booking['status'], string> = {
   no_show: 'No-show',
 }
 
-export const KIND_LABELS: Record<Booking['kind'], string> = {
+const KIND_LABELS: Record<Booking['kind'], string> = {
   single: 'Appointment',
   party: 'Bridal party',
   production: 'Production day',

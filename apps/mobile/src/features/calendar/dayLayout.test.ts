@@ -19,14 +19,14 @@ function makeBooking(time: string, durationMin = 60, values = {}) {
   )
 }
 
-function layOut(bookings: Booking[], date = DATE) {
+function layOutBookings(bookings: Booking[], date = DATE) {
   return layOutDay(date, bookings, [], TIME_ZONE, () => false)
 }
 
 test('positions travel, appointment and buffer in the business time zone', () => {
   const booking = makeBooking('09:00', 60, { travel_before_min: 30, travel_after_min: 20 })
 
-  expect(layOut([booking]).entries[0]).toMatchObject({
+  expect(layOutBookings([booking]).entries[0]).toMatchObject({
     busyStartMin: 510,
     startMin: 540,
     endMin: 600,
@@ -36,17 +36,17 @@ test('positions travel, appointment and buffer in the business time zone', () =>
 })
 
 test('flags both bookings of a conflict', () => {
-  const day = layOut([makeBooking('13:00'), makeBooking('13:30'), makeBooking('16:00')])
+  const day = layOutBookings([makeBooking('13:00'), makeBooking('13:30'), makeBooking('16:00')])
 
   expect(day.entries.map((entry) => entry.hasConflict)).toEqual([true, true, false])
 })
 
 test('counts two overlapping bookings as one conflict', () => {
-  expect(countConflicts([layOut([makeBooking('13:00'), makeBooking('13:30')])])).toBe(1)
+  expect(countConflicts([layOutBookings([makeBooking('13:00'), makeBooking('13:30')])])).toBe(1)
 })
 
 test('gives only overlapping bookings separate columns', () => {
-  const day = layOut([makeBooking('13:00'), makeBooking('13:30'), makeBooking('16:00')])
+  const day = layOutBookings([makeBooking('13:00'), makeBooking('13:30'), makeBooking('16:00')])
 
   expect(day.entries.map((entry) => [entry.columnIndex, entry.columnCount])).toEqual([
     [0, 2],
@@ -56,22 +56,22 @@ test('gives only overlapping bookings separate columns', () => {
 })
 
 test('continues an overnight booking on the next date', () => {
-  expect(layOut([makeBooking('22:00', 240)], '2027-06-13').entries[0]).toMatchObject({
+  expect(layOutBookings([makeBooking('22:00', 240)], '2027-06-13').entries[0]).toMatchObject({
     startMin: 0,
     endMin: 120,
   })
 })
 
 test('does not list a buffer past midnight as an appointment', () => {
-  expect(listAppointments(layOut([makeBooking('23:00')], '2027-06-13'))).toEqual([])
+  expect(listAppointments(layOutBookings([makeBooking('23:00')], '2027-06-13'))).toEqual([])
 })
 
 test('omits cancelled bookings', () => {
-  expect(layOut([{ ...makeBooking('09:00'), status: 'cancelled' }]).entries).toEqual([])
+  expect(layOutBookings([{ ...makeBooking('09:00'), status: 'cancelled' }]).entries).toEqual([])
 })
 
 test('starts a tapped hour after the buffer that runs into it', () => {
-  expect(findStartInHour(layOut([makeBooking('09:00')]), 10)).toBe(615)
+  expect(findStartInHour(layOutBookings([makeBooking('09:00')]), 10)).toBe(615)
 })
 
 test('shows a blocked range on the dates between its ends', () => {

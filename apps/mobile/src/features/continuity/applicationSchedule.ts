@@ -1,6 +1,6 @@
 import type { ApplicationPlan } from '@/api/generated'
 import { resolveCall, resolveWrap } from '@/features/productions/dayTimes'
-import { sumDurations, workBackFrom } from '@/features/timeline/workBack'
+import { sumDurations, scheduleBackward } from '@/features/timeline/stepSchedule'
 import {
   addDaysToDate,
   addMinutesToInstant,
@@ -36,7 +36,7 @@ export function buildSchedule(
   )
   const wrapAt = resolveWrap(onSetAt, plan.wrap_min, timeZone)
   const steps = [
-    ...workBackFrom(0, preparation).map(({ label, startMin, durationMin }) => ({
+    ...scheduleBackward(0, preparation).map(({ label, startMin, durationMin }) => ({
       label,
       startAt: addMinutesToInstant(onSetAt, startMin),
       durationMin,

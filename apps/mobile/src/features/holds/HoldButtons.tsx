@@ -19,7 +19,7 @@ export function HoldButtons({ hold }: Props) {
   const competingHolds = listCompetingHolds(hold, useHolds())
   const others = competingHolds.length === 1 ? 'the other hold' : 'the other holds'
 
-  function answer(confirmHold: (hold: Booking) => void) {
+  function closeAndConfirm(confirmHold: (hold: Booking) => void) {
     setIsAsking(false)
     confirmHold(hold)
   }
@@ -46,11 +46,14 @@ export function HoldButtons({ hold }: Props) {
         message="A hold that you keep shows as an overlap. Releasing one emails nobody."
         footer={
           <>
-            <Button label="Confirm and release" onPress={() => answer(confirmAndReleaseOthers)} />
+            <Button
+              label="Confirm and release"
+              onPress={() => closeAndConfirm(confirmAndReleaseOthers)}
+            />
             <Button
               variant="outline"
               label={`Confirm and keep ${others}`}
-              onPress={() => answer(confirmBooking)}
+              onPress={() => closeAndConfirm(confirmBooking)}
             />
           </>
         }

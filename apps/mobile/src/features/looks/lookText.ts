@@ -10,7 +10,7 @@ export function describeProduct({ brand, name }: Pick<LookProduct, 'brand' | 'na
   return `${brand} ${name}`.trim()
 }
 
-export function describeScenes(scenes: string[]): string {
+function describeScenes(scenes: string[]): string {
   if (scenes.length === 0) return ''
   return `${scenes.length === 1 ? 'Scene' : 'Scenes'} ${scenes.join(', ')}`
 }

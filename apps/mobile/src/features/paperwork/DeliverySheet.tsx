@@ -45,12 +45,12 @@ export function DeliverySheet<Result extends { public_url: string | null }>(prop
     initialValues: { email: email ?? '', message: '' },
     validate: createValidator(deliverySchema),
     onSubmit: (values) =>
-      deliver({ ...deliverySchema.parse(values), channel: 'email' }, () =>
+      deliverLink({ ...deliverySchema.parse(values), channel: 'email' }, () =>
         showToast({ message: `Sent to ${values.email.trim()}` }),
       ),
   })
 
-  function deliver(delivery: Delivery, handleUrl: (url: string) => unknown) {
+  function deliverLink(delivery: Delivery, handleUrl: (url: string) => unknown) {
     send(delivery, {
       onSuccess(result) {
         onClose()
@@ -100,13 +100,13 @@ export function DeliverySheet<Result extends { public_url: string | null }>(prop
               {...linkButtonProps}
               icon="share-outline"
               label="Share link"
-              onPress={() => deliver({ channel: 'link' }, shareLink)}
+              onPress={() => deliverLink({ channel: 'link' }, shareLink)}
             />
             <Button
               {...linkButtonProps}
               icon="copy-outline"
               label="Copy link"
-              onPress={() => deliver({ channel: 'link' }, copyLink)}
+              onPress={() => deliverLink({ channel: 'link' }, copyLink)}
             />
           </View>
         </>

@@ -10,9 +10,11 @@ import { listHeadcountChanges } from './pricing'
 
 /** The one open document that bills this party alone: its invoice, or else its quote. */
 function findOpenDocument(booking: Booking, documents: Document[]): Document | undefined {
-  const standing = documents.filter(({ status }) => status !== 'void' && status !== 'declined')
-  const invoices = standing.filter(({ type }) => type === 'invoice')
-  const [document, ...others] = invoices.length > 0 ? invoices : standing
+  const activeDocuments = documents.filter(
+    ({ status }) => status !== 'void' && status !== 'declined',
+  )
+  const invoices = activeDocuments.filter(({ type }) => type === 'invoice')
+  const [document, ...others] = invoices.length > 0 ? invoices : activeDocuments
   if (!document || others.length > 0 || isLocked(document)) return undefined
   const listsServices = document.line_items.some((line) =>
     booking.items.some((item) => item.name === line.description),

@@ -15,14 +15,14 @@ async function renderSearch() {
   return rendered
 }
 
-function search(query: string) {
+function enterQuery(query: string) {
   fireEvent.changeText(screen.getByRole('searchbox'), query)
 }
 
 test('a result opens its record', async () => {
   const { waitForSync } = await renderSearch()
 
-  search('reyes')
+  enterQuery('reyes')
   await waitForSync()
   fireEvent.press(await screen.findByText('Dana Reyes'))
 
@@ -34,7 +34,7 @@ test('a production is found by its name', async () => {
   const { api, waitForSync } = await renderSearch()
   api.insert('projects', project)
 
-  search('campaign')
+  enterQuery('campaign')
   await waitForSync()
   fireEvent.press(await screen.findByText('Spring campaign'))
 
@@ -45,7 +45,7 @@ test('offline, it searches the cache and says so', async () => {
   const { setOnline } = await renderSearch()
   await setOnline(false)
 
-  search('reyes')
+  enterQuery('reyes')
 
   expect(await screen.findByText('Dana Reyes')).toBeOnTheScreen()
   expect(screen.getByText('Searching only what’s saved on this phone.')).toBeOnTheScreen()
@@ -54,7 +54,7 @@ test('offline, it searches the cache and says so', async () => {
 test('a query without matches is named in the empty state', async () => {
   await renderSearch()
 
-  search('zzz')
+  enterQuery('zzz')
 
   expect(await screen.findByText('Nothing matches “zzz”')).toBeOnTheScreen()
 })

@@ -44,7 +44,7 @@ export function RefusedEditCard({ mutation, refusal }: Props) {
     showToast({ message: 'Copied' })
   }
 
-  async function discard() {
+  async function discardEdit() {
     const dependents = listDiscardedWith(queue.mutations, mutation).slice(1)
     const dependentLabels = dependents.map(({ label }) => label).join(', ')
     const isConfirmed = await confirm({
@@ -96,7 +96,7 @@ export function RefusedEditCard({ mutation, refusal }: Props) {
           variant="ghost"
           icon="trash-outline"
           label="Discard"
-          onPress={() => void discard()}
+          onPress={() => void discardEdit()}
         />
       </View>
     </Card>

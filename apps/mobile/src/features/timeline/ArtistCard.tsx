@@ -16,7 +16,7 @@ type Props = {
   onFinish: (member: PartyMember) => void
 }
 
-/** Who is in one artist's chair, and who follows. */
+/** One artist's current and following timeline entries. */
 export function ArtistCard({ artistName, remaining, getAllergies, onFinish }: Props) {
   const format = useFormatters()
   const [current, next] = remaining

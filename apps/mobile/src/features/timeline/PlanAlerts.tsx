@@ -18,7 +18,7 @@ type Props = {
 export function PlanAlerts({ booking, draft, plan, isNew, isPartyChanged, onEditOptions }: Props) {
   const shortfall = describeShortfall(booking, draft, plan, useFormatters())
   const unplannedNames = listUnplannedNames(booking, plan)
-  const remedy = plan.limitingMemberId
+  const suggestion = plan.limitingMemberId
     ? 'Move them up or change the times.'
     : 'Add an artist or change the times.'
   const action = { label: 'Adjust', onPress: onEditOptions }
@@ -26,7 +26,7 @@ export function PlanAlerts({ booking, draft, plan, isNew, isPartyChanged, onEdit
   return (
     <>
       {shortfall && (
-        <Alert title="This doesn’t fit." message={`${shortfall} ${remedy}`} action={action} />
+        <Alert title="This doesn’t fit." message={`${shortfall} ${suggestion}`} action={action} />
       )}
       {isNew && !shortfall && (
         <Alert

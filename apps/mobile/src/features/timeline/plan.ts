@@ -2,7 +2,7 @@
 import type { TimelineEntry } from '@/api/generated'
 
 import type { Assignments, Task } from './tasks'
-import { scheduleFrom, sumDurations, workBackFrom, type Scheduled } from './workBack'
+import { scheduleForward, sumDurations, scheduleBackward, type Scheduled } from './stepSchedule'
 
 export type PlanLimits = { setupMin: number; touchUpMin: number; earliestArrivalMin: number }
 
@@ -24,7 +24,7 @@ type StartLimit = { startMin: number; memberId: string | null }
 /** The latest start for one artist's `tasks` as a whole, then for each own ready-by time. */
 function listStartLimits(tasks: Task[], endMin: number): StartLimit[] {
   const startMin = endMin - sumDurations(tasks)
-  const memberLimits = workBackFrom(endMin, tasks).flatMap((task) => {
+  const memberLimits = scheduleBackward(endMin, tasks).flatMap((task) => {
     const overrunMin = task.endMin - (task.readyByMin ?? 0)
     return overrunMin > 0 ? [{ startMin: startMin - overrunMin, memberId: task.memberId }] : []
   })
@@ -43,7 +43,7 @@ export function buildPlan(assignments: Assignments, limits: PlanLimits): Plan {
     arrivalMin,
     startMin,
     touchUpStartMin,
-    schedules: assignments.map((tasks) => scheduleFrom(startMin, tasks)),
+    schedules: assignments.map((tasks) => scheduleForward(startMin, tasks)),
     shortfallMin: Math.max(0, limits.earliestArrivalMin - arrivalMin),
     limitingMemberId: memberId,
   }

@@ -6,7 +6,7 @@ export function sumDurations(steps: Step[]): number {
 }
 
 /** Puts `steps` end to end, in order, from `startMin`. */
-export function scheduleFrom<Item extends Step>(
+export function scheduleForward<Item extends Step>(
   startMin: number,
   steps: Item[],
 ): Scheduled<Item>[] {
@@ -17,6 +17,6 @@ export function scheduleFrom<Item extends Step>(
 }
 
 /** Puts `steps` end to end, in order, so that the last one ends at `readyByMin`. */
-export function workBackFrom<Item extends Step>(readyByMin: number, steps: Item[]) {
-  return scheduleFrom(readyByMin - sumDurations(steps), steps)
+export function scheduleBackward<Item extends Step>(readyByMin: number, steps: Item[]) {
+  return scheduleForward(readyByMin - sumDurations(steps), steps)
 }

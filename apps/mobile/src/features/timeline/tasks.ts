@@ -1,7 +1,7 @@
 // Who goes to which artist, and in what order.
 import { moveItem } from '@/components/reordering'
 
-import { sumDurations } from './workBack'
+import { sumDurations } from './stepSchedule'
 
 export const MAX_ARTIST_COUNT = 6
 export const BREAK_STEP_MIN = 15

@@ -21,13 +21,13 @@ export function describeShortfall(
 ): string | null {
   if (plan.shortfallMin === 0) return null
   const member = booking.party_members.find(({ id }) => id === plan.limitingMemberId)
-  const goal =
+  const deadlineText =
     member && member.ready_by_min !== null
       ? `${member.name} ready by ${format.formatMinuteOfDay(member.ready_by_min)}`
       : `everyone ready by ${format.formatTime(draft.readyBy)}`
   const arrival = format.formatTime(addMinutesToInstant(draft.readyBy, plan.arrivalMin))
   const earliestArrival = format.formatMinuteOfDay(draft.options.earliest_arrival_min)
-  return `To have ${goal} you would arrive at ${arrival}, ${formatDuration(plan.shortfallMin)} before your earliest arrival of ${earliestArrival}.`
+  return `To have ${deadlineText} you would arrive at ${arrival}, ${formatDuration(plan.shortfallMin)} before your earliest arrival of ${earliestArrival}.`
 }
 
 /** The members who are not in the plan because they have no service. */

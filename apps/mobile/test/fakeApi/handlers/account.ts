@@ -4,7 +4,7 @@ import { createRecordFields } from '@/api/records'
 import type { FakeAccounts, FakeUser } from '../FakeAccounts'
 import { HttpError, type Routes } from '../routing'
 
-export function makeExport(values: Partial<Export> = {}): Export {
+function makeExport(values: Partial<Export> = {}): Export {
   return {
     ...createRecordFields(undefined),
     status: 'pending',

@@ -85,7 +85,7 @@ export const bookingFormSchema = z.preprocess(
 )
 
 /** A single booking has no party and no end time of its own. The form keeps both until saved. */
-export function dropUnusedValues(values: BookingFormValues): BookingFormValues {
+function dropUnusedValues(values: BookingFormValues): BookingFormValues {
   if (values.kind !== 'single') return values
   return {
     ...values,
@@ -95,7 +95,7 @@ export function dropUnusedValues(values: BookingFormValues): BookingFormValues {
   }
 }
 
-export function getDurationMin(values: BookingFormValues): number {
+function getDurationMin(values: BookingFormValues): number {
   const { custom_duration_min, items } = dropUnusedValues(values)
   return custom_duration_min ?? items.reduce((sum, item) => sum + item.duration_min, 0)
 }

@@ -17,7 +17,7 @@ async function renderEditor() {
   return rendered
 }
 
-async function save() {
+async function saveClient() {
   fireEvent.press(screen.getByRole('button', { name: 'Save' }))
   await waitFor(() => expect(mockRouter.back).toHaveBeenCalled())
 }
@@ -26,7 +26,7 @@ test('an edit made offline reaches the server after reconnecting', async () => {
   const { api, setOnline, waitForSync } = await renderEditor()
   await setOnline(false)
   fireEvent.changeText(screen.getByLabelText('Products used'), 'Primer\n\n Blush ')
-  await save()
+  await saveClient()
 
   await setOnline(true)
   await waitForSync()
@@ -39,7 +39,7 @@ test('saving keeps a field that another device changed meanwhile', async () => {
   api.update('clients', dana.id, { allergies: 'Latex' })
 
   fireEvent.changeText(screen.getByLabelText('Private notes'), 'Arrives early')
-  await save()
+  await saveClient()
   await waitForSync()
 
   expect(api.get('clients', dana.id).allergies).toBe('Latex')

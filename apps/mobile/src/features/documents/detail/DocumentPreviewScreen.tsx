@@ -63,7 +63,7 @@ function PreviewPage({ document }: { document: Document }) {
 
   useEffect(() => requestUrl(), [requestUrl])
 
-  function retry() {
+  function retryPreview() {
     setLoadError(null)
     requestUrl()
   }
@@ -74,7 +74,7 @@ function PreviewPage({ document }: { document: Document }) {
         motif="error"
         title="The preview didn’t load"
         message={getErrorMessage(error)}
-        action={{ label: 'Try again', icon: 'refresh', onPress: retry }}
+        action={{ label: 'Try again', icon: 'refresh', onPress: retryPreview }}
       />
     )
   }

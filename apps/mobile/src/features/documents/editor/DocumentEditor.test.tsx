@@ -14,14 +14,14 @@ const item = { name: 'Event makeup', duration_min: 60, price_cents: 10000 }
 const booking = { ...makeBooking({ items: [item, item] }), client, client_id: client.id }
 const invoice = makeDocument(client, { status: 'draft' })
 
-function seed(api: FakeApi) {
+function seedRecords(api: FakeApi) {
   api.insert('clients', client)
   api.insert('bookings', booking)
 }
 
 async function renderInvoiceForBooking() {
   const rendered = await renderScreen(<NewDocumentScreen params={{ booking_id: booking.id }} />, {
-    seed,
+    seed: seedRecords,
   })
   await screen.findByText('Event makeup')
   return rendered
@@ -30,7 +30,7 @@ async function renderInvoiceForBooking() {
 async function renderSavedInvoice(document = invoice) {
   return renderScreen(<EditDocumentScreen documentId={document.id} />, {
     seed: (api) => {
-      seed(api)
+      seedRecords(api)
       api.insert('documents', document)
     },
   })
