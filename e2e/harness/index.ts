@@ -9,6 +9,7 @@ export {
   createDemoArtist,
   createEmail,
 } from './artists'
+export { fillField, getButton, pickDate, pressButton, pressButtons } from './controls'
 export { getApiUrl, getPreviewUrl } from './environment'
 export { test } from './fixtures'
 export { findLink, listMail, type Mail, waitForMail } from './mailbox'

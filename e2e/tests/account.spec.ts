@@ -10,6 +10,7 @@ import {
   createEmail,
   expect,
   expectAccessible,
+  fillField,
   findLink,
   test,
   waitForMail,
@@ -17,10 +18,6 @@ import {
 
 function clickButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).click()
-}
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text)
 }
 
 async function waitForCodeLink(email: string, subjectPattern?: RegExp) {

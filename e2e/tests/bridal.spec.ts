@@ -11,6 +11,7 @@ import {
 } from '@/api/generated'
 
 import {
+  type Artist,
   createEmail,
   expect,
   expectAccessible,
@@ -18,16 +19,12 @@ import {
   getLocalDate,
   goOffline,
   goOnline,
+  pressButton,
   test,
   waitForMail,
-  type Artist,
 } from '../harness'
 
 const WEDDING_DAY_OFFSET = 400
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).last().click()
-}
 
 async function goBack(app: Page) {
   await app.getByRole('button', { name: 'Back', exact: true }).last().click()

@@ -15,10 +15,14 @@ import {
   createEmail,
   expect,
   expectAccessible,
+  fillField,
+  getButton,
   getLocalDate,
   getLocalInstant,
   goOffline,
   goOnline,
+  pickDate,
+  pressButtons,
   test,
 } from '../harness'
 import { choosePortraits } from '../harness/portraits'
@@ -38,24 +42,6 @@ const RATES: Rates = {
   agency_rate_bp: 0,
   cancellation_fee_percent: 50,
   cancellation_notice_h: 48,
-}
-
-function getButton(app: Page, name: string | RegExp) {
-  return app.getByRole('button', { name }).last()
-}
-
-async function pressButtons(app: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await getButton(app, name).click()
-}
-
-async function fillField(app: Page, name: string, text: string) {
-  await app.getByRole('textbox', { name, exact: true }).last().fill(text)
-}
-
-async function pickDate(app: Page, date: string) {
-  const cell = app.getByTestId(`date-${date}`)
-  if ((await cell.count()) === 0) await pressButtons(app, 'Next month')
-  await cell.click()
 }
 
 async function openDay(app: Page, index: number) {

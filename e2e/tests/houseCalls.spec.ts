@@ -17,22 +17,16 @@ import {
   createEmail,
   expect,
   expectAccessible,
+  fillField,
   getLocalDate,
   getLocalInstant,
   goOffline,
   goOnline,
   listMail,
+  pressButton,
   test,
   waitForMail,
 } from '../harness'
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).last().click()
-}
-
-async function fillField(page: Page, name: string, text: string) {
-  await page.getByRole('textbox', { name, exact: true }).fill(text)
-}
 
 /** Publishes a 60-minute house call with a 15-minute buffer, tomorrow from 10:00 to 16:00. */
 async function publishPage({ client }: Artist) {

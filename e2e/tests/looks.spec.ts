@@ -15,23 +15,17 @@ import {
   createEmail,
   expect,
   expectAccessible,
+  getButton,
   getLocalDate,
   goOffline,
   goOnline,
+  pressButtons,
   test,
 } from '../harness'
 import { RequestTracker } from '../harness/network'
 import { choosePortraits } from '../harness/portraits'
 
 const IDLE_DURATION_MS = 1000
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last()
-}
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await getButton(page, name).click()
-}
 
 async function publishPage({ client }: Artist) {
   const weekday = new Date(getLocalDate(1)).getUTCDay()

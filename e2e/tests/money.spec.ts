@@ -3,15 +3,17 @@ import type { Page } from '@playwright/test'
 import { createClient, createDocument, sendDocument, type DocumentCreate } from '@/api/generated'
 
 import {
+  type Artist,
   createEmail,
   expect,
   expectAccessible,
+  fillField,
   findLink,
   goOffline,
   goOnline,
+  pressButton,
   test,
   waitForMail,
-  type Artist,
 } from '../harness'
 
 async function addClient({ client }: Artist, email = createEmail()) {
@@ -23,14 +25,6 @@ async function addDocument(artist: Artist, values: Partial<DocumentCreate> = {})
   const line_items = [{ description: 'Event makeup', qty: '1', unit_cents: 19800 }]
   const body = { client_id, line_items, ...values }
   return (await createDocument({ client: artist.client, body })).data
-}
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).last().click()
-}
-
-async function fillField(page: Page, name: string, text: string) {
-  await page.getByRole('textbox', { name, exact: true }).fill(text)
 }
 
 async function addLineItem(app: Page, qty: string, price: string) {

@@ -20,6 +20,7 @@ import {
   getLocalInstant,
   goOffline,
   goOnline,
+  pressButton,
   test,
   waitForMail,
 } from '../harness'
@@ -51,10 +52,6 @@ async function createJob({ client }: Artist) {
     },
   })
   return { email, booking, template }
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click()
 }
 
 async function sendFromBooking(app: Page, action: string) {

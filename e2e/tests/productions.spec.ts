@@ -11,17 +11,20 @@ import {
 } from '@/api/generated'
 
 import {
+  type Artist,
   createEmail,
   expect,
   expectAccessible,
+  fillField,
   findLink,
   getLocalDate,
   getLocalInstant,
   goOffline,
   goOnline,
+  pickDate,
+  pressButtons,
   test,
   waitForMail,
-  type Artist,
 } from '../harness'
 
 const RATES: Rates = {
@@ -48,24 +51,10 @@ const CALL_SHEET = {
   buffer: Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n'),
 }
 
-async function pressButtons(app: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await app.getByRole('button', { name }).last().click()
-}
-
-async function fillField(app: Page, name: string, text: string) {
-  await app.getByRole('textbox', { name, exact: true }).last().fill(text)
-}
-
 async function chooseTime(app: Page, label: string, time: string) {
   await pressButtons(app, new RegExp(`^${label},`))
   await app.getByTestId('date-time-input').fill(time)
   await pressButtons(app, 'Done')
-}
-
-async function pickDate(app: Page, date: string) {
-  const cell = app.getByTestId(`date-${date}`)
-  if ((await cell.count()) === 0) await pressButtons(app, 'Next month')
-  await cell.click()
 }
 
 async function listDays({ client }: Artist) {
