@@ -76,7 +76,7 @@ test('a booking at 10:30 over one at 10:00 saves only after "Save anyway"', asyn
   expect(await fetchBookings(artist)).toHaveLength(2)
   await getButton(page, 'Save anyway').click()
 
-  await expect(page.getByText('Overlaps Imani Cole')).toBeVisible()
+  await expect(page.getByText('Overlaps Imani Cole', { exact: true })).toBeVisible()
   await expect.poll(() => fetchBookings(artist)).toHaveLength(3)
 })
 

@@ -191,14 +191,18 @@ test('a call sheet added on one device opens offline on another', async ({
   const upload = firstApp.waitForResponse((response) => response.url().endsWith('/media'))
   await pressButtons(firstApp, 'Add a call sheet or deal memo', 'Choose a PDF or image')
   await (await chooser).setFiles(CALL_SHEET)
-  await upload
+  const { media_id } = (await (await upload).json()) as { media_id: string }
   await expect
     .poll(async () => JSON.stringify((await listProjects({ client: demoArtist.client })).data))
     .toContain('Call sheet')
 
   const secondApp = await openApp(demoArtist, path)
   await expect(secondApp.getByRole('button', { name: /^Call sheet/ })).toBeVisible()
-  await secondApp.waitForLoadState('networkidle')
+  const listStoredUrls = async () =>
+    (await (await caches.open('files')).keys()).map(({ url }) => url)
+  await expect
+    .poll(() => secondApp.evaluate(listStoredUrls))
+    .toContainEqual(expect.stringContaining(media_id))
   await goOffline(secondApp)
   const download = secondApp.waitForEvent('download')
   await pressButtons(secondApp, /^Call sheet/)
