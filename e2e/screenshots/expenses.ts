@@ -46,6 +46,6 @@ defineScenarios([
   },
   {
     name: 'bill-project',
-    path: (artist) => `/expenses/bill?project_id=${artist.getDemoId('projects', 'low-tide')}`,
+    path: (artist) => `/expenses/bill?project_id=${artist.getDemoId('projects', 'salt-orchard')}`,
   },
 ])

@@ -136,7 +136,7 @@ function SheetPanel({
                   {title ? (
                     <View className="flex-row items-center gap-3">
                       {icon && <IconTile round icon={icon} tone={tone} size={44} />}
-                      <Text role="heading" variant="title2" numberOfLines={3} className="flex-1">
+                      <Text role="heading" variant="title2" numberOfLines={4} className="flex-1">
                         {title}
                       </Text>
                     </View>

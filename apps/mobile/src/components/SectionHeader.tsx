@@ -15,11 +15,16 @@ type Props = {
 export function SectionHeader({ title, detail, action, trailing }: Props) {
   return (
     <View className="-mb-1 mt-2 flex-row items-center gap-2">
-      <Text role="heading" variant="title3" className="flex-1">
+      <Text role="heading" variant="title3" numberOfLines={2} className="flex-1">
         {title}
       </Text>
       {detail ? (
-        <Text variant="small" color="textSecondary" className="max-w-[55%] text-right">
+        <Text
+          variant="small"
+          color="textSecondary"
+          numberOfLines={2}
+          className="max-w-[55%] text-right"
+        >
           {detail}
         </Text>
       ) : null}

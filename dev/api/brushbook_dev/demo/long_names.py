@@ -10,7 +10,7 @@ from brushbook.database.session import db
 
 NAME_LENGTH = 60
 NAME_SUFFIX = " Featherstonehaugh-Wojciechowski de la Montaña Villanueva III"
-NAME_ATTRIBUTES = ("name", "artist_name", "title", "caption", "venue")
+NAME_ATTRIBUTES = ("name", "artist_name", "member_name", "title", "caption", "venue")
 
 
 @contextmanager

@@ -14,7 +14,7 @@ export function ContactRow({ contact: { name, phone, email } }: Props) {
 
   return (
     <>
-      {phone !== null && (
+      {phone ? (
         <ListItem
           icon="call-outline"
           title={formatPhone(phone, country)}
@@ -31,9 +31,9 @@ export function ContactRow({ contact: { name, phone, email } }: Props) {
             )
           }
         />
-      )}
-      {phone !== null && email !== null && <Divider />}
-      {email !== null && sendMail && (
+      ) : null}
+      {phone && email ? <Divider /> : null}
+      {email && sendMail ? (
         <ListItem
           icon="mail-outline"
           title={email}
@@ -41,7 +41,7 @@ export function ContactRow({ contact: { name, phone, email } }: Props) {
           showChevron={false}
           onPress={sendMail}
         />
-      )}
+      ) : null}
     </>
   )
 }

@@ -60,7 +60,7 @@ function EditExpenseForm({ expense }: { expense: Expense }) {
               <ListItem
                 icon="calendar-outline"
                 title={booking.client.name}
-                subtitle={`${describeWork(booking)} · ${format.formatDate(booking.start_at, 'short')}`}
+                subtitle={`${format.formatDate(booking.start_at, 'short')} · ${describeWork(booking)}`}
                 onPress={() => router.push(`/bookings/${booking.id}`)}
               />
             </ListCard>

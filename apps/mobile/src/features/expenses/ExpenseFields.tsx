@@ -36,11 +36,7 @@ export function KindField() {
   const { values, setValues } = useFormikContext<ExpenseFormValues>()
 
   return (
-    <View
-      role="radiogroup"
-      aria-label="Kind of expense"
-      className="flex-row flex-wrap gap-x-1.5 gap-y-2"
-    >
+    <View role="radiogroup" aria-label="Kind of expense" className="flex-row flex-wrap gap-2">
       {zExpense.shape.kind.options.map((kind) => (
         <Chip
           key={kind}

@@ -107,7 +107,7 @@ function MonthSummary({ expenses }: { expenses: Expense[] }) {
 
   return (
     <Card padded={false} className="mb-3 px-4">
-      <View className="flex-row py-4">
+      <View className="-mx-3 flex-row py-4">
         <Metric value={formatShortMoney(sumCosts(expenses), format.moneyFormat)} label="Spent" />
         <Divider vertical />
         <Metric

@@ -39,6 +39,7 @@ export function PartySection({ booking }: Props) {
             trailing={
               getAllergies(member) !== '' && <Badge tone="danger" icon="warning" label="Allergy" />
             }
+            showChevron={false}
             onPress={() => openMember(booking, member)}
           />
         ))}

@@ -27,7 +27,7 @@ export function PortfolioOffer({ booking }: Props) {
         <View className="px-4 pb-4 pt-1">
           <Checkbox
             label="Save as finished work"
-            subtitle={`Marks this look in ${booking.client.name}’s history`}
+            subtitle="Marks this look in their history"
             checked={after.stage === 'finished'}
             onChange={(isChecked) => setStage(after, isChecked ? 'finished' : 'check_out')}
           />

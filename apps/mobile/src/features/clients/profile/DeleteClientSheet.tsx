@@ -93,7 +93,7 @@ function ArchiveInsteadSheet({ client, visible, onClose }: Props) {
       visible={visible}
       onClose={onClose}
       icon="archive-outline"
-      title={`${client.name} can’t be deleted`}
+      title="This client can’t be deleted"
       message="They have a payment or a signed contract, which your records need. Archiving takes them off your list and removes nothing."
       footer={
         <View className="gap-2">

@@ -35,7 +35,14 @@ export function ChartCard({ look }: Props) {
   const paletteColors = [...new Set(look.products.flatMap(({ color }) => color ?? []))]
   const facts = hasContinuity(look)
     ? [
-        { label: 'Performer', value: look.person_name },
+        {
+          label: 'Performer',
+          value: (
+            <Text weight="medium" numberOfLines={2} className="max-w-full">
+              {look.person_name}
+            </Text>
+          ),
+        },
         {
           label: 'Look',
           value: joinDetails([look.look_number, look.story_day && `Day ${look.story_day}`]),
@@ -55,7 +62,7 @@ export function ChartCard({ look }: Props) {
           <AreaCallouts groups={groupByArea(look.products)} />
         </FaceChart>
       </View>
-      <View className="min-w-[37%] max-w-[46%] py-4 pl-4 pr-2">
+      <View className="min-w-[37%] max-w-[46%] py-4 px-3.5">
         <DescriptionList items={[...facts, { label: 'Patch test', value: patchTestSummary }]} />
       </View>
     </Card>

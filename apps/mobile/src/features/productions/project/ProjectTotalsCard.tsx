@@ -15,7 +15,7 @@ export function ProjectTotalsCard({ project }: Props) {
   const formatTotal = (cents: number) => (isLoading ? '–' : formatShortMoney(cents, moneyFormat))
 
   return (
-    <Card className="flex-row px-2" testID="project-totals">
+    <Card className="flex-row px-2 py-6" padded={false} testID="project-totals">
       <Metric label="Quoted" value={formatTotal(quotedCents)} />
       <Divider vertical />
       <Metric color="primary" label="Invoiced" value={formatTotal(invoicedCents)} />
