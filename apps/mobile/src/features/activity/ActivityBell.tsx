@@ -4,6 +4,8 @@ import { View } from 'react-native'
 import { useUnreadActivityCount } from '@/api/activities'
 import { IconButton, Text } from '@/components'
 
+const MAX_BADGE_COUNT = 9
+
 export function ActivityBell() {
   const { count, hasMore } = useUnreadActivityCount()
   const countText = `${count}${hasMore ? '+' : ''}`
@@ -28,7 +30,7 @@ export function ActivityBell() {
             numberOfLines={1}
             maxFontSizeMultiplier={1.2}
           >
-            {countText}
+            {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : countText}
           </Text>
         </View>
       )}

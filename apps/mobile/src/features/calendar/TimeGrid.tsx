@@ -12,6 +12,8 @@ import { AXIS_WIDTH, getOffset, HOURS } from './gridMetrics'
 
 const DEFAULT_FIRST_MIN = 8 * 60
 const LEAD_IN_MIN = 15
+// The grid opens on the current time if that is at most this long before the first booking.
+const MAX_NOW_LEAD_MIN = 90
 const LABEL_CLEARANCE_MIN = 20
 
 type Props = { days: DayLayout[]; now: WallClock; onRefresh: () => unknown }
@@ -109,6 +111,9 @@ function getFirstMinute(days: DayLayout[], now: WallClock): number {
   const startMins = (remainingEntries.length > 0 ? remainingEntries : entries).map(
     (entry) => entry.busyStartMin,
   )
-  if (startMins.length > 0) return Math.min(...startMins)
-  return isToday ? now.minuteOfDay : DEFAULT_FIRST_MIN
+  if (startMins.length === 0) return isToday ? now.minuteOfDay : DEFAULT_FIRST_MIN
+  const firstMin = Math.min(...startMins)
+  const showsToday = days.some((day) => day.date === now.date)
+  const isNowNear = showsToday && firstMin - now.minuteOfDay <= MAX_NOW_LEAD_MIN
+  return isNowNear ? Math.min(firstMin, now.minuteOfDay) : firstMin
 }

@@ -1,8 +1,10 @@
 import { useClientDocumentsQuery } from '@/api/documents'
-import { Card, ListCard, ListSkeleton, QueryBoundary, SectionHeader, Text } from '@/components'
+import { Card, ListSkeleton, PagedListCard, QueryBoundary, SectionHeader, Text } from '@/components'
 
 import { DocumentRow } from './DocumentRow'
 import { NewDocumentButtons } from './NewDocumentButtons'
+
+const INITIAL_ROW_COUNT = 10
 
 type Props = { clientId: string }
 
@@ -15,11 +17,14 @@ export function ClientMoneySection({ clientId }: Props) {
       <QueryBoundary compact query={documentsQuery} skeleton={<ListSkeleton rowCount={2} />}>
         {(documents) =>
           documents.length > 0 ? (
-            <ListCard>
-              {documents.map((document) => (
+            <PagedListCard
+              items={documents}
+              renderItem={(document) => (
                 <DocumentRow key={document.id} document={document} hideClient />
-              ))}
-            </ListCard>
+              )}
+              initialRowCount={INITIAL_ROW_COUNT}
+              moreLabel="Show earlier quotes and invoices"
+            />
           ) : (
             <Card>
               <Text color="textSecondary">Nothing quoted or invoiced yet.</Text>

@@ -1,10 +1,9 @@
 import { router } from 'expo-router'
-import { useState } from 'react'
 
 import type { Booking } from '@/api/generated'
 import { useHolds } from '@/api/holds'
 import { useUpcomingProjectsQuery } from '@/api/projects'
-import { Button, ListCard, ListItem, SectionHeader } from '@/components'
+import { ListItem, PagedListCard, SectionHeader } from '@/components'
 import { formatCount } from '@/formatting/text'
 import { toEpochMs } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -13,7 +12,7 @@ import { DeadlineBadge } from './DeadlineBadge'
 import { getHoldDeadline } from './holdRules'
 import { describeRank } from './holdText'
 
-const PAGE_SIZE = 4
+const INITIAL_ROW_COUNT = 4
 
 /** Holds with a deadline come first, by deadline. The others keep their order, by date. */
 function compareDeadlines(left: Booking, right: Booking): number {
@@ -25,26 +24,19 @@ function compareDeadlines(left: Booking, right: Booking): number {
 }
 
 export function HomeHoldsSection() {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
   const holds = [...useHolds()].sort(compareDeadlines)
   if (holds.length === 0) return null
 
   return (
     <>
       <SectionHeader title="Holds" detail={formatCount(holds.length, 'hold')} />
-      <ListCard testID="holds">
-        {holds.slice(0, visibleCount).map((hold) => (
-          <HoldRow key={hold.id} hold={hold} />
-        ))}
-        {holds.length > visibleCount && (
-          <Button
-            variant="ghost"
-            size="small"
-            label="Show more holds"
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-          />
-        )}
-      </ListCard>
+      <PagedListCard
+        testID="holds"
+        items={holds}
+        renderItem={(hold) => <HoldRow key={hold.id} hold={hold} />}
+        initialRowCount={INITIAL_ROW_COUNT}
+        moreLabel="Show more holds"
+      />
     </>
   )
 }

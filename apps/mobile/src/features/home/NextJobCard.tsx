@@ -42,7 +42,7 @@ export function NextJobCard({ booking }: Props) {
             {client.name}
           </Text>
           <Text variant="small" color="textSecondary" numberOfLines={3}>
-            {describeWork(booking)} · {format.formatTimeRange(booking.start_at, booking.end_at)}
+            {format.formatTimeRange(booking.start_at, booking.end_at)} · {describeWork(booking)}
           </Text>
           <Text variant="small" color="textSecondary" numberOfLines={2}>
             {describeLocation(booking)}

@@ -1,18 +1,16 @@
 import { router } from 'expo-router'
-import { useState } from 'react'
 import { View } from 'react-native'
 
 import { useBookingsByStatusQuery } from '@/api/bookings'
 import type { Booking } from '@/api/generated'
-import { Button, ListCard, ListItem, SectionHeader } from '@/components'
+import { Button, ListItem, PagedListCard, SectionHeader } from '@/components'
 import { describeWork } from '@/features/bookings/bookingText'
 import { useBookingTransitions } from '@/features/bookings/useBookingTransitions'
 import { useFormatters } from '@/formatting/useFormatters'
 
-const PAGE_SIZE = 5
+const INITIAL_ROW_COUNT = 5
 
 export function RequestsSection() {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
   const requestedBookings = useBookingsByStatusQuery('requested').data ?? []
   // A hold waits for the client's decision, not the artist's.
   const requests = requestedBookings.filter(({ hold_rank }) => hold_rank === null)
@@ -21,19 +19,13 @@ export function RequestsSection() {
   return (
     <>
       <SectionHeader title="Requests" detail={`${requests.length} pending`} />
-      <ListCard testID="requests">
-        {requests.slice(0, visibleCount).map((booking) => (
-          <RequestRow key={booking.id} booking={booking} />
-        ))}
-        {requests.length > visibleCount && (
-          <Button
-            variant="ghost"
-            size="small"
-            label="Show more requests"
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-          />
-        )}
-      </ListCard>
+      <PagedListCard
+        testID="requests"
+        items={requests}
+        renderItem={(booking) => <RequestRow key={booking.id} booking={booking} />}
+        initialRowCount={INITIAL_ROW_COUNT}
+        moreLabel="Show more requests"
+      />
     </>
   )
 }
@@ -51,7 +43,7 @@ function RequestRow({ booking }: { booking: Booking }) {
 
   return (
     <View className="flex-row flex-wrap items-center">
-      <View className="grow basis-32">
+      <View className="grow basis-24">
         <ListItem
           title={name}
           subtitle={subtitleLines.filter(Boolean).join('\n')}

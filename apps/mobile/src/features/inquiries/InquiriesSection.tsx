@@ -1,11 +1,10 @@
 import { router } from 'expo-router'
-import { useState } from 'react'
 import { View } from 'react-native'
 
 import { useInquiryDateBookingsQuery } from '@/api/bookings'
 import type { Inquiry } from '@/api/generated'
 import { useOpenInquiriesQuery } from '@/api/inquiries'
-import { Badge, Button, ListCard, ListItem, SectionHeader } from '@/components'
+import { Badge, ListItem, PagedListCard, SectionHeader } from '@/components'
 import { describeHeadcount } from '@/features/bookings/bookingText'
 import { formatCount } from '@/formatting/text'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -13,29 +12,21 @@ import { useFormatters } from '@/formatting/useFormatters'
 import { INQUIRY_KIND_LABELS } from './inquiryText'
 import { useDayCommitments } from './useDayCommitments'
 
-const PAGE_SIZE = 5
+const INITIAL_ROW_COUNT = 3
 
 export function InquiriesSection() {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
   const inquiries = useOpenInquiriesQuery().data ?? []
   if (inquiries.length === 0) return null
 
   return (
     <>
       <SectionHeader title="Inquiries" detail={`${inquiries.length} to answer`} />
-      <ListCard>
-        {inquiries.slice(0, visibleCount).map((inquiry) => (
-          <InquiryRow key={inquiry.id} inquiry={inquiry} />
-        ))}
-        {inquiries.length > visibleCount && (
-          <Button
-            variant="ghost"
-            size="small"
-            label="Show more inquiries"
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-          />
-        )}
-      </ListCard>
+      <PagedListCard
+        items={inquiries}
+        renderItem={(inquiry) => <InquiryRow key={inquiry.id} inquiry={inquiry} />}
+        initialRowCount={INITIAL_ROW_COUNT}
+        moreLabel="Show more inquiries"
+      />
     </>
   )
 }

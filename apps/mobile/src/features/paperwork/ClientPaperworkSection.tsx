@@ -4,8 +4,8 @@ import { useClientSentDocumentsQuery } from '@/api/sentDocuments'
 import {
   Button,
   Card,
-  ListCard,
   ListSkeleton,
+  PagedListCard,
   QueryBoundary,
   SectionHeader,
   Text,
@@ -13,6 +13,8 @@ import {
 
 import { openSendTemplate } from './sendActions'
 import { SentDocumentRow } from './SentDocumentRow'
+
+const INITIAL_ROW_COUNT = 10
 
 type Props = { clientId: string }
 
@@ -26,11 +28,12 @@ export function ClientPaperworkSection({ clientId }: Props) {
       <QueryBoundary compact query={documentsQuery} skeleton={<ListSkeleton rowCount={2} />}>
         {(documents) =>
           documents.length > 0 ? (
-            <ListCard>
-              {documents.map((document) => (
-                <SentDocumentRow key={document.id} document={document} />
-              ))}
-            </ListCard>
+            <PagedListCard
+              items={documents}
+              renderItem={(document) => <SentDocumentRow key={document.id} document={document} />}
+              initialRowCount={INITIAL_ROW_COUNT}
+              moreLabel="Show earlier contracts and forms"
+            />
           ) : (
             <Card>
               <Text color="textSecondary">Nothing sent to sign or fill in yet.</Text>

@@ -26,7 +26,7 @@ function UsageRow({ label, usage: { count, free_limit }, isLimited }: RowProps) 
       <View className="flex-row justify-between gap-3">
         <Text className="shrink">{label}</Text>
         <Text variant="bodyStrong" color={isFull ? 'danger' : 'text'}>
-          {isLimited ? `${count} of ${free_limit}` : count}
+          {isLimited ? `${count.toLocaleString()} of ${free_limit}` : count.toLocaleString()}
         </Text>
       </View>
       {isLimited && (

@@ -78,7 +78,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <CheckoutNotice booking={booking} />
       <CancellationFeeSection booking={booking} />
       <HeadcountNotice booking={booking} />
-      {booking.party_members.length > 0 && (
+      {booking.kind === 'party' && booking.party_members.length > 0 && (
         <SectionShortcuts
           sections={[
             { label: 'Party', icon: 'people-outline', ref: partyRef },
