@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test'
 
-import { voidDocument } from '@/api/generated'
+import {
+  createClient,
+  createDocument,
+  createPayment,
+  updateBusiness,
+  voidDocument,
+} from '@/api/generated'
 
 import { defineScenarios, goOffline, type Artist } from '../harness'
 import { getDocumentUrl } from '../harness/publicPages'
@@ -16,6 +22,17 @@ function toPagePath(key: string) {
 function voidDemoDocument(key: string) {
   return ({ client, getDemoId }: Artist) =>
     voidDocument({ client, path: { document_id: getDemoId('documents', key) } })
+}
+
+/** A part-paid invoice in rupiah, whose amounts are far wider than the demo's. */
+async function createWideInvoice({ client }: Artist) {
+  await updateBusiness({ client, body: { currency: 'IDR' } })
+  const client_id = (await createClient({ client, body: { name: 'Ayu Lestari' } })).data.id
+  const line_items = [{ description: 'Party makeup', qty: '12', unit_cents: 245_000_000 }]
+  const body = { client_id, line_items, tax_rate_bp: 1100 }
+  const invoice = (await createDocument({ client, body })).data
+  await createPayment({ client, body: { document_id: invoice.id, amount_cents: 1_250_000_000 } })
+  return invoice
 }
 
 function pressButtons(...names: (string | RegExp)[]) {
@@ -105,6 +122,33 @@ defineScenarios([
   { name: 'settings-error', path: '/invoice-settings', state: 'error' },
   { name: 'invoices-empty', path: '/money?section=invoices', account: 'new' },
   { name: 'editor-new-account', path: '/documents/new', account: 'new' },
+  {
+    name: 'wide-invoice',
+    account: 'new',
+    path: async (artist) => `/documents/${(await createWideInvoice(artist)).id}`,
+    fullPage: true,
+  },
+  {
+    name: 'wide-invoices',
+    account: 'new',
+    prepare: createWideInvoice,
+    path: '/money?section=invoices',
+    fullPage: true,
+  },
+  {
+    name: 'wide-earnings',
+    account: 'new',
+    prepare: createWideInvoice,
+    path: '/money',
+    fullPage: true,
+  },
+  {
+    name: 'wide-page',
+    surface: 'public',
+    account: 'new',
+    path: async (artist) => String((await createWideInvoice(artist)).public_url),
+    fullPage: true,
+  },
   { name: 'invoice-draft', path: toDocumentPath('draft') },
   { name: 'invoice-overdue', path: toDocumentPath('editorial') },
   { name: 'quote-accepted', path: toDocumentPath('accepted-quote') },

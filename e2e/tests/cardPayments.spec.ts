@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises'
+
 import type { Page } from '@playwright/test'
 
 import {
@@ -166,6 +168,15 @@ test('the artist refunds part of a card payment', async ({ demoArtist, openApp }
   await pressButton(app, 'Refund $24.00')
 
   await expect(app.getByText('−$24.00')).toBeVisible()
+})
+
+test('the artist shares the earnings as a CSV file', async ({ demoArtist, openApp }) => {
+  const app = await openApp(demoArtist, '/earnings-report')
+  const download = app.waitForEvent('download')
+
+  await pressButton(app, 'Share CSV')
+
+  expect(await readFile(await (await download).path(), 'utf8')).toMatch(/Gross.*Fee.*Net/i)
 })
 
 test('the artist connects Stripe in the browser', async ({ artist, openApp }) => {

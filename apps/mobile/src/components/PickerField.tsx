@@ -56,7 +56,7 @@ export function PickerField({
             variant="input"
             color={valueText ? 'text' : 'textDisabled'}
             numberOfLines={2}
-            className="flex-1 py-1"
+            className="my-1 flex-1"
           >
             {valueText ?? placeholder}
           </Text>

@@ -544,6 +544,11 @@ textarea.input {
     filter: brightness(0.95);
   }
 }
+@media (max-width: 719px) {
+  .long-title {
+    font-size: 1.375rem;
+  }
+}
 @media (min-width: 720px) {
   h1 {
     font-size: 2.125rem;

@@ -64,9 +64,6 @@ form + .note {
 .empty-month {
   text-wrap: balance;
 }
-.hero .hero-long-name {
-  font-size: 1.375rem;
-}
 .hero-tagline {
   color: var(--on-brand-muted);
   font-size: 0.875rem;
@@ -282,8 +279,7 @@ form + .note {
     padding-block: 56px;
     border-radius: 0;
   }
-  .hero h1,
-  .hero .hero-long-name {
+  .hero h1 {
     font-size: 2.75rem;
   }
   .hero-tagline {

@@ -72,9 +72,12 @@
 </div>
 {% endmacro %}
 
+{# The attribute that gives an h1 a smaller size on a phone when its text is long. #}
+{% macro title_class(text) %}{% if text | length > 32 %} class="long-title"{% endif %}{% endmacro %}
+
 {% macro page_title(title, subtitle=none) %}
 <div class="page-title">
-  <h1>{{ title }}</h1>
+  <h1{{ title_class(title) }}>{{ title }}</h1>
   {% if subtitle %}
   <p class="muted">{{ subtitle }}</p>
   {% endif %}

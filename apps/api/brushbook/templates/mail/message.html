@@ -25,14 +25,14 @@
         <table role="presentation" cellpadding="0" cellspacing="0" style="width:100%;margin:0 0 24px;border-bottom:1px solid #E9E2D8">
           {% for label, value in content.details %}
           <tr>
-            <td style="width:32%;padding:10px 12px 10px 0;border-top:1px solid #E9E2D8;color:#6C5F61;vertical-align:top">{{ label }}</td>
+            <td style="width:38%;padding:10px 12px 10px 0;border-top:1px solid #E9E2D8;color:#6C5F61;vertical-align:top">{{ label }}</td>
             <td style="padding:10px 0;border-top:1px solid #E9E2D8;font-weight:600;white-space:pre-line">{{ value }}</td>
           </tr>
           {% endfor %}
         </table>
         {% endif %}
         {% if content.link %}
-        <a href="{{ content.link.url }}" style="display:block;padding:15px 24px;border-radius:26px;background:{{ brand_color }};color:{{ on_brand_color }};font-size:16px;font-weight:600;text-align:center;text-decoration:none">{{ content.link.label }}</a>
+        <a href="{{ content.link.url }}" style="display:block;padding:14px 24px;border:1px solid rgba(0,0,0,0.2);border-radius:26px;background:{{ brand_color }};color:{{ on_brand_color }};font-size:16px;font-weight:600;text-align:center;text-decoration:none">{{ content.link.label }}</a>
         {% endif %}
         {% if content.footnote %}
         <p style="margin:20px 0 0;color:#6C5F61;font-size:13px;line-height:20px;white-space:pre-line">{{ content.footnote }}</p>

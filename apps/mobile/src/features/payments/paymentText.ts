@@ -1,6 +1,6 @@
 import type { Payment } from '@/api/generated'
 import type { IconName } from '@/components'
-import { formatDay } from '@/features/documents/documentText'
+import { addMonthsToDate } from '@/formatting/time'
 import type { Formatters } from '@/formatting/useFormatters'
 import type { Tone } from '@/theme'
 
@@ -44,6 +44,8 @@ export function getGrossCents({ amount_cents, tip_cents }: Payment): number {
   return amount_cents + tip_cents
 }
 
+/** Omits the year for the last 11 months, in which the month alone is unambiguous. */
 export function formatPaidDay({ paid_at }: Payment, format: Formatters): string {
-  return formatDay(format.toWallClock(paid_at).date, format)
+  const isRecent = format.toWallClock(paid_at).date > addMonthsToDate(format.getToday(), -11)
+  return format.formatDate(paid_at, isRecent ? 'short' : 'shortYear')
 }

@@ -90,6 +90,30 @@ test('a refund of a card payment updates its status', async () => {
   expect(await screen.findByText('−$42.00')).toBeOnTheScreen()
 })
 
+test('the refund of an overpaid invoice starts at the difference', async () => {
+  const invoice = makeDocument(makeClient())
+  const totals_cents = { ...invoice.totals_cents, paid: 21000, balance: -1200 }
+  await renderScreen(<PaymentDetailScreen paymentId={PAYMENT.id} />, {
+    seed: (api) => {
+      api.insert('documents', { ...invoice, totals_cents })
+      api.insert('payments', { ...PAYMENT, document_id: invoice.id, flag: 'overpaid' })
+    },
+  })
+  await screen.findByText('Overpaid by $12.00.')
+
+  await pressButton('Refund to their card')
+
+  expect(await screen.findByRole('button', { name: 'Refund $12.00' })).toBeOnTheScreen()
+})
+
+test('dismissing a flag marks the payment as received', async () => {
+  await renderDetail({ flag: 'booking_cancelled' })
+
+  await userEvent.press(await screen.findByText('Dismiss'))
+
+  expect(await screen.findByText('Received')).toBeOnTheScreen()
+})
+
 test('a refund is disabled offline', async () => {
   const { setOnline } = await renderDetail()
   await screen.findByText('Stripe fee')

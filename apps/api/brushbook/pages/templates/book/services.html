@@ -23,7 +23,7 @@
 <header class="header hero{% if looks %} hero-with-strip{% endif %}">
   <div class="container">
     {{ brand.mark(business, "large") }}
-    <h1{% if business.name | length > 32 %} class="hero-long-name"{% endif %}>{{ brand.name(business) }}</h1>
+    <h1{{ ui.title_class(business.name) }}>{{ brand.name(business) }}</h1>
     {% if business.tagline %}
     <p class="hero-tagline">{{ business.tagline }}</p>
     {% endif %}
