@@ -45,6 +45,8 @@ def register_pages(app: Flask) -> None:
 
 
 def _render_unknown_path_for_browser() -> Response | None:
-    if isinstance(request.routing_exception, NotFound) and request.accept_mimetypes.best == "text/html":
+    if not isinstance(request.routing_exception, NotFound):
+        return None
+    if request.accept_mimetypes.best_match(["application/json", "text/html"]) == "text/html":
         return set_page_headers(render_error_page(404))
     return None

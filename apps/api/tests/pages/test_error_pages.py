@@ -5,7 +5,8 @@ from sqlalchemy.exc import OperationalError
 
 from brushbook.public import catalog
 
-BROWSER_HEADERS = {"Accept": "text/html,*/*;q=0.8"}
+# Chrome's header. Werkzeug sorts its last entry first, because that one has a parameter.
+BROWSER_HEADERS = {"Accept": "text/html,*/*;q=0.8,application/signed-exchange;v=b3;q=0.7"}
 
 
 def test_unknown_path_is_a_page_for_a_browser(visitor):
