@@ -4,6 +4,7 @@ import {
   createClient,
   createDocument,
   createPayment,
+  getDocument,
   updateBusiness,
   voidDocument,
 } from '@/api/generated'
@@ -28,11 +29,11 @@ function voidDemoDocument(key: string) {
 async function createWideInvoice({ client }: Artist) {
   await updateBusiness({ client, body: { currency: 'IDR' } })
   const client_id = (await createClient({ client, body: { name: 'Ayu Lestari' } })).data.id
-  const line_items = [{ description: 'Party makeup', qty: '12', unit_cents: 245_000_000 }]
+  const line_items = [{ description: 'Party makeup', qty: '12', unit_cents: 2_450_000 }]
   const body = { client_id, line_items, tax_rate_bp: 1100 }
   const invoice = (await createDocument({ client, body })).data
-  await createPayment({ client, body: { document_id: invoice.id, amount_cents: 1_250_000_000 } })
-  return invoice
+  await createPayment({ client, body: { document_id: invoice.id, amount_cents: 12_500_000 } })
+  return (await getDocument({ client, path: { document_id: invoice.id } })).data
 }
 
 function pressButtons(...names: (string | RegExp)[]) {

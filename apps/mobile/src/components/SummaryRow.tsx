@@ -23,9 +23,10 @@ const VARIANTS = {
     label: { variant: 'small', color: 'textSecondary' },
     value: { variant: 'title3' },
   },
-  // Extends over the padding of its Card, of which it must be the last child.
+  // Extends over the padding of its Card, of which it must be the last child. A wide amount wraps
+  // under the label.
   balance: {
-    className: '-mx-4 -mb-4 mt-3 bg-accentSoft p-4',
+    className: '-mx-4 -mb-4 mt-3 flex-wrap bg-accentSoft p-4',
     label: { variant: 'bodyStrong' },
     value: { variant: 'title1', color: 'primary' },
   },
@@ -35,10 +36,11 @@ type Props = { label: string; value: string; detail?: string; variant?: keyof ty
 
 export function SummaryRow({ label, value, detail, variant = 'regular' }: Props) {
   const styles = VARIANTS[variant]
+  const isBalance = variant === 'balance'
 
   return (
-    <View accessible className={`flex-row items-center gap-3 ${styles.className}`}>
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+    <View accessible className={`flex-row items-center gap-x-3 ${styles.className}`}>
+      <View className={`flex-row flex-wrap items-center gap-x-3 ${isBalance ? 'grow' : 'flex-1'}`}>
         <Text {...styles.label} className={`shrink ${detail ? 'min-w-[88px]' : ''}`}>
           {label}
         </Text>
@@ -48,7 +50,7 @@ export function SummaryRow({ label, value, detail, variant = 'regular' }: Props)
           </Text>
         ) : null}
       </View>
-      <Text {...styles.value} className="max-w-[65%] text-right">
+      <Text {...styles.value} className={`text-right ${isBalance ? 'ml-auto' : 'max-w-[65%]'}`}>
         {value}
       </Text>
     </View>

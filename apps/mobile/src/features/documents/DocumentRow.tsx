@@ -25,7 +25,7 @@ export function DocumentRow({ document, hideClient = false }: Props) {
       title={hideClient ? TYPE_LABELS[document.type] : document.client.name}
       subtitle={describeDocument(document, format)}
       trailing={
-        <View className="items-end gap-1">
+        <View className="ml-auto items-end gap-1">
           <Text variant="bodyStrong" color={document.status === 'void' ? 'textSecondary' : 'text'}>
             {format.formatMoney(isUnpaidInvoice(document) ? balance : total)}
           </Text>

@@ -1,6 +1,6 @@
 import { calculateLineAmount } from '@/api/documentTotals'
 import type { LineItem } from '@/api/generated'
-import { ListItem } from '@/components'
+import { ListItem, Text } from '@/components'
 import { formatDecimal } from '@/formatting/money'
 import { useFormatters } from '@/formatting/useFormatters'
 
@@ -15,7 +15,11 @@ export function LineItemRow({ line, onPress }: Props) {
     <ListItem
       title={line.description}
       subtitle={`${formatDecimal(line.qty, format.locale)} × ${format.formatMoney(line.unit_cents)}`}
-      value={format.formatMoney(calculateLineAmount(line))}
+      trailing={
+        <Text variant="bodyStrong" className="ml-auto">
+          {format.formatMoney(calculateLineAmount(line))}
+        </Text>
+      }
       onPress={onPress}
     />
   )

@@ -4,6 +4,8 @@ import { View } from 'react-native'
 import { Text } from '@/components'
 import type { ColorName } from '@/theme'
 
+const MAX_DISPLAY_LENGTH = 11
+
 type Figure = { label: string; value: string; color?: ColorName }
 
 type Props = { main: Figure; caption: string; secondary?: Figure }
@@ -20,7 +22,7 @@ export function HeadlineFigures({ main, caption, secondary }: Props) {
             {main.label}
           </Text>
           <Text
-            variant="display"
+            variant={main.value.length > MAX_DISPLAY_LENGTH ? 'title1' : 'display'}
             color="primary"
             numberOfLines={1}
             adjustsFontSizeToFit

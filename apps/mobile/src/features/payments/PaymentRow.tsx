@@ -1,7 +1,8 @@
 import { router } from 'expo-router'
+import { View } from 'react-native'
 
 import type { Payment } from '@/api/generated'
-import { Badge, ListItem } from '@/components'
+import { Badge, ListItem, Text } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 
 import { formatPaidDay, getPaymentBadge, METHODS } from './paymentText'
@@ -24,9 +25,12 @@ export function PaymentRow({ payment }: Props) {
       icon={icon}
       title={label}
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={badge && <Badge {...badge} />}
-      value={format.formatMoney(payment.amount_cents)}
-      showChevron={!badge}
+      trailing={
+        <View className="ml-auto items-end gap-1">
+          <Text variant="bodyStrong">{format.formatMoney(payment.amount_cents)}</Text>
+          {badge && <Badge {...badge} />}
+        </View>
+      }
       onPress={() => router.push(`/payments/${payment.id}`)}
     />
   )

@@ -36,7 +36,7 @@ function chooseButtons(document: Document, commands: DocumentCommands): [ButtonP
   if (document.invoice_id) {
     return [sharePdf, { label: 'Open invoice', onPress: commands.openInvoice }]
   }
-  if (status === 'accepted') return [recordPayment, convert]
+  if (status === 'accepted') return [{ ...recordPayment, label: 'Add deposit' }, convert]
   if (status === 'expired') return [convert, { label: 'Extend', onPress: commands.edit }]
   return [convert, send]
 }

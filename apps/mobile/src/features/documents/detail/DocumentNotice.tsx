@@ -39,7 +39,17 @@ export function DocumentNotice({ document }: Props) {
       />
     )
   }
-  if (public_url === null && status !== 'draft' && status !== 'void') {
+  if (status === 'void') {
+    return (
+      <Alert
+        tone="neutral"
+        icon="ban-outline"
+        title={`This ${type} is void.`}
+        message="Nothing is owed on it. Duplicate it to start again."
+      />
+    )
+  }
+  if (public_url === null && status !== 'draft') {
     return (
       <Alert
         tone="neutral"
