@@ -1,5 +1,6 @@
 """Text for pages, mail and PDFs, in the business's time zone and the English locale of its country."""
 
+import re
 from datetime import date, datetime
 from decimal import Decimal
 from functools import cache
@@ -10,6 +11,7 @@ from babel import Locale, dates, localedata, numbers
 from brushbook.businesses.models import Business
 
 INTERNATIONAL_ENGLISH = "en_001"
+LETTER_BEFORE_DIGIT = re.compile(r"(?<=[A-Za-z])(?=[0-9])")
 
 DateStyle = Literal["short", "medium", "long", "weekday", "weekday_long", "full", "month_year"]
 
@@ -27,7 +29,7 @@ def format_money(cents: int, business: Business, currency: str | None = None) ->
     """Return "$140.00". `currency` replaces the business's, for a record that stores its own."""
     currency = currency or business.currency
     amount = Decimal(cents).scaleb(-numbers.get_currency_precision(currency))
-    return numbers.format_currency(amount, currency, locale=get_locale(business.country))
+    return _separate_symbol(numbers.format_currency(amount, currency, locale=get_locale(business.country)))
 
 
 def format_price(cents: int, business: Business) -> str:
@@ -37,7 +39,7 @@ def format_price(cents: int, business: Business) -> str:
         return format_money(cents, business)
     locale = get_locale(business.country)
     pattern = locale.currency_formats["standard"].pattern.replace(".00", "")
-    return numbers.format_currency(units, business.currency, pattern, locale, currency_digits=False)
+    return _separate_symbol(numbers.format_currency(units, business.currency, pattern, locale, currency_digits=False))
 
 
 def format_date(value: date | datetime, business: Business, style: DateStyle = "long") -> str:
@@ -74,6 +76,11 @@ def format_duration(duration_min: int) -> str:
 def format_zone_name(business: Business) -> str:
     """Return "Eastern Time"."""
     return dates.get_timezone_name(business.zone, locale=get_locale(business.country))
+
+
+def _separate_symbol(amount_text: str) -> str:
+    """Turn "CHF140" into "CHF 140". Babel omits CLDR's space after a symbol that ends in a letter."""
+    return LETTER_BEFORE_DIGIT.sub("\N{NO-BREAK SPACE}", amount_text)
 
 
 def _get_date_pattern(locale: Locale, style: DateStyle) -> str:

@@ -13,7 +13,7 @@ def make_business(country="US", currency="USD", timezone="America/New_York"):
     return Business(country=country, currency=currency, timezone=timezone)
 
 
-@pytest.mark.parametrize(("currency", "expected"), [("USD", "$150.00"), ("JPY", "¥15,000"), ("KWD", "KWD15.000")])
+@pytest.mark.parametrize(("currency", "expected"), [("USD", "$150.00"), ("JPY", "¥15,000"), ("KWD", "KWD\xa015.000")])
 def test_money_has_the_decimals_of_its_currency(currency, expected):
     assert formatting.format_money(15000, make_business(currency=currency)) == expected
 

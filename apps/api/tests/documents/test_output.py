@@ -61,7 +61,7 @@ def test_page_and_pdf_print_the_amounts_of_the_api(artist, visitor):
     assert [amount for output in outputs for amount in expected_amounts if amount not in output] == []
 
 
-@pytest.mark.parametrize(("currency", "expected_amount"), [("JPY", "¥15,000"), ("KWD", "KWD15.000")])
+@pytest.mark.parametrize(("currency", "expected_amount"), [("JPY", "¥15,000"), ("KWD", "KWD\xa015.000")])
 def test_page_uses_the_decimals_of_the_currency(artist, visitor, currency, expected_amount):
     artist.patch("/business", {"currency": currency})
 
