@@ -121,6 +121,7 @@ defineScenarios([
   },
   { name: 'settings', path: '/invoice-settings', fullPage: true },
   { name: 'settings-error', path: '/invoice-settings', state: 'error' },
+  { name: 'empty-offline', path: '/money?section=quotes', account: 'new', state: 'offline' },
   { name: 'invoices-empty', path: '/money?section=invoices', account: 'new' },
   { name: 'editor-new-account', path: '/documents/new', account: 'new' },
   {

@@ -1,4 +1,4 @@
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { useDocumentsQuery, type DocumentFilter, type DocumentType } from '@/api/documents'
 import type { Document } from '@/api/generated'
@@ -72,7 +72,12 @@ export function DocumentList({ type, filterName, onChangeFilter }: Props) {
       icon: 'add',
       onPress: () => openNewDocument(type),
     } as const
-    return <EmptyState title={title} message={message} action={action} />
+    // Under the offline banner, a small phone has no room for the button.
+    return (
+      <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+        <EmptyState title={title} message={message} action={action} />
+      </ScrollView>
+    )
   }
 
   const today = format.getToday()
