@@ -62,7 +62,7 @@ const ERROR_MESSAGES: Record<string, string> = {
     'Stripe isn’t answering. Try again in a moment; nothing will happen twice.',
   plan_limit_reached: 'You’ve reached the limit of the free plan.',
   publish_blocked: 'Add a visible service and a booking window',
-  purchase_invalid: 'The store couldn’t confirm this purchase. Try Restore purchase.',
+  purchase_invalid: 'The store couldn’t confirm this purchase. Tap Restore to try again.',
   purchase_of_another_business: 'That subscription belongs to another Brushbook account.',
   quote_expired: 'This quote has expired. Extend its date, then send it.',
   rate_limited: 'Too many attempts. Wait a minute and try again.',
