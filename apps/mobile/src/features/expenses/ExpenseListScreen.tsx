@@ -17,7 +17,7 @@ import {
   Text,
   useSheetState,
 } from '@/components'
-import { formatDecimal, formatShortMoney } from '@/formatting/money'
+import { formatShortMoney } from '@/formatting/money'
 import { addDaysToDate, addMonthsToDate } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 
@@ -107,20 +107,16 @@ function MonthSummary({ expenses }: { expenses: Expense[] }) {
 
   return (
     <Card padded={false} className="mb-3 px-4">
-      <View className="-mx-3 flex-row py-4">
+      <View className="flex-row py-4">
         <Metric value={formatShortMoney(sumCosts(expenses), format.moneyFormat)} label="Spent" />
         <Divider vertical />
-        <Metric
-          value={`${formatDecimal(String(Math.round(distance)), format.locale)} ${unit}`}
-          label="Driven"
-        />
-        <Divider vertical />
+
         <Metric value={formatShortMoney(unbilledCents, format.moneyFormat)} label="To bill" />
       </View>
       <Divider />
       <ListItem
-        dense
         title="Mileage rate"
+        subtitle={`${Math.round(distance).toLocaleString(format.locale)} ${unit} driven`}
         value={`${format.formatMoney(business.mileage_rate_cents)} a ${DISTANCE_UNIT_NAMES[unit]}`}
         onPress={() => rateSheet.open(null)}
       />

@@ -61,6 +61,7 @@ export function ClientPhotos({ client }: Props) {
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const addButton = {
     label: 'Add photos',
+    variant: 'tonal',
     icon: 'camera-outline',
     onPress: () => setIsSheetVisible(true),
   } as const
@@ -86,7 +87,7 @@ export function ClientPhotos({ client }: Props) {
           )
         }
       </QueryBoundary>
-      {photosQuery.data?.length !== 0 && <Button variant="tonal" size="small" {...addButton} />}
+      {photosQuery.data?.length !== 0 && <Button size="small" {...addButton} />}
       <PhotoConsentRow client={client} />
       <PhotoSourceSheet
         visible={isSheetVisible}

@@ -46,7 +46,7 @@ export function OnTheDayScreen({ bookingId }: Props) {
                 <EmptyState
                   motif="calendar"
                   title="No timeline yet"
-                  message="Plan one to see who is next and tick people off."
+                  message="Plan one to see who is next on the day, and to tick people off as they’re ready."
                   action={{
                     label: 'Plan the timeline',
                     onPress: () => router.replace(`/bookings/${booking.id}/timeline`),

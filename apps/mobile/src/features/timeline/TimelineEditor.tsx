@@ -4,7 +4,6 @@ import { View } from 'react-native'
 import type { Booking, Timeline } from '@/api/generated'
 import {
   Button,
-  Card,
   EmptyState,
   ScreenLayout,
   useSheetState,
@@ -68,33 +67,35 @@ export function TimelineEditor({ booking, timeline, initialDraft }: Props) {
         />
       }
       footer={
-        <View className="flex-row gap-3">
-          {editedDraft ? (
-            <Button
-              className="flex-1"
-              variant="outline"
-              label="Undo changes"
-              onPress={() => setEditedDraft(null)}
-            />
-          ) : (
-            <Button
-              className="flex-1"
-              variant="outline"
-              label="Add person"
-              onPress={() => openMemberEditor(booking)}
-            />
-          )}
-          {isSaved ? (
-            <SendTimelineButton timeline={timeline} />
-          ) : (
-            <Button
-              className="flex-1"
-              label="Save timeline"
-              disabled={!hasPeople(plan)}
-              onPress={() => void saveTimeline()}
-            />
-          )}
-        </View>
+        hasPeople(plan) && (
+          <View className="flex-row gap-3">
+            {editedDraft ? (
+              <Button
+                className="flex-1"
+                variant="outline"
+                label="Undo changes"
+                onPress={() => setEditedDraft(null)}
+              />
+            ) : (
+              <Button
+                className="flex-1"
+                variant="outline"
+                label="Add person"
+                onPress={() => openMemberEditor(booking)}
+              />
+            )}
+            {isSaved ? (
+              <SendTimelineButton timeline={timeline} />
+            ) : (
+              <Button
+                className="flex-1"
+                label="Save timeline"
+
+                onPress={() => void saveTimeline()}
+              />
+            )}
+          </View>
+        )
       }
     >
       {hasPeople(plan) ? (
@@ -116,14 +117,12 @@ export function TimelineEditor({ booking, timeline, initialDraft }: Props) {
           />
         </>
       ) : (
-        <Card>
-          <EmptyState
-            compact
-            motif="clients"
-            title="Nobody to plan yet"
-            message="Add each person with their services. The timeline works back from the ready-by time."
-          />
-        </Card>
+        <EmptyState
+          motif="clients"
+          title="Nobody to plan yet"
+          message="Add each person with their services. The timeline works back from the ready-by time."
+          action={{ label: 'Add person', icon: 'add', onPress: () => openMemberEditor(booking) }}
+        />
       )}
       {optionsSheet.subject && (
         <OptionsSheet

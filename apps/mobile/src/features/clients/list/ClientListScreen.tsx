@@ -28,6 +28,7 @@ export function ClientListScreen() {
   const deferredSearchText = useDeferredValue(searchText)
   const clientsQuery = useClientsQuery({ archived: filter === 'archived' })
   const { activeCount, limit } = useClientLimit()
+  const hasNoClients = activeCount === 0 && clientsQuery.data?.length === 0
   const countText =
     limit === null || activeCount > limit
       ? describeClientCount(activeCount)
@@ -55,12 +56,14 @@ export function ClientListScreen() {
         </>
       }
       headerContent={
-        <SearchField
-          variant="inverse"
-          placeholder="Search clients"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        !hasNoClients && (
+          <SearchField
+            variant="inverse"
+            placeholder="Search clients"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        )
       }
     >
       <ChipTabs options={FILTER_OPTIONS} value={filter} onChange={setFilter} />

@@ -7,6 +7,7 @@ import {
   Card,
   Divider,
   EmptyState,
+  navigateBack,
   QueryBoundary,
   ScreenLayout,
   ScreenList,
@@ -30,7 +31,12 @@ export function DuplicatesScreen() {
             keyExtractor={(pair) => pair.duplicate.id}
             renderItem={({ item }) => <DuplicateCard pair={item} />}
             ListEmptyComponent={
-              <EmptyState motif="done" title="All tidy" message="Nobody is in your list twice." />
+              <EmptyState
+                motif="done"
+                title="All tidy"
+                message="Nobody is in your list twice."
+                action={{ label: 'Go back', onPress: navigateBack }}
+              />
             }
           />
         )}

@@ -70,7 +70,7 @@ export function MergeReview({ client, otherClient, onChangeClient }: Props) {
           />
         ))}
       </View>
-      <SectionHeader title="Nothing is lost" detail="A merge can’t be undone" />
+      <SectionHeader title="Nothing is lost" detail="Can’t be undone" />
       <ListCard>
         <ListItem
           icon="calendar-outline"

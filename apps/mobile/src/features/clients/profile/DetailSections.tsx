@@ -52,18 +52,23 @@ type Props = { client: Client }
 export function ContactSection({ client }: Props) {
   const { country } = useBusiness()
   const format = useFormatters()
+  const hasDetails = Boolean(client.phone ?? client.email ?? client.address)
 
   return (
     <DetailSection
       client={client}
       title="Contact"
       editorSection="contact"
+      emptyText="Add a phone number or an email, to reach them and send paperwork."
       items={[
         { label: 'Phone', value: client.phone && formatPhone(client.phone, country) },
         { label: 'Email', value: client.email },
         { label: 'Address', value: client.address },
         { label: 'Parking and access', value: client.access_notes },
-        { label: 'Added', value: format.formatDate(client.created_at, 'monthYear') },
+        {
+          label: 'Added',
+          value: hasDetails ? format.formatDate(client.created_at, 'monthYear') : null,
+        },
       ]}
     />
   )

@@ -15,7 +15,12 @@ export function NotesTab({ client }: Props) {
         compact
         title="No private notes"
         message="How to prepare, what to avoid, what to ask next time. Only you see these."
-        action={{ label: 'Add notes', icon: 'lock-closed-outline', onPress: openEditor }}
+        action={{
+          label: 'Add notes',
+          variant: 'tonal',
+          icon: 'lock-closed-outline',
+          onPress: openEditor,
+        }}
       />
     )
   }
