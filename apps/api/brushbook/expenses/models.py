@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 from brushbook.businesses.models import DistanceUnit
 from brushbook.database.base import BusinessRecord, Cents
 from brushbook.documents.models import LineSourceType, select_source_invoice_id
+from brushbook.search.columns import build_search_column, build_search_index
 
 
 class ExpenseKind(StrEnum):
@@ -24,7 +25,7 @@ class Expense(BusinessRecord):
     """A cost of the artist's. It outlives its booking and project."""
 
     __tablename__ = "expenses"
-    __table_args__ = (Index(None, "business_id", "date", "created_at", "id"),)
+    __table_args__ = (Index(None, "business_id", "date", "created_at", "id"), build_search_index("expenses"))
 
     booking_id: Mapped[UUID | None] = mapped_column(ForeignKey("bookings.id", ondelete="SET NULL"), index=True)
     project_id: Mapped[UUID | None] = mapped_column(ForeignKey("projects.id", ondelete="SET NULL"), index=True)
@@ -38,6 +39,7 @@ class Expense(BusinessRecord):
     unit_cost_cents: Mapped[Cents]
     markup_percent: Mapped[int] = mapped_column(default=0)
     is_billable: Mapped[bool] = mapped_column(default=False)
+    search_text: Mapped[str] = build_search_column("description")
 
     @declared_attr
     @classmethod

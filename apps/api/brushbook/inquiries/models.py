@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from brushbook.database.base import BusinessRecord
 from brushbook.projects.models import ProjectKind
+from brushbook.search.columns import build_search_column, build_search_index
 
 
 class InquiryStatus(StrEnum):
@@ -19,7 +20,7 @@ class Inquiry(BusinessRecord):
     """A visitor's question about a date. It blocks no slot and creates no client."""
 
     __tablename__ = "inquiries"
-    __table_args__ = (Index(None, "business_id", "status", "date", "id"),)
+    __table_args__ = (Index(None, "business_id", "status", "date", "id"), build_search_index("inquiries"))
 
     status: Mapped[InquiryStatus] = mapped_column(default=InquiryStatus.OPEN)
     # The booking that it became. Deleting that booking's client deletes the inquiry too.
@@ -34,3 +35,4 @@ class Inquiry(BusinessRecord):
     headcount: Mapped[int]
     venue: Mapped[str] = mapped_column(default="")
     message: Mapped[str] = mapped_column(default="")
+    search_text: Mapped[str] = build_search_column("name", "email", "venue")

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from brushbook.bookings.models import Booking, PartyMember
 from brushbook.database.base import BusinessRecord, ChildRecord
 from brushbook.looks.people import Person, identify_person
+from brushbook.search.columns import build_search_column, build_search_index
 
 
 class FaceArea(StrEnum):
@@ -46,7 +47,7 @@ class Look(BusinessRecord):
     """What one person wore at one booking. Its photos are that person's photos of the booking."""
 
     __tablename__ = "looks"
-    __table_args__ = (Index(None, "business_id", "created_at", "id"),)
+    __table_args__ = (Index(None, "business_id", "created_at", "id"), build_search_index("looks"))
 
     booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id", ondelete="CASCADE"), index=True)
     # Null for the booking's client.
@@ -63,6 +64,7 @@ class Look(BusinessRecord):
     story_day: Mapped[str] = mapped_column(default="")
     # Printed in the continuity book.
     continuity_notes: Mapped[str] = mapped_column(default="")
+    search_text: Mapped[str] = build_search_column("title", '"character"')
 
     booking: Mapped[Booking] = relationship()
     party_member: Mapped[PartyMember | None] = relationship()

@@ -12,6 +12,7 @@ from brushbook.clients.models import Client
 from brushbook.clock import get_now
 from brushbook.database.base import BusinessRecord, Cents
 from brushbook.documents.models import Document
+from brushbook.search.columns import build_search_column, build_search_index
 
 
 class PaymentProvider(StrEnum):
@@ -77,6 +78,7 @@ class Payment(BusinessRecord):
             "id",
             postgresql_where=text("flag IS NOT NULL OR dispute_status = 'open'"),
         ),
+        build_search_index("payments"),
     )
 
     client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id", ondelete="CASCADE"))
@@ -105,6 +107,8 @@ class Payment(BusinessRecord):
     # What a lost dispute took back. It reduces earnings and leaves the invoice as it is.
     chargeback_cents: Mapped[Cents] = mapped_column(default=0)
     flag: Mapped[PaymentFlag | None]
+    # Stripe's references are random letters, which would match by accident.
+    search_text: Mapped[str] = build_search_column("CASE WHEN provider <> 'stripe' THEN provider_ref END")
 
     business: Mapped[Business] = relationship()
     client: Mapped[Client] = relationship()

@@ -19,7 +19,7 @@ def search_records(business: Business, query: str) -> list[Result]:
     if not terms:
         return []
     clients = _search_clients(business, terms, patterns.build_phone_pattern(folded_query))
-    return [*clients, *_search_linked_records(business, terms, [client.id for client in clients])]
+    return [*clients, *_search_other_records(business, terms, [client.id for client in clients])]
 
 
 def _search_clients(business: Business, terms: list[str], phone_pattern: str | None) -> list[Result]:
@@ -38,16 +38,17 @@ def _search_clients(business: Business, terms: list[str], phone_pattern: str | N
     return _take_distinct(results)
 
 
-def _search_linked_records(business: Business, terms: list[str], client_ids: list[UUID]) -> list[Result]:
+def _search_other_records(business: Business, terms: list[str], client_ids: list[UUID]) -> list[Result]:
     parameters = {
         "business_id": business.id,
+        "timezone": business.timezone,
         "client_ids": client_ids,
         **_bind_patterns("indexed", patterns.build_indexed_pattern, terms),
     }
     rows = db.session.connection().execute(build_record_statement(len(terms)), parameters)
     results = [
         Result(ResultType(row.type), row.id, row.title, row.detail, row.status, row.dated_at)
-        for row in sorted(rows, key=lambda row: row.dated_at, reverse=True)
+        for row in sorted(rows, key=lambda row: row.dated_at or row.created_at, reverse=True)
     ]
     groups = ([result for result in results if result.type is result_type] for result_type in ResultType)
     return [result for group in groups for result in _take_distinct(group)]

@@ -12,7 +12,14 @@ class ResultType(StrEnum):
     BOOKING = "booking"
     INVOICE = "invoice"
     QUOTE = "quote"
-    CONTRACT = "contract"
+    SENT_DOCUMENT = "sent_document"
+    INQUIRY = "inquiry"
+    PAYMENT = "payment"
+    EXPENSE = "expense"
+    LOOK = "look"
+    PORTFOLIO_ITEM = "portfolio_item"
+    SERVICE = "service"
+    TEMPLATE = "template"
 
 
 @dataclass(frozen=True)

@@ -6,6 +6,8 @@ from typing import Any
 from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
+    Date,
+    DateTime,
     Select,
     SQLColumnExpression,
     Text,
@@ -14,6 +16,7 @@ from sqlalchemy import (
     any_,
     bindparam,
     cast,
+    func,
     literal,
     or_,
     select,
@@ -43,14 +46,14 @@ def build_client_statement(term_count: int) -> AnyUnion:
 
 @cache
 def build_record_statement(term_count: int) -> AnyUnion:
-    """Parameters: `business_id`, `client_ids`, and `indexed_<index>` for each term."""
+    """Parameters: `business_id`, `timezone`, `client_ids`, and `indexed_<index>` for each term."""
     client_ids = bindparam("client_ids", type_=ARRAY(Uuid))
     branches = []
     for source in SOURCES:
         text_match = _match_terms(source.search_text, "indexed", term_count)
         branches.append(_select_records(source, and_(source.model.business_id == bindparam("business_id"), text_match)))
-        if source.matches_by_client:
-            branches.append(_select_records(source, source.model.client_id == any_(client_ids)))
+        if source.client_id is not None:
+            branches.append(_select_records(source, source.client_id == any_(client_ids)))
     return union_all(*branches)
 
 
@@ -80,10 +83,11 @@ def _select_records(source: Source, match: ColumnElement[bool]) -> AnySelect:
         select(
             literal(source.result_type.value).label("type"),
             source.model.id,
-            _select_text(source, source.title).label("title"),
-            _select_text(source, source.detail).label("detail"),
+            source.title.label("title"),
+            source.detail.label("detail"),
             cast(source.status, Text).label("status"),
-            source.dated_at.label("dated_at"),
+            _convert_to_instant(source.dated_at).label("dated_at"),
+            source.model.created_at,
         )
         .where(source.condition, match)
         .order_by(source.dated_at.desc(), source.model.created_at.desc())
@@ -91,8 +95,8 @@ def _select_records(source: Source, match: ColumnElement[bool]) -> AnySelect:
     )
 
 
-def _select_text(source: Source, column: SQLColumnExpression[Any]) -> SQLColumnExpression[Any]:
-    if column is not Client.name:
+def _convert_to_instant(column: SQLColumnExpression[Any]) -> SQLColumnExpression[Any]:
+    """A date becomes its midnight in the business's time zone."""
+    if not isinstance(column.label(None).type, Date):
         return column
-    # Unlike a join, a subquery runs only for the rows within the limit.
-    return select(Client.name).where(Client.id == source.model.client_id).scalar_subquery()
+    return func.timezone(bindparam("timezone", type_=Text), cast(column, DateTime))

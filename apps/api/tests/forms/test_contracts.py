@@ -192,7 +192,7 @@ def test_replaced_link_shows_the_inactive_page(artist, visitor, contract, action
 def test_search_finds_a_contract(artist, contract, query):
     results = artist.get("/search", query_string={"q": query}).json["items"]
 
-    assert [result["id"] for result in results if result["type"] == "contract"] == [contract["id"]]
+    assert [result["id"] for result in results if result["type"] == "sent_document"] == [contract["id"]]
 
 
 def test_markup_stays_text_on_the_page_in_mail_and_in_the_pdf(artist, visitor, mailbox):

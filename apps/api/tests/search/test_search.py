@@ -2,8 +2,13 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.bridal import create_inquiry
 from tests.support.clients import fill_client_limit
-from tests.support.documents import create_document
+from tests.support.documents import create_document, create_sent_document, record_payment
+from tests.support.expenses import create_expense
+from tests.support.forms import create_contract_template, create_form_template, send_template
+from tests.support.looks import create_look
+from tests.support.media import create_portfolio_item
 
 
 def search_records(artist, query):
@@ -91,6 +96,59 @@ def test_quote_is_listed_as_a_quote(artist):
     create_document(artist, type="quote")
 
     assert search_records(artist, "quo") == [("quote", "QUO-0001")]
+
+
+def test_sent_form_is_found_by_its_client(artist):
+    send_template(artist, create_form_template(artist, title="Skin questions"))
+
+    assert ("sent_document", "Skin questions") in search_records(artist, "reyes")
+
+
+def test_template_is_found_by_its_title(artist):
+    create_contract_template(artist, title="Model release")
+
+    assert search_records(artist, "release") == [("template", "Model release")]
+
+
+def test_inquiry_is_found_by_its_venue(artist):
+    create_inquiry(artist, name="Tess Moreau", venue="Larkspur Hotel")
+
+    assert search_records(artist, "larkspur") == [("inquiry", "Tess Moreau")]
+
+
+def test_payment_is_found_by_its_reference(artist):
+    record_payment(artist, create_sent_document(artist), 100, provider_ref="Check 4471")
+
+    assert search_records(artist, "4471") == [("payment", "Dana Reyes")]
+
+
+def test_expense_is_dated_in_the_business_time_zone(artist):
+    artist.patch("/business", {"timezone": "Asia/Tokyo"})
+    create_expense(artist, description="Silicone", date="2027-03-02")
+
+    [result] = artist.get("/search?q=silicone").json["items"]
+
+    assert (result["type"], result["dated_at"]) == ("expense", "2027-03-01T15:00:00+00:00")
+
+
+def test_look_without_a_title_is_listed_by_its_character(artist):
+    create_look(artist, title="", character="Ophelia")
+
+    [result] = artist.get("/search?q=ophelia").json["items"]
+
+    assert (result["type"], result["title"], result["detail"]) == ("look", "Ophelia", "Dana Reyes")
+
+
+def test_portfolio_item_is_found_by_its_caption(artist):
+    create_portfolio_item(artist, caption="Gold leaf")
+
+    assert search_records(artist, "leaf") == [("portfolio_item", "Gold leaf")]
+
+
+def test_service_is_found_by_its_name(artist):
+    artist.create_service(name="Décolleté glow")
+
+    assert search_records(artist, "decollete") == [("service", "Décolleté glow")]
 
 
 def test_renamed_client_is_found_by_the_new_name(artist):

@@ -14,7 +14,10 @@ FACE_COLORS = {"skin": "#C89565", "lid_left": "#38877F", "lid_right": "#38877F",
 def generate_looks(dataset: Dataset) -> None:
     """A look for every second booking, a plan for every twentieth, and a patch test for every fifth client."""
     bookings = dataset.rows[Booking]
-    looks = [_build_row(dataset, booking_id=booking["id"], face_colors=FACE_COLORS) for booking in bookings[::2]]
+    looks = [
+        _build_row(dataset, booking_id=booking["id"], title="Soft glam", face_colors=FACE_COLORS)
+        for booking in bookings[::2]
+    ]
     dataset.insert_rows(Look, looks)
     dataset.insert_rows(LookProduct, [_build_product(dataset, look, area) for look in looks for area in AREAS])
     plans = [_build_row(dataset, booking_id=booking["id"], **WOUND_PLAN) for booking in bookings[::20]]

@@ -32,6 +32,7 @@ def _build_expense(dataset: Dataset, booking: Row) -> Row:
     return {
         **_build_row(dataset),
         "booking_id": booking["id"],
+        "description": dataset.random.choice(["Parking", "Lashes", "Tolls"]),
         "date": booking["start_at"].date(),
         "distance_unit": DistanceUnit.MILES,
         "unit_cost_cents": dataset.random.randrange(500, 5_000),

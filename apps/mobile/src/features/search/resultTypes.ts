@@ -36,10 +36,52 @@ export const RESULT_TYPES: Record<ResultType, ResultTypeInfo> = {
     path: '/documents',
     hint: 'A client or a quote number',
   },
-  contract: {
-    title: 'Contracts',
+  sent_document: {
+    title: 'Contracts and forms',
     icon: 'document-text-outline',
     path: '/sent-documents',
     hint: 'A client or a title',
+  },
+  inquiry: {
+    title: 'Inquiries',
+    icon: 'mail-outline',
+    path: '/inquiries',
+    hint: 'A name, an email address or a venue',
+  },
+  payment: {
+    title: 'Payments',
+    icon: 'card-outline',
+    path: '/payments',
+    hint: 'The reference that you entered',
+  },
+  expense: {
+    title: 'Expenses',
+    icon: 'wallet-outline',
+    path: '/expenses',
+    hint: 'What you bought',
+  },
+  look: {
+    title: 'Looks',
+    icon: 'color-palette-outline',
+    path: '/looks',
+    hint: 'The name of the look or its character',
+  },
+  portfolio_item: {
+    title: 'Portfolio',
+    icon: 'images-outline',
+    path: '/portfolio',
+    hint: 'A caption',
+  },
+  service: {
+    title: 'Services',
+    icon: 'brush-outline',
+    path: '/services',
+    hint: 'A name',
+  },
+  template: {
+    title: 'Templates',
+    icon: 'documents-outline',
+    path: '/templates',
+    hint: 'A title',
   },
 }

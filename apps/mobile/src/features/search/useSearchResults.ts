@@ -1,13 +1,14 @@
 import { useMemo } from 'react'
 
 import { useClientsQuery } from '@/api/clients'
-import type { Booking, Document, Project, SearchResult, SentDocument } from '@/api/generated'
-import { useSearchQuery } from '@/api/search'
+import type { SearchResult } from '@/api/generated'
+import { SEARCHED_RESOURCE_TYPES, useSearchQuery } from '@/api/search'
 import { useAccountData } from '@/offline/AccountDataContext'
 import { listCachedSnapshots, listChanges, resolveRecords } from '@/offline/snapshots'
 import { useIsOnline } from '@/offline/useIsOnline'
 
 import { searchCachedRecords } from './cacheSearch'
+import type { SearchableRecords } from './candidates'
 
 type SearchResults = {
   /** Undefined while the server is searching and nothing on the device matches. */
@@ -16,14 +17,17 @@ type SearchResults = {
   isCacheOnly: boolean
 }
 
-function useCachedRecords<Item>(resourceType: string): Item[] {
+function useCachedRecords(): SearchableRecords {
   const { queryClient, queue } = useAccountData()
   return useMemo(() => {
     const { syncedChanges, mutations } = queue.store.getState()
     const changes = listChanges([...syncedChanges, ...mutations])
-    const snapshots = listCachedSnapshots(queryClient, resourceType)
-    return resolveRecords(queryClient, snapshots, { resourceType, changes }) as Item[]
-  }, [queryClient, queue, resourceType])
+    const entries = SEARCHED_RESOURCE_TYPES.map((resourceType) => {
+      const snapshots = listCachedSnapshots(queryClient, resourceType)
+      return [resourceType, resolveRecords(queryClient, snapshots, { resourceType, changes })]
+    })
+    return Object.fromEntries(entries) as SearchableRecords
+  }, [queryClient, queue])
 }
 
 /** Shows the device's matches until the server answers, and in its place when it cannot. */
@@ -32,18 +36,12 @@ export function useSearchResults(query: string): SearchResults {
   const isCacheOnly = !useIsOnline() || searchQuery.isError
   const activeClients = useClientsQuery().data
   const archivedClients = useClientsQuery({ archived: true }).data
-  const projects = useCachedRecords<Project>('projects')
-  const bookings = useCachedRecords<Booking>('bookings')
-  const documents = useCachedRecords<Document>('documents')
-  const sentDocuments = useCachedRecords<SentDocument>('sent_documents')
+  const cachedRecords = useCachedRecords()
 
   if (query === '') return { results: [], isCacheOnly }
   if (!isCacheOnly && searchQuery.data) return { results: searchQuery.data, isCacheOnly }
 
   const clients = [...(activeClients ?? []), ...(archivedClients ?? [])]
-  const results = searchCachedRecords(
-    { clients, projects, bookings, documents, sentDocuments },
-    query,
-  )
+  const results = searchCachedRecords({ ...cachedRecords, clients }, query)
   return { results: isCacheOnly || results.length > 0 ? results : undefined, isCacheOnly }
 }
