@@ -136,7 +136,13 @@ function SheetPanel({
                   {title ? (
                     <View className="flex-row items-center gap-3">
                       {icon && <IconTile round icon={icon} tone={tone} size={44} />}
-                      <Text role="heading" variant="title2" numberOfLines={4} className="flex-1">
+                      {/* A title with an icon is a question or a warning; any other may be a long name. */}
+                      <Text
+                        role="heading"
+                        variant="title2"
+                        numberOfLines={icon ? 4 : 2}
+                        className="flex-1"
+                      >
                         {title}
                       </Text>
                     </View>

@@ -65,10 +65,10 @@ function CompactMasthead() {
   return (
     <View className="flex-row items-center gap-4 rounded-b-xxl bg-primary px-5 pb-5 pt-2">
       <View aria-hidden>
-        <Portrait source={bridalPortrait} width={60} aspectRatio={0.8} />
+        <Portrait source={bridalPortrait} width={52} aspectRatio={0.8} />
       </View>
       <View className="flex-1">
-        <Text variant="display" color="onPrimary" maxFontSizeMultiplier={1.1}>
+        <Text variant="title1" color="onPrimary" maxFontSizeMultiplier={1.4}>
           Brushbook
         </Text>
         <Text variant="label" color="accent">

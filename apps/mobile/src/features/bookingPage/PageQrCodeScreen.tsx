@@ -9,6 +9,8 @@ import { Button, Card, QrCode, ScreenLayout, Text, useToast } from '@/components
 
 import { usePageLink } from './usePageLink'
 
+const MAX_LARGE_NAME_LENGTH = 36
+
 export function PageQrCodeScreen() {
   const { name, slug, page_url } = useBusiness()
   const { displayUrl } = usePageLink()
@@ -40,7 +42,11 @@ export function PageQrCodeScreen() {
           <Text variant="overline" color="primary">
             Scan to book
           </Text>
-          <Text role="heading" variant="title1" numberOfLines={3} className="text-center">
+          <Text
+            role="heading"
+            variant={name.length > MAX_LARGE_NAME_LENGTH ? 'title3' : 'title1'}
+            className="text-center"
+          >
             {name}
           </Text>
           <QrCode

@@ -41,7 +41,7 @@ export function DayColumn({ day, isNarrow, nowMin }: Props) {
       {nowMin !== null && (
         <View
           testID="now-line"
-          className="absolute -left-1 right-0 -mt-px h-0.5 bg-text"
+          className="absolute -left-1 right-0.5 -mt-px h-0.5 bg-text"
           style={{ top: getOffset(nowMin), pointerEvents: 'none' }}
         />
       )}

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { useBookingsByStatusQuery } from '@/api/bookings'
 import type { Booking } from '@/api/generated'
-import { Button, ListItem, PagedListCard, SectionHeader } from '@/components'
+import { Button, ListItem, PagedListCard, SectionHeader, Text } from '@/components'
 import { describeWork } from '@/features/bookings/bookingText'
 import { useBookingTransitions } from '@/features/bookings/useBookingTransitions'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -34,22 +34,26 @@ function RequestRow({ booking }: { booking: Booking }) {
   const format = useFormatters()
   const { confirmBooking, cancelBooking } = useBookingTransitions()
   const { name } = booking.client
-  const subtitleLines = [
-    format.formatDateTime(booking.start_at),
-    describeWork(booking),
+  const notes = [
     booking.items.some(({ price_cents }) => price_cents === null) && 'Priced by quote',
     booking.checkout_expires_at && 'Waiting for their deposit',
-  ]
+  ].filter((note) => typeof note === 'string')
 
   return (
     <View className="flex-row flex-wrap items-center">
       <View className="grow basis-24">
         <ListItem
           title={name}
-          subtitle={subtitleLines.filter(Boolean).join('\n')}
+          subtitle={`${format.formatDateTime(booking.start_at)}\n${describeWork(booking)}`}
           onPress={() => router.push(`/bookings/${booking.id}`)}
           showChevron={false}
-        />
+        >
+          {notes.map((note) => (
+            <Text key={note} variant="small" weight="medium" color="warning">
+              {note}
+            </Text>
+          ))}
+        </ListItem>
       </View>
       <View className="ml-auto flex-row py-1.5">
         <Button

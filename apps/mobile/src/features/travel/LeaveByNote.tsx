@@ -2,8 +2,9 @@ import { View } from 'react-native'
 
 import type { Booking } from '@/api/generated'
 import { Icon, Text } from '@/components'
-import { formatDuration } from '@/formatting/time'
+import { formatDuration, toEpochMs } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
+import { useNow } from '@/formatting/useNow'
 
 import { getDepartureTime } from './departure'
 
@@ -12,7 +13,8 @@ type Props = { booking: Booking }
 export function LeaveByNote({ booking }: Props) {
   const format = useFormatters()
   const departureTime = getDepartureTime(booking)
-  if (!departureTime) return null
+  const hasEnded = toEpochMs(booking.end_at) <= useNow().getTime()
+  if (!departureTime || hasEnded) return null
 
   return (
     <View className="mt-0.5 flex-row items-center gap-1.5">

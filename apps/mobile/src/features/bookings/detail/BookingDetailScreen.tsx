@@ -88,8 +88,8 @@ function BookingDetail({ booking }: { booking: Booking }) {
         />
       )}
       <ScheduleSection booking={booking} />
-      <TimelineSection booking={booking} />
       <TripSection booking={booking} />
+      <TimelineSection booking={booking} />
       <ServicesSection booking={booking} />
       <ReadinessSection booking={booking} />
       <NotesSection booking={booking} />
