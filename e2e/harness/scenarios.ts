@@ -147,8 +147,12 @@ async function captureScenario(page: Page, scenario: Scenario, testInfo: TestInf
   for (const deviceName of deviceNames) {
     const { viewport, fontScale } = DEVICES[deviceName]
     await page.setViewportSize(viewport)
-    if (fontScale !== 1) await scaleText(page, fontScale)
     await tracker.waitUntilIdle(LAYOUT_IDLE_DURATION_MS)
+    // After the resize has rendered, because a render replaces the scaled styles.
+    if (fontScale !== 1) {
+      await scaleText(page, fontScale)
+      await tracker.waitUntilIdle(LAYOUT_IDLE_DURATION_MS)
+    }
     if (scenario.fullPage) {
       await expandViewport(page, viewport)
       await tracker.waitUntilIdle(IDLE_DURATION_MS)
