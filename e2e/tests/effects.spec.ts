@@ -80,7 +80,7 @@ test('a three-day wound effect, from first hold to paid', async ({ artist, openA
   })
 
   await test.step('work the calls back from 08:00, with a turnaround warning', async () => {
-    await pressButtons(app, /Plan application and removal/)
+    await pressButtons(app, /Plan the timings/)
     await fillField(app, 'Application', '180')
     await app.getByRole('switch', { name: /Use on the later days/ }).click()
     await expect(app.getByText(/8 h 25 min before your next call/)).toBeVisible()

@@ -14,6 +14,7 @@ export function NavigationBar({ title, leading, actions }: Props) {
         variant="bodyStrong"
         color="onPrimary"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
         className="max-w-[50%] shrink"
       >
         {title}

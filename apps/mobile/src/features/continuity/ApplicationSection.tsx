@@ -43,8 +43,8 @@ export function ApplicationSection({ booking }: Props) {
       <ListCard>
         <ListItem
           icon="hourglass-outline"
-          title="Plan application and removal"
-          subtitle="Work your call back from the on-set time"
+          title="Plan the timings"
+          subtitle="Work back from the on-set time"
           onPress={openEditor}
         />
       </ListCard>

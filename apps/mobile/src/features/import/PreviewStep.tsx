@@ -45,7 +45,7 @@ export function PreviewStep({ file, initialReport, onChangeFile, onImported }: P
   return (
     <ScreenLayout
       navigation="close"
-      navigationTitle="Check and import"
+      navigationTitle="Import clients"
       footer={
         <View className="gap-2">
           {preview.error && (

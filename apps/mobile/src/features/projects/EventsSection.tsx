@@ -57,7 +57,13 @@ export function EventsSection({ project }: Props) {
                 compact
                 motif="calendar"
                 title="No events yet"
-                message="Every date of this job will be listed here."
+                message="Every date of this job is listed here."
+                action={{
+                  label: 'Add the first',
+                  variant: 'tonal',
+                  icon: 'add',
+                  onPress: () => setIsAdding(true),
+                }}
               />
             </Card>
           ) : (

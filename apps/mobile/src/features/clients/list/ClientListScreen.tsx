@@ -28,7 +28,7 @@ export function ClientListScreen() {
   const deferredSearchText = useDeferredValue(searchText)
   const clientsQuery = useClientsQuery({ archived: filter === 'archived' })
   const { activeCount, limit } = useClientLimit()
-  const hasNoClients = activeCount === 0 && clientsQuery.data?.length === 0
+  const showsSearch = activeCount > 0 || clientsQuery.data?.length !== 0 || searchText !== ''
   const countText =
     limit === null || activeCount > limit
       ? describeClientCount(activeCount)
@@ -56,7 +56,7 @@ export function ClientListScreen() {
         </>
       }
       headerContent={
-        !hasNoClients && (
+        showsSearch && (
           <SearchField
             variant="inverse"
             placeholder="Search clients"
