@@ -32,24 +32,26 @@ export function NextJobCard({ booking }: Props) {
       <Pressable
         role="button"
         onPress={() => router.push(`/bookings/${booking.id}`)}
-        className="flex-row items-center gap-3 active:opacity-70"
+        className="active:opacity-70"
       >
-        <View className="flex-1">
-          <Text variant="overline" color="primary">
-            {describeCountdown(booking, now)}
-          </Text>
-          <Text variant="title2" numberOfLines={2} className="mt-1">
-            {client.name}
-          </Text>
-          <Text variant="small" color="textSecondary" numberOfLines={3}>
-            {format.formatTimeRange(booking.start_at, booking.end_at)} · {describeWork(booking)}
-          </Text>
-          <Text variant="small" color="textSecondary" numberOfLines={2}>
-            {describeLocation(booking)}
-          </Text>
-          <LeaveByNote booking={booking} />
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <Text variant="overline" color="primary">
+              {describeCountdown(booking, now)}
+            </Text>
+            <Text variant="title2" numberOfLines={2} className="mt-1">
+              {client.name}
+            </Text>
+          </View>
+          <Avatar hasRing name={client.name} source={avatarSource} size={44} />
         </View>
-        <Avatar hasRing name={client.name} source={avatarSource} size={60} />
+        <Text variant="small" color="textSecondary" numberOfLines={3}>
+          {format.formatTimeRange(booking.start_at, booking.end_at)} · {describeWork(booking)}
+        </Text>
+        <Text variant="small" color="textSecondary" numberOfLines={2}>
+          {describeLocation(booking)}
+        </Text>
+        <LeaveByNote booking={booking} />
       </Pressable>
       <AllergyAlert allergies={client.allergies} />
       <PartyAllergyList booking={booking} answers={answers} />
