@@ -23,6 +23,23 @@ test('the moveDown accessibility action swaps a row with the next one', () => {
   expect(onReorder).toHaveBeenCalledWith(['Bridal', 'Trial', 'Event'])
 })
 
+test('"Show more" draws the next page of rows', () => {
+  render(
+    <ReorderableList
+      items={['Trial', 'Bridal', 'Event']}
+      pageSize={1}
+      getKey={String}
+      getLabel={String}
+      renderItem={(name) => <Text>{name}</Text>}
+      onReorder={jest.fn()}
+    />,
+  )
+
+  fireEvent.press(screen.getByText('Show more'))
+
+  expect(screen.getAllByLabelText(/^Reorder /)).toHaveLength(2)
+})
+
 test.each([
   [40, 1],
   [51, 2],

@@ -8,6 +8,7 @@ import { Card } from './Card'
 import { Divider } from './Divider'
 import { playImpactHaptic } from './haptics'
 import { Icon } from './Icon'
+import { ListItem } from './ListItem'
 import { findDropIndex, getRowShift, moveItem, type Drag } from './reordering'
 
 type Props<Item> = {
@@ -16,6 +17,8 @@ type Props<Item> = {
   getLabel: (item: Item) => string
   renderItem: (item: Item, index: number) => ReactNode
   onReorder: (items: Item[]) => void
+  /** For a list without an upper bound: the rows drawn at first, and added by "Show more". */
+  pageSize?: number
 }
 
 /** A card of rows. Dragging a row's handle moves it; tapping the handle offers the same moves. */
@@ -25,11 +28,14 @@ export function ReorderableList<Item>({
   getLabel,
   renderItem,
   onReorder,
+  pageSize = Infinity,
 }: Props<Item>) {
+  const [rowCount, setRowCount] = useState(pageSize)
   const [heightsByKey, setHeightsByKey] = useState<Record<string, number>>({})
   const [drag, setDrag] = useState<Drag | null>(null)
   const [menuIndex, setMenuIndex] = useState<number | null>(null)
-  const rowHeights = items.map((item) => heightsByKey[getKey(item)] ?? 0)
+  const visibleItems = items.slice(0, rowCount)
+  const rowHeights = visibleItems.map((item) => heightsByKey[getKey(item)] ?? 0)
   const lastIndex = items.length - 1
   const menuItem = menuIndex === null ? undefined : items[menuIndex]
 
@@ -56,7 +62,7 @@ export function ReorderableList<Item>({
 
   return (
     <Card padded={false}>
-      {items.map((item, index) => (
+      {visibleItems.map((item, index) => (
         <ReorderableRow
           key={getKey(item)}
           label={getLabel(item)}
@@ -80,6 +86,18 @@ export function ReorderableList<Item>({
           {renderItem(item, index)}
         </ReorderableRow>
       ))}
+      {items.length > rowCount && (
+        <>
+          <Divider className="mx-4" />
+          <ListItem
+            dense
+            title="Show more"
+            titleColor="primary"
+            showChevron={false}
+            onPress={() => setRowCount(rowCount + pageSize)}
+          />
+        </>
+      )}
       <ActionSheet
         visible={menuIndex !== null}
         onClose={() => setMenuIndex(null)}

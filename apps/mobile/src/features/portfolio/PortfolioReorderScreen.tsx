@@ -16,6 +16,8 @@ import { useFormatters } from '@/formatting/useFormatters'
 
 import { getVisibility, VISIBILITY_APPEARANCES } from './visibility'
 
+const PAGE_SIZE = 50
+
 export function PortfolioReorderScreen() {
   const portfolioQuery = usePortfolioQuery()
   const { reorderItems } = usePortfolioEdits()
@@ -55,6 +57,7 @@ export function PortfolioReorderScreen() {
         {() => (
           <ReorderableList
             items={items}
+            pageSize={PAGE_SIZE}
             getKey={(item) => item.id}
             getLabel={getItemName}
             renderItem={renderItem}
