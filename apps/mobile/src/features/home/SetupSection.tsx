@@ -17,17 +17,17 @@ function useDismissal() {
     networkMode: 'always',
   })
 
-  async function dismiss() {
+  async function dismissChecklist() {
     await storage.setItem(DISMISSED_STORAGE_KEY, 'true')
     await query.refetch()
   }
 
-  return { isDismissed: query.data ?? true, dismiss }
+  return { isDismissed: query.data ?? true, dismissChecklist }
 }
 
 export function SetupSection() {
   const { steps } = useSetupSteps()
-  const { isDismissed, dismiss } = useDismissal()
+  const { isDismissed, dismissChecklist } = useDismissal()
   const doneCount = steps.filter(({ isDone }) => isDone).length
   const hasBooking = steps.some(({ key, isDone }) => key === 'booking' && isDone)
   if (isDismissed || doneCount === steps.length) return null
@@ -58,7 +58,7 @@ export function SetupSection() {
           variant="ghost"
           size="small"
           label="Hide this list"
-          onPress={() => void dismiss()}
+          onPress={() => void dismissChecklist()}
         />
       )}
     </>
