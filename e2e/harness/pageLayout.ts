@@ -25,7 +25,16 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
   }, fontScale)
 }
 
-/** Makes the viewport tall enough for the content of the longest scroll view. */
+/** Sets the viewport's size, and undoes the height override of `expandViewport`. */
+export async function resizeViewport(page: Page, viewport: Device['viewport']): Promise<void> {
+  await page.evaluate(() => Reflect.deleteProperty(window.visualViewport ?? {}, 'height'))
+  await page.setViewportSize(viewport)
+}
+
+/**
+ * Makes the viewport tall enough for the content of the longest scroll view. The app still reads
+ * `viewport.height` as its window height, so a small device keeps its short-window layout.
+ */
 export async function expandViewport(page: Page, viewport: Device['viewport']): Promise<void> {
   const overflowHeight = await page.evaluate(() =>
     Math.max(
@@ -39,5 +48,8 @@ export async function expandViewport(page: Page, viewport: Device['viewport']): 
     ),
   )
   const height = Math.min(viewport.height + overflowHeight, MAX_VIEWPORT_HEIGHT)
+  await page.evaluate((value) => {
+    Object.defineProperty(window.visualViewport, 'height', { value, configurable: true })
+  }, viewport.height)
   await page.setViewportSize({ width: viewport.width, height })
 }

@@ -21,7 +21,7 @@ import { type DeviceName, DEVICES, listSelectedDeviceNames } from './devices'
 import { getApiUrl } from './environment'
 import { test } from './fixtures'
 import { goOffline, isApiRequest, RequestTracker } from './network'
-import { expandViewport, scaleText } from './pageLayout'
+import { expandViewport, resizeViewport, scaleText } from './pageLayout'
 import { getLocalInstant } from './time'
 
 export type Scenario = {
@@ -146,7 +146,7 @@ async function captureScenario(page: Page, scenario: Scenario, testInfo: TestInf
   // Resizing the page for each device is several times faster than loading it again.
   for (const deviceName of deviceNames) {
     const { viewport, fontScale } = DEVICES[deviceName]
-    await page.setViewportSize(viewport)
+    await resizeViewport(page, viewport)
     await tracker.waitUntilIdle(LAYOUT_IDLE_DURATION_MS)
     // After the resize has rendered, because a render replaces the scaled styles.
     if (fontScale !== 1) {
