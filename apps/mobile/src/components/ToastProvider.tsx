@@ -1,4 +1,5 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react'
+import { useFocusEffect } from 'expo-router'
+import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -12,7 +13,8 @@ import { Text } from './Text'
 const DURATION_MS = 3500
 const EXTENDED_DURATION_MS = 7000
 // Clears the tab bar and a sticky footer.
-const BOTTOM_OFFSET = 88
+const MIN_BOTTOM_OFFSET = 88
+const BOTTOM_BAR_GAP = 12
 
 export type ToastOptions = {
   message: string
@@ -23,11 +25,14 @@ export type ToastOptions = {
 type ShowToast = (toast: ToastOptions) => void
 
 const ToastContext = createContext<ShowToast | null>(null)
+const SetClearanceContext = createContext<(height: number) => void>(() => undefined)
 
 type Props = { children: ReactNode }
 
 export function ToastProvider({ children }: Props) {
   const [toast, setToast] = useState<ToastOptions | null>(null)
+  const [clearance, setClearance] = useState(0)
+  const bottomOffset = Math.max(MIN_BOTTOM_OFFSET, clearance + BOTTOM_BAR_GAP)
 
   useEffect(() => {
     if (!toast) return
@@ -39,18 +44,23 @@ export function ToastProvider({ children }: Props) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      <SetClearanceContext value={setClearance}>{children}</SetClearanceContext>
+      {toast && <Toast {...toast} bottomOffset={bottomOffset} onDismiss={() => setToast(null)} />}
     </ToastContext>
   )
 }
 
-function Toast({ message, tone, action, onDismiss }: ToastOptions & { onDismiss: () => void }) {
+type ToastProps = ToastOptions & { bottomOffset: number; onDismiss: () => void }
+
+function Toast({ message, tone, action, bottomOffset, onDismiss }: ToastProps) {
   const insets = useSafeAreaInsets()
   const isError = tone === 'danger'
 
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      testID="toast"
+      style={[styles.container, { bottom: insets.bottom + bottomOffset }]}
+    >
       <View
         role="status"
         className={`min-h-[52px] flex-row items-center gap-3 rounded-lg px-4 py-1 ${isError ? 'bg-danger' : 'bg-text'}`}
@@ -81,6 +91,18 @@ export function useToast(): ShowToast {
   const showToast = useContext(ToastContext)
   if (!showToast) throw new Error('useToast requires a UiProvider ancestor')
   return showToast
+}
+
+/** Keeps toasts above the lowest `height` points of the safe area while the screen is focused. */
+export function useToastClearance(height: number): void {
+  const setClearance = useContext(SetClearanceContext)
+
+  useFocusEffect(
+    useCallback(() => {
+      setClearance(height)
+      return () => setClearance(0)
+    }, [height, setClearance]),
+  )
 }
 
 const styles = StyleSheet.create({
