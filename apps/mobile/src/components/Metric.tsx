@@ -9,7 +9,7 @@ type Props = { value: string; label: string; color?: ColorName }
 /** One column of a `flex-row`. A longer value takes a larger share of the row. */
 export function Metric({ value, label, color }: Props) {
   return (
-    <View accessible className="shrink grow items-center px-1">
+    <View accessible className="min-w-16 shrink grow items-center px-1">
       <Text
         variant="title2"
         color={color}

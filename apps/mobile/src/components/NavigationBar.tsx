@@ -13,9 +13,9 @@ export function NavigationBar({ title, leading, actions }: Props) {
         role="heading"
         variant="bodyStrong"
         color="onPrimary"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.2}
-        className="max-w-[50%] shrink"
+        className="max-w-[50%] shrink text-center"
       >
         {title}
       </Text>

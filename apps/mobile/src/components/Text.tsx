@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react'
-import { Text as NativeText, type TextProps } from 'react-native'
+import { Text as NativeText, useWindowDimensions, type TextProps } from 'react-native'
 
 import {
   colors,
@@ -21,6 +21,12 @@ type Props = TextProps & {
   weight?: FontWeight
   /** Selects the serif italic, for one phrase of a title. */
   italic?: boolean
+}
+
+/** The factor by which to enlarge a fixed dimension that holds `Text`: from 1 to MAX_FONT_SCALE. */
+export function useTextScale(): number {
+  const { fontScale } = useWindowDimensions()
+  return Math.min(Math.max(1, fontScale), MAX_FONT_SCALE)
 }
 
 /** A nested `Text` inherits the variant and colour that it does not set. */

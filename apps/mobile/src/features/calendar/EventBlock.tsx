@@ -1,8 +1,8 @@
 import { router } from 'expo-router'
-import { Pressable, useWindowDimensions, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 
 import { isHold } from '@/api/bookingRules'
-import { AvatarGroup, Badge, Icon, Text, type IconName } from '@/components'
+import { AvatarGroup, Badge, Icon, Text, useTextScale, type IconName } from '@/components'
 import { useFormatters } from '@/formatting/useFormatters'
 import type { ColorName } from '@/theme'
 
@@ -22,13 +22,13 @@ type ContentProps = { entry: DayEntry; palette: EntryPalette; height: number }
 
 export function EventBlock({ entry, isNarrow }: Props) {
   const format = useFormatters()
-  const { fontScale } = useWindowDimensions()
+  const textScale = Math.min(useTextScale(), MAX_FONT_SCALE)
   const palette = getEntryPalette(entry)
   const style = getBlockStyle(
     entry.startMin,
     Math.max(entry.endMin, entry.startMin + MIN_DRAWN_MIN),
   )
-  const content = { entry, palette, height: style.height / Math.min(fontScale, MAX_FONT_SCALE) }
+  const content = { entry, palette, height: style.height / textScale }
 
   function renderContent() {
     if (isNarrow) return <NarrowContent {...content} />

@@ -20,8 +20,8 @@ export function ReadyByHeader({ label, time, booking, ceremonyMin, onPress }: Pr
   const { clockText, dayPeriod } = splitDayPeriod(format.formatTime(time))
   const detailProps = {
     variant: 'small',
-    numberOfLines: 1,
-    className: 'max-w-full',
+    numberOfLines: 2,
+    className: 'max-w-full text-right',
     maxFontSizeMultiplier: MAX_FONT_SCALE,
   } as const
 

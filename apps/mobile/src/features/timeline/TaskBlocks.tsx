@@ -1,13 +1,14 @@
 import { Pressable, View } from 'react-native'
 
 import type { PartyMember } from '@/api/generated'
-import { Avatar, Badge, HatchedBlock, Icon, Text } from '@/components'
+import { Avatar, Badge, HatchedBlock, Icon, Text, useTextScale } from '@/components'
 import { useClientAvatar } from '@/features/photos/useClientAvatar'
 
 import { abbreviateAllergies } from './timelineText'
 
 const BLOCK_GAP = 4
 // The block heights that fit each detail, at a text scale of 1.
+const SECOND_LINE_MIN_HEIGHT = 40
 const ROLE_MIN_HEIGHT = 76
 const BADGE_MIN_HEIGHT = 120
 const PORTRAIT_MIN_HEIGHT = 160
@@ -18,7 +19,6 @@ type PersonProps = BlockProps & {
   allergies: string
   isLead?: boolean
   clientId: string | null
-  textScale: number
 }
 
 export function PersonBlock({
@@ -27,12 +27,11 @@ export function PersonBlock({
   allergies,
   isLead,
   height,
-  textScale,
   timeText,
   onPress,
 }: PersonProps) {
   const { name, role } = member
-  const unscaledHeight = height / textScale
+  const unscaledHeight = height / useTextScale()
   const hasRoomForRole = unscaledHeight >= ROLE_MIN_HEIGHT
   const hasRoomForBadge = unscaledHeight >= BADGE_MIN_HEIGHT
 
@@ -105,6 +104,8 @@ function Portrait({ name, clientId }: { name: string; clientId: string }) {
 }
 
 export function PauseBlock({ label, height, timeText, onPress }: BlockProps & { label: string }) {
+  const unscaledHeight = height / useTextScale()
+
   return (
     <Pressable
       role={onPress && 'button'}
@@ -113,10 +114,14 @@ export function PauseBlock({ label, height, timeText, onPress }: BlockProps & { 
       className="active:opacity-70"
     >
       <HatchedBlock
-        className={`rounded-md px-2.5 ${height >= BADGE_MIN_HEIGHT ? 'pt-2.5' : 'justify-center'}`}
+        className={`rounded-md px-2.5 ${unscaledHeight >= BADGE_MIN_HEIGHT ? 'pt-2.5' : 'justify-center'}`}
         style={{ height: height - BLOCK_GAP, marginBottom: BLOCK_GAP }}
       >
-        <Text variant="caption" color="textSecondary" numberOfLines={height >= 40 ? 2 : 1}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={unscaledHeight >= SECOND_LINE_MIN_HEIGHT ? 2 : 1}
+        >
           {label} · {timeText}
         </Text>
       </HatchedBlock>

@@ -3,7 +3,7 @@ import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native'
 
 import type { Booking } from '@/api/generated'
 import { getMemberClientId } from '@/api/partyMembers'
-import { Avatar, HatchedBlock, Icon, Text } from '@/components'
+import { Avatar, HatchedBlock, Icon, Text, useTextScale } from '@/components'
 import { useMemberAllergies } from '@/features/party/useMemberAllergies'
 import { addMinutesToInstant } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
@@ -40,11 +40,11 @@ function getPointsPerMinute(plan: Plan): number {
 
 export function TimelineGrid({ booking, draft, plan, onPressTask, onPressArtist }: Props) {
   const format = useFormatters()
-  const { width, fontScale } = useWindowDimensions()
+  const { width } = useWindowDimensions()
+  const textScale = useTextScale()
   const getAllergies = useMemberAllergies(booking)
   const { artist_names: artistNames } = draft.options
 
-  const textScale = Math.max(1, fontScale)
   const pointsPerMinute = getPointsPerMinute(plan) * textScale
   const axisWidth = AXIS_WIDTH * textScale
   const headingHeight = HEADING_HEIGHT * textScale
@@ -131,7 +131,6 @@ export function TimelineGrid({ booking, draft, plan, onPressTask, onPressArtist 
                       member={member}
                       clientId={getMemberClientId(booking, member)}
                       isLead={task.isLead}
-                      textScale={textScale}
                       allergies={getAllergies(member)}
                     />
                   ) : (
