@@ -3,7 +3,6 @@
 import errno
 from dataclasses import dataclass
 from io import BytesIO
-from subprocess import CalledProcessError
 from typing import IO
 
 from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
@@ -22,9 +21,9 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 LONG_EDGE_BY_RENDITION = {Rendition.LARGE: 2000, Rendition.MEDIUM: 1000, Rendition.THUMBNAIL: 480}
 JPEG_QUALITY_BY_RENDITION = {Rendition.ORIGINAL: 94, Rendition.LARGE: 85, Rendition.MEDIUM: 80, Rendition.THUMBNAIL: 75}
 # What the decoders raise for damaged data.
-DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError, ImageCms.PyCMSError, CalledProcessError)
+DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError, ImageCms.PyCMSError)
 # `dwebp` is not installed, or the temporary directory is full. The phone must keep the photo and retry.
-SERVER_ERROR_NUMBERS = (errno.ENOENT, errno.ENOSPC)
+SERVER_ERROR_NUMBERS = (errno.ENOENT, errno.ENOSPC, errno.EDQUOT)
 
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)

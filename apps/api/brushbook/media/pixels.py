@@ -1,7 +1,8 @@
 """Moves pixels through a temporary file, where Pillow would hold a second full copy of an image in memory."""
 
-import subprocess
 from io import SEEK_END
+from shutil import copyfileobj
+from subprocess import DEVNULL, PIPE, CalledProcessError, Popen
 from tempfile import TemporaryFile
 from typing import IO
 
@@ -49,10 +50,22 @@ def decode_heif(content: IO[bytes]) -> Image.Image:
 
 
 def decode_webp(content: IO[bytes], mode: str, size: tuple[int, int], orientation: int) -> Image.Image:
-    """Return an upright still image. libwebp's `dwebp` holds one copy of the pixels, where Pillow holds four."""
+    """Return an upright still image. libwebp's `dwebp` holds one copy of the pixels, where Pillow holds four.
+
+    Raises `ValueError` if `content` is damaged, and `CalledProcessError` if a signal ended `dwebp`.
+    """
     command = ["dwebp", "-quiet", "-pam" if mode == "RGBA" else "-ppm", "-o", "-", "--", "-"]
-    with TemporaryFile() as pixel_file:
-        subprocess.run(command, input=content.read(), stdout=pixel_file, stderr=subprocess.DEVNULL, check=True)
+    with TemporaryFile() as webp_file, TemporaryFile() as pixel_file:
+        copyfileobj(content, webp_file)
+        webp_file.seek(0)
+        # This process writes the pixels, because `dwebp` has one exit status for damaged data and for a full disk.
+        with Popen(command, stdin=webp_file, stdout=PIPE, stderr=DEVNULL) as decoder:
+            assert decoder.stdout is not None
+            copyfileobj(decoder.stdout, pixel_file)
+        if decoder.returncode < 0:
+            raise CalledProcessError(decoder.returncode, command)
+        if decoder.returncode > 0:
+            raise ValueError(f"dwebp ended with returncode={decoder.returncode}")
         return _read_pixels(pixel_file, mode, size, size[0] * len(mode), orientation)
 
 

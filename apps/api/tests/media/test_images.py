@@ -1,5 +1,7 @@
+import errno
 import struct
 import zlib
+from io import BytesIO
 
 import pytest
 from PIL import Image, ImageOps
@@ -70,6 +72,25 @@ def test_missing_webp_decoder_is_a_server_error(artist, monkeypatch, tmp_path):
     monkeypatch.setenv("PATH", str(tmp_path))
 
     assert post_file(artist, encode_image(image_format="WEBP")).status_code >= 500
+
+
+def test_killed_webp_decoder_is_a_server_error(artist, monkeypatch, tmp_path):
+    decoder_path = tmp_path / "dwebp"
+    decoder_path.write_text("#!/bin/sh\nkill -KILL $$\n")
+    decoder_path.chmod(0o755)
+    monkeypatch.setenv("PATH", str(tmp_path))
+
+    assert post_file(artist, encode_image(image_format="WEBP")).status_code >= 500
+
+
+def test_full_temporary_directory_does_not_make_a_webp_corrupt(artist, monkeypatch):
+    class FullFile(BytesIO):
+        def write(self, _content):
+            raise OSError(errno.ENOSPC, "No space left on device")
+
+    monkeypatch.setattr("brushbook.media.pixels.TemporaryFile", FullFile)
+
+    assert post_file(artist, encode_image(image_format="WEBP")).json["code"] == "storage_full"
 
 
 @pytest.mark.parametrize("image_format", FORMATS)
