@@ -1,3 +1,5 @@
+import { splitDayPeriod } from './dayPeriod'
+
 /** An ISO 8601 string with an offset, or a Date. Calendar dates are 'YYYY-MM-DD' strings. */
 export type Instant = string | Date
 export type WallClock = { date: string; minuteOfDay: number }
@@ -153,9 +155,8 @@ export function formatTime(instant: Instant, format: TimeFormat): string {
 export function formatTimeRange(start: Instant, end: Instant, format: TimeFormat): string {
   const startText = formatTime(start, format)
   const endText = formatTime(end, format)
-  const dayPeriod = /\D+$/.exec(startText)?.[0]
-  const sharesDayPeriod = dayPeriod !== undefined && endText.endsWith(dayPeriod)
-  return `${sharesDayPeriod ? startText.replace(dayPeriod, '') : startText}–${endText}`
+  const { clockText, dayPeriod } = splitDayPeriod(startText)
+  return `${endText.endsWith(dayPeriod) ? clockText : startText}–${endText}`
 }
 
 export function formatDateTime(instant: Instant, format: TimeFormat): string {

@@ -2,7 +2,7 @@ import { useRef } from 'react'
 import { ScrollView, View } from 'react-native'
 
 import { Badge, Text, useRefreshControl } from '@/components'
-import { splitDayPeriod } from '@/formatting/dayPeriod'
+import { removeDayPeriod } from '@/formatting/dayPeriod'
 import type { WallClock } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 
@@ -85,7 +85,7 @@ export function TimeGrid({ days, now, onRefresh }: Props) {
                 maxFontSizeMultiplier={1.1}
                 aria-label={`Now, ${format.formatMinuteOfDay(now.minuteOfDay)}`}
               >
-                {splitDayPeriod(format.formatMinuteOfDay(now.minuteOfDay)).clockText}
+                {removeDayPeriod(format.formatMinuteOfDay(now.minuteOfDay))}
               </Text>
             </View>
           )}

@@ -90,7 +90,6 @@ export function TimelineEditor({ booking, timeline, initialDraft }: Props) {
               <Button
                 className="flex-1"
                 label="Save timeline"
-
                 onPress={() => void saveTimeline()}
               />
             )}

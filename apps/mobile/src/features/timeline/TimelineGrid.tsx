@@ -1,10 +1,10 @@
-import { splitDayPeriod } from '@/formatting/dayPeriod'
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native'
 
 import type { Booking } from '@/api/generated'
 import { getMemberClientId } from '@/api/partyMembers'
 import { Avatar, HatchedBlock, Icon, Text, useTextScale } from '@/components'
 import { useMemberAllergies } from '@/features/party/useMemberAllergies'
+import { removeDayPeriod } from '@/formatting/dayPeriod'
 import { addMinutesToInstant } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 import { sizes } from '@/theme'
@@ -56,7 +56,7 @@ export function TimelineGrid({ booking, draft, plan, onPressTask, onPressArtist 
   const toInstant = (offsetMin: number) => addMinutesToInstant(draft.readyBy, offsetMin)
   // The header shows the day period, which would crowd the axis and the blocks.
   const formatClock = (offsetMin: number) =>
-    splitDayPeriod(format.formatTime(toInstant(offsetMin))).clockText
+    removeDayPeriod(format.formatTime(toInstant(offsetMin)))
   const formatRange = (startMin: number, endMin: number) =>
     `${formatClock(startMin)}–${formatClock(endMin)}`
 

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { getBusyInterval, type Interval } from '@/api/bookingRules'
 import type { Booking } from '@/api/generated'
 import { HatchedBlock, Text } from '@/components'
-import { splitDayPeriod } from '@/formatting/dayPeriod'
+import { removeDayPeriod } from '@/formatting/dayPeriod'
 import { toEpochMs } from '@/formatting/time'
 import { useFormatters } from '@/formatting/useFormatters'
 
@@ -62,7 +62,7 @@ export function ConflictTimeline({ booking, conflicts }: Props) {
             maxFontSizeMultiplier={1.3}
             className="w-16 text-center"
           >
-            {splitDayPeriod(format.formatTime(new Date(tickMs))).clockText}
+            {removeDayPeriod(format.formatTime(new Date(tickMs)))}
           </Text>
         ))}
       </View>
