@@ -176,6 +176,13 @@ def test_records_of_another_business_are_not_found(artist, other_artist):
     assert search_records(artist, "reyes") == []
 
 
+def test_private_notes_are_not_searched(artist):
+    client = artist.create_client(private_notes="marker", allergies="marker", access_notes="marker")
+    artist.create_booking(client_id=client["id"], notes="marker")
+
+    assert search_records(artist, "marker") == []
+
+
 def test_search_runs_a_fixed_number_of_queries(artist, record_queries):
     fill_client_limit(artist)
 
