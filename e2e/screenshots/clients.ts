@@ -85,7 +85,7 @@ defineScenarios([
   { name: 'duplicates', path: '/clients/duplicates' },
   { name: 'duplicates-empty', path: '/clients/duplicates', account: 'new' },
   { name: 'merge-choose', path: getProfilePath('Lena Fischer', '/merge') },
-  { name: 'merge-review', path: '/clients/duplicates', steps: pressButtons('Merge…') },
+  { name: 'merge-review', path: '/clients/duplicates', steps: pressButtons('Merge') },
   { name: 'limit', path: '/clients/new', account: 'new', prepare: fillClientLimit },
   { name: 'profile-archived', path: getProfilePath('Jules Tanaka'), prepare: archiveJules },
 ])

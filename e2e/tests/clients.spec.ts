@@ -44,7 +44,7 @@ test('merging a suggested duplicate keeps both allergies', async ({ artist, open
   const app = await openApp(artist, '/clients')
 
   await app.getByRole('button', { name: '1 possible duplicate' }).click()
-  await app.getByRole('button', { name: 'Merge…' }).click()
+  await app.getByRole('button', { name: 'Merge', exact: true }).click()
   await app.getByRole('button', { name: 'Merge into one client' }).click()
 
   await expect(app.getByText('Latex Lanolin')).toBeVisible()

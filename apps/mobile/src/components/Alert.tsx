@@ -4,7 +4,10 @@ import { colors, tones, type Tone } from '@/theme'
 
 import { Icon, type IconName } from './Icon'
 import { Link } from './Link'
-import { Text } from './Text'
+import { Text, useTextScale } from './Text'
+
+// Text that would be narrower than this, at a text scale of 1, moves `action` to its own line.
+const MIN_TEXT_WIDTH = 160
 
 export const toneIcons: Record<Tone, IconName> = {
   success: 'checkmark-circle',
@@ -35,6 +38,7 @@ export function Alert({
   className = '',
 }: Props) {
   const { foreground, background } = tones[tone]
+  const textScale = useTextScale()
 
   return (
     <View
@@ -44,12 +48,19 @@ export function Alert({
       style={{ backgroundColor: colors[background] }}
     >
       <Icon name={icon} size={16} color={foreground} />
-      <Text variant="small" color={foreground} className="flex-1">
-        {title ? <Text weight="semibold">{title}</Text> : null}
-        {title && message ? ' ' : null}
-        {message}
-      </Text>
-      {action && <Link {...action} color={foreground} className="-my-2" />}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <Text
+          variant="small"
+          color={foreground}
+          className="shrink grow"
+          style={{ flexBasis: MIN_TEXT_WIDTH * textScale }}
+        >
+          {title ? <Text weight="semibold">{title}</Text> : null}
+          {title && message ? ' ' : null}
+          {message}
+        </Text>
+        {action && <Link {...action} color={foreground} className="-my-2" />}
+      </View>
     </View>
   )
 }

@@ -5,9 +5,9 @@ import type { ColorName } from '@/theme'
 
 import { Icon, type IconName } from './Icon'
 import { IconTile } from './IconTile'
-import { Text } from './Text'
+import { Text, useTextScale } from './Text'
 
-// Text that would be narrower than this moves `trailing` to a line of its own.
+// Text that would be narrower than this, at a text scale of 1, moves `trailing` to its own line.
 const MIN_TEXT_WIDTH = 104
 const EMAIL_ADDRESS_PATTERN = /^\S+@\S+$/
 
@@ -57,21 +57,29 @@ export function ListItem({
   testID,
 }: Props) {
   const rowClassName = `flex-1 flex-row items-center gap-3 ${dense ? 'min-h-12 py-1.5' : 'min-h-[60px] py-2.5'} ${disabled ? 'opacity-40' : ''}`
+  const textScale = useTextScale()
   const isTitleOnly = dense && !subtitle
   const content = (
     <>
       {icon ? <IconTile icon={icon} /> : leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow" style={{ flexBasis: isTitleOnly ? 'auto' : MIN_TEXT_WIDTH }}>
+        <View
+          className="shrink grow"
+          style={{ flexBasis: isTitleOnly ? 'auto' : MIN_TEXT_WIDTH * textScale }}
+        >
           <Text
             weight={dense ? 'medium' : 'semibold'}
             color={titleColor}
-            {...getLineProps(title, 2)}
+            {...getLineProps(title, Math.ceil(2 * textScale))}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" color="textSecondary" {...getLineProps(subtitle, 3)}>
+            <Text
+              variant="small"
+              color="textSecondary"
+              {...getLineProps(subtitle, Math.ceil(3 * textScale))}
+            >
               {subtitle}
             </Text>
           ) : null}

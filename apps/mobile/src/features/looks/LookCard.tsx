@@ -40,7 +40,7 @@ export function LookCard({ look }: Props) {
         {products.slice(0, MAX_PRODUCT_COUNT).map(({ id, area, name, shade, color }) => (
           <View key={id} className="flex-row items-center gap-2">
             <ProductSwatch color={color} size={14} />
-            <Text variant="small" color="textSecondary" numberOfLines={1} className="flex-1">
+            <Text variant="small" color="textSecondary" numberOfLines={2} className="flex-1">
               <Text weight="semibold" color="text">
                 {shade || FACE_AREAS[area].label}
               </Text>{' '}

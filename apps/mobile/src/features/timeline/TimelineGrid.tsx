@@ -69,7 +69,7 @@ export function TimelineGrid({ booking, draft, plan, onPressTask, onPressArtist 
     <View className="gap-1">
       <View className="flex-row items-center">
         <AxisLabel width={axisWidth} text={formatClock(plan.arrivalMin)} isStrong />
-        <HatchedBlock className="min-h-9 flex-1 justify-center rounded-md px-3">
+        <HatchedBlock className="min-h-9 flex-1 justify-center rounded-md px-3 py-1">
           <Text variant="small" color="textSecondary">
             {plan.arrivalMin < plan.startMin
               ? `Arrive and set up · ${formatRange(plan.arrivalMin, plan.startMin)}`

@@ -68,7 +68,7 @@ function DuplicateCard({ pair }: { pair: DuplicatePair }) {
         <Button
           size="small"
           variant="tonal"
-          label="Merge…"
+          label="Merge"
           className="grow"
           onPress={() => router.push(getMergeHref(pair))}
         />
