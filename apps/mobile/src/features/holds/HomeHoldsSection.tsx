@@ -49,7 +49,7 @@ function HoldRow({ hold }: { hold: Booking }) {
     <ListItem
       icon="bookmark-outline"
       title={project?.title ?? hold.client.name}
-      subtitle={`${format.formatDate(hold.start_at, 'weekday')} · ${describeRank(hold.hold_rank)}`}
+      subtitle={`${format.formatDate(hold.start_at, 'weekdayShort')} ${format.formatDate(hold.start_at, 'short')} · ${describeRank(hold.hold_rank)}`}
       onPress={() => router.push(`/bookings/${hold.id}`)}
     >
       <DeadlineBadge hold={hold} />

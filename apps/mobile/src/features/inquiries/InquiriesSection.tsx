@@ -38,7 +38,7 @@ function InquiryRow({ inquiry }: { inquiry: Inquiry }) {
   return (
     <ListItem
       title={name}
-      subtitle={`${format.formatDate(date, 'weekdayShort')} ${format.formatDate(date, 'full')}\n${INQUIRY_KIND_LABELS[kind]} · ${describeHeadcount(headcount)}`}
+      subtitle={`${format.formatDate(date, 'weekdayShort')} ${format.formatDate(date, 'shortYear')}\n${INQUIRY_KIND_LABELS[kind]} · ${describeHeadcount(headcount)}`}
       onPress={() => router.push(`/inquiries/${id}`)}
     >
       <View className="mt-1 flex-row">
