@@ -24,7 +24,7 @@ export function ExpenseRow({ expense, isInvoiced }: Props) {
       title={getExpenseTitle(expense)}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={
-        <View className="items-end gap-1">
+        <View className="ml-auto items-end gap-1">
           <Text variant="bodyStrong">{format.formatMoney(calculateCost(expense))}</Text>
           {isInvoiced && <Badge tone="success" label="Invoiced" />}
           {!isInvoiced && expense.is_billable && <Badge tone="warning" label="To bill" />}

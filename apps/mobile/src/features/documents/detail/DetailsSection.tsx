@@ -49,7 +49,7 @@ export function DetailsSection({ document }: Props) {
       )}
       <ListCard>
         <ListItem
-          leading={<Avatar name={client.name} />}
+          leading={<Avatar name={client.name} size={36} />}
           title={client.name}
           subtitle={client.email}
           onPress={() => router.push(`/clients/${client.id}`)}

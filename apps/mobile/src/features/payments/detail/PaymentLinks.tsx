@@ -16,7 +16,7 @@ export function PaymentLinks({ payment }: Props) {
     <>
       <ListCard>
         <ListItem
-          leading={<Avatar name={client_name} size={40} />}
+          leading={<Avatar name={client_name} size={36} />}
           title={client_name}
           subtitle="Client"
           onPress={() => router.push(`/clients/${client_id}`)}

@@ -25,7 +25,7 @@ export function EarningRow({ payment }: Props) {
       onPress={() => router.push(`/payments/${payment.id}`)}
     >
       <View className="flex-row items-center gap-3">
-        <Text weight="semibold" numberOfLines={1} className="shrink">
+        <Text weight="semibold" numberOfLines={2} className="shrink">
           {payment.client_name}
         </Text>
         <Text variant="bodyStrong" className="ml-auto">
