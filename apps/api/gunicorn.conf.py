@@ -9,8 +9,8 @@ from typing import Any
 from brushbook.pdf.process import pdf_process
 from brushbook.warm_up import warm_up
 
-# The number of the `mallopt` parameter, from glibc's malloc.h.
-M_MMAP_THRESHOLD = -3
+# The numbers of `mallopt` parameters, from glibc's malloc.h.
+M_MMAP_THRESHOLD, M_ARENA_MAX = -3, -8
 MMAP_THRESHOLD_BYTES = 512 * 1024
 
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
@@ -27,8 +27,7 @@ accesslog = None
 def when_ready(server: Any) -> None:
     """Runs in the master process, before it forks the workers."""
     if platform.libc_ver()[0] == "glibc":
-        # By default glibc raises this threshold up to 32 MB, and then retains the freed buffers of an upload.
-        ctypes.CDLL(None).mallopt(M_MMAP_THRESHOLD, MMAP_THRESHOLD_BYTES)
+        _limit_retained_memory()
     warm_up(server.app.wsgi())
     # Exclude the objects of start-up from garbage collection: a pass over them stalls a request and unshares them.
     gc.collect()
@@ -39,3 +38,11 @@ def when_ready(server: Any) -> None:
 
 def post_worker_init(_worker: Any) -> None:
     pdf_process.start()
+
+
+def _limit_retained_memory() -> None:
+    libc = ctypes.CDLL(None)
+    # By default glibc raises this threshold up to 32 MB, and then retains the freed buffers of an upload.
+    libc.mallopt(M_MMAP_THRESHOLD, MMAP_THRESHOLD_BYTES)
+    # By default each thread has an arena, whose freed memory no other thread reuses.
+    libc.mallopt(M_ARENA_MAX, 1)

@@ -47,6 +47,16 @@ class FaceColorsSchema(Schema):
     lip_lower = Color()
 
 
+class FaceColors(fields.Nested):
+    """Dumps the stored object as it is. It was validated when it was loaded, and looking up absent regions is slow."""
+
+    def __init__(self) -> None:
+        super().__init__(FaceColorsSchema)
+
+    def _serialize(self, nested_obj: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
+        return nested_obj
+
+
 class ProductFieldsSchema(Schema):
     area = Choice(FaceArea)
     name = Name()
@@ -75,7 +85,7 @@ class UsedProductListSchema(ResponseSchema):
 class LookFieldsSchema(Schema):
     title = Line()
     notes = Text()
-    face_colors = fields.Nested(FaceColorsSchema)
+    face_colors = FaceColors()
     character = Line()
     look_number = Line()
     scenes = fields.List(Name(), validate=validate.Length(max=MAX_SCENE_COUNT))
