@@ -60,6 +60,11 @@ def generate_data(size_name: str, seed: int) -> Dataset:
     random = Random(seed)
     datasets = [generate_dataset(size, random) for size in BUSINESS_SIZES[size_name]]
     db.session.commit()
+    vacuum_database()
+    return datasets[0]
+
+
+def vacuum_database() -> None:
+    """Do now what autovacuum does a minute or more after a bulk write."""
     with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         connection.execute(text("VACUUM ANALYZE"))
-    return datasets[0]
