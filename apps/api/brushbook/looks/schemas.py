@@ -46,15 +46,9 @@ class FaceColorsSchema(Schema):
     lip_upper = Color()
     lip_lower = Color()
 
-
-class FaceColors(fields.Nested):
-    """Dumps the stored object as it is. It was validated when it was loaded, and looking up absent regions is slow."""
-
-    def __init__(self) -> None:
-        super().__init__(FaceColorsSchema)
-
-    def _serialize(self, nested_obj: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
-        return nested_obj
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        """Return the stored object. It was validated when it was loaded, and looking up absent regions is slow."""
+        return obj
 
 
 class ProductFieldsSchema(Schema):
@@ -85,7 +79,7 @@ class UsedProductListSchema(ResponseSchema):
 class LookFieldsSchema(Schema):
     title = Line()
     notes = Text()
-    face_colors = FaceColors()
+    face_colors = fields.Nested(FaceColorsSchema)
     character = Line()
     look_number = Line()
     scenes = fields.List(Name(), validate=validate.Length(max=MAX_SCENE_COUNT))
